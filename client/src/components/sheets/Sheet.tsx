@@ -1,0 +1,106 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { Portal } from "@gorhom/portal";
+import { createContext, useEffect, useEffectEvent, type PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Keyboard, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import { Text } from "../text/Text";
+
+export const IsInSheetContext = createContext(false);
+
+interface SheetProps {
+  title: string;
+  message?: string;
+  /** Called when the user dismisses the sheet. The parent then unmounts it. */
+  onClose: () => void;
+  /** Set to false when the content has drag gestures of its own. */
+  isDraggable?: boolean;
+}
+
+/**
+ * A modal bottom sheet, open while mounted. `children` render in a portal, one commit after their
+ * parent: keep the state of a text input inside the sheet, as `TextField` does.
+ */
+export function Sheet({ title, message, onClose, ...props }: PropsWithChildren<SheetProps>) {
+  const insets = useSafeAreaInsets();
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    Toast.hide();
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        className="absolute inset-0"
+      >
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          topInset={insets.top + 24}
+          enablePanDownToClose
+          enableContentPanningGesture={props.isDraggable ?? true}
+          keyboardBlurBehavior="restore"
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 16 }}>
+              <View className="gap-1 px-1">
+                <Text role="heading" variant="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+                {message !== undefined && <Text color="text-muted">{message}</Text>}
+              </View>
+              <IsInSheetContext value>{props.children}</IsInSheetContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t("actions.dismissSheet")}
+      accessibilityHint=""
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={style} className="rounded-t-hero border-t border-border bg-background" />;
+}
+
+function SheetHandle() {
+  return (
+    <View className="items-center pb-4 pt-2.5">
+      <View className="h-1 w-10 rounded-full bg-text-muted opacity-40" />
+    </View>
+  );
+}

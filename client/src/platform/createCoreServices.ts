@@ -1,0 +1,20 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { colorScheme } from "nativewind";
+import type { CoreServices } from "../interfaces/CoreServices";
+import type { Backend } from "../services/backend/createBackend";
+import { createDeviceState } from "./createDeviceState";
+import { DateTimeDialog } from "./DateTimeDialog";
+import { generateId } from "./generateId";
+
+export function createCoreServices(backend: Backend): CoreServices {
+  return {
+    backend,
+    keyValueStorage: AsyncStorage,
+    deviceState: createDeviceState(),
+    generateId,
+    applyColorScheme: (preference) => colorScheme.set(preference),
+    DateTimeDialog,
+    SheetTextInput: BottomSheetTextInput,
+  };
+}

@@ -1,0 +1,5 @@
+import type { DataRightsServices } from "../interfaces/DataRightsServices";
+
+export function createDataRightsServices(): DataRightsServices {
+  return {};
+}

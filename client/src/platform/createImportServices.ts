@@ -1,0 +1,5 @@
+import type { ImportServices } from "../interfaces/ImportServices";
+
+export function createImportServices(): ImportServices {
+  return {};
+}

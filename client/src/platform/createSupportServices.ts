@@ -1,0 +1,5 @@
+import type { SupportServices } from "../interfaces/SupportServices";
+
+export function createSupportServices(): SupportServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function SignedOutNavigator() {
+  return null;
+}

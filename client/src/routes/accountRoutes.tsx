@@ -1,0 +1,7 @@
+export type AccountRouteParams = {
+  SignIn: undefined;
+  ChangePassword: undefined;
+  ChangeCollege: undefined;
+};
+
+export const accountRoutes = <></>;

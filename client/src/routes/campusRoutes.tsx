@@ -1,0 +1,5 @@
+export type CampusRouteParams = {
+  FreeNow: undefined;
+};
+
+export const campusRoutes = <></>;

@@ -1,0 +1,5 @@
+export type ChatRouteParams = {
+  Conversation: { conversationId: string };
+};
+
+export const chatRoutes = <></>;

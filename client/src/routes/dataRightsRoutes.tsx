@@ -1,0 +1,6 @@
+export type DataRightsRouteParams = {
+  ExportData: undefined;
+  DeleteData: undefined;
+};
+
+export const dataRightsRoutes = <></>;

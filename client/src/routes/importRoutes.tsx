@@ -1,0 +1,7 @@
+export type ImportRouteParams = {
+  ShareTimetable: undefined;
+  ScanTimetable: undefined;
+  CalendarImport: undefined;
+};
+
+export const importRoutes = <></>;

@@ -1,0 +1,5 @@
+export type MediaRouteParams = {
+  PhotoViewer: { mediaUrl: string; width: number; height: number };
+};
+
+export const mediaRoutes = <></>;

@@ -1,0 +1,5 @@
+export type MoneyRouteParams = {
+  ExpenseForm: { expenseId?: string } | undefined;
+};
+
+export const moneyRoutes = <></>;

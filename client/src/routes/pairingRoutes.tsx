@@ -1,0 +1,5 @@
+export type PairingRouteParams = {
+  PairComputer: undefined;
+};
+
+export const pairingRoutes = <></>;

@@ -1,0 +1,8 @@
+export type PeopleRouteParams = {
+  Profile: { userId: string };
+  EditProfile: undefined;
+  BlockedUsers: undefined;
+  Moderation: undefined;
+};
+
+export const peopleRoutes = <></>;

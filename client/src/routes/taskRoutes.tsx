@@ -1,0 +1,6 @@
+export type TaskRouteParams = {
+  TaskForm: { taskId?: string; subjectId?: string } | undefined;
+  NotificationSettings: undefined;
+};
+
+export const taskRoutes = <></>;

@@ -1,0 +1,7 @@
+export type TimetableRouteParams = {
+  SubjectForm: { subjectId?: string } | undefined;
+  ExtraClass: { subjectId?: string } | undefined;
+  Terms: undefined;
+};
+
+export const timetableRoutes = <></>;

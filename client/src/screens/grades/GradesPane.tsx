@@ -1,0 +1,3 @@
+export function GradesPane() {
+  return null;
+}

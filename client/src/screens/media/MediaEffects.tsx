@@ -1,0 +1,3 @@
+export function MediaEffects() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UpcomingTasks() {
+  return null;
+}

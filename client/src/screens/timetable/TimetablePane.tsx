@@ -1,0 +1,3 @@
+export function TimetablePane() {
+  return null;
+}

@@ -1,0 +1,13 @@
+/// <reference types="nativewind/types" />
+
+declare module "*.css";
+
+declare module "*.png" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.mp4" {
+  const assetId: number;
+  export default assetId;
+}

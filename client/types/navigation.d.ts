@@ -1,0 +1,7 @@
+import type { RouteParams } from "../src/routes/routeParams";
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}

@@ -1,0 +1,3 @@
+import type { OperationTable } from "../api/operationTypes";
+
+export const peopleOperations = {} satisfies OperationTable;

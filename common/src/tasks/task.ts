@@ -1,0 +1,13 @@
+import { z } from "zod";
+import { createTextSchema, idSchema, instantSchema } from "../validation/fieldSchemas";
+
+export const taskSchema = z.object({
+  id: idSchema,
+  subjectId: idSchema.nullable(),
+  title: createTextSchema(120),
+  type: z.enum(["assignment", "exam"]),
+  dueAt: instantSchema,
+  remindAt: instantSchema.nullable(),
+  done: z.boolean(),
+});
+export type Task = z.infer<typeof taskSchema>;

@@ -1,0 +1,57 @@
+import { getMarkId } from "../attendance/attendanceMark";
+import {
+  addDaysToDate,
+  countDaysBetween,
+  getNextWeekdayDate,
+  type DateRange,
+  type LocalDate,
+} from "../dates/localDate";
+import type { ClassSlot, Holiday } from "./timetableRecords";
+
+/** One dated meeting of a slot. */
+export interface ClassOccurrence {
+  /** Also the id of this occurrence's attendance mark. */
+  id: string;
+  date: LocalDate;
+  slot: ClassSlot;
+}
+
+/** Lists the dates within `range` on which `slot` meets, ignoring holidays. */
+export function listSlotDates(slot: ClassSlot, range: DateRange): LocalDate[] {
+  if (slot.termEnd < range.startDate || slot.termStart > range.endDate) return [];
+
+  const intervalDays = slot.intervalWeeks * 7;
+  const firstDate = getNextWeekdayDate(slot.termStart, slot.weekday);
+  const lastDate = slot.termEnd < range.endDate ? slot.termEnd : range.endDate;
+  const firstIndex = Math.ceil(countDaysBetween(firstDate, range.startDate) / intervalDays);
+  const lastIndex = Math.floor(countDaysBetween(firstDate, lastDate) / intervalDays);
+
+  const dates: LocalDate[] = [];
+  for (let index = Math.max(0, firstIndex); index <= lastIndex; index++) {
+    const date = addDaysToDate(firstDate, index * intervalDays);
+    if (!slot.excludedDates.includes(date)) dates.push(date);
+  }
+  return dates;
+}
+
+/** Expands `slots` into the classes held within `range`, in chronological order. */
+export function expandClassSlots(
+  slots: readonly ClassSlot[],
+  holidays: readonly Holiday[],
+  range: DateRange,
+): ClassOccurrence[] {
+  const holidayDates = new Set(holidays.map((holiday) => holiday.date));
+  return slots
+    .flatMap((slot) =>
+      listSlotDates(slot, range)
+        .filter((date) => !holidayDates.has(date))
+        .map((date) => ({ id: getMarkId(slot.seriesId, date), date, slot })),
+    )
+    .sort(compareOccurrences);
+}
+
+function compareOccurrences(left: ClassOccurrence, right: ClassOccurrence): number {
+  if (left.date !== right.date) return left.date < right.date ? -1 : 1;
+  if (left.slot.start !== right.slot.start) return left.slot.start < right.slot.start ? -1 : 1;
+  return left.id < right.id ? -1 : 1;
+}

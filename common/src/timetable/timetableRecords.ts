@@ -1,0 +1,66 @@
+import { z } from "zod";
+import {
+  createTextSchema,
+  idSchema,
+  localDateSchema,
+  localTimeSchema,
+} from "../validation/fieldSchemas";
+
+export const DEFAULT_TARGET_PCT = 75;
+export const SUBJECT_COLOR_COUNT = 8;
+export const MAX_INITIAL_COUNT = 999;
+
+export const attendanceWeightSchema = z.int().min(1).max(8);
+
+export const termSchema = z.object({
+  id: idSchema,
+  name: createTextSchema(60),
+  startDate: localDateSchema,
+  endDate: localDateSchema,
+  archived: z.boolean(),
+});
+export type Term = z.infer<typeof termSchema>;
+
+export const subjectSchema = z.object({
+  id: idSchema,
+  termId: idSchema,
+  name: createTextSchema(120),
+  code: createTextSchema(24).nullable(),
+  section: createTextSchema(16).nullable(),
+  targetPct: z.int().min(1).max(100),
+  colorIndex: z.int().min(0).lt(SUBJECT_COLOR_COUNT),
+  iconName: createTextSchema(40),
+  initialAttendedCount: z.int().min(0).max(MAX_INITIAL_COUNT),
+  initialSkippedCount: z.int().min(0).max(MAX_INITIAL_COUNT),
+});
+export type Subject = z.infer<typeof subjectSchema>;
+
+/**
+ * A class that first meets on the first `weekday` on or after `termStart`, then every
+ * `intervalWeeks` until `termEnd`. A one-off class has `termStart === termEnd`.
+ */
+export const classSlotSchema = z.object({
+  id: idSchema,
+  /** Shared by the slots that an edit splits from one another, so their marks stay attached. */
+  seriesId: idSchema,
+  subjectId: idSchema,
+  /** 0 is Sunday. */
+  weekday: z.int().min(0).max(6),
+  start: localTimeSchema,
+  end: localTimeSchema,
+  room: createTextSchema(120).nullable(),
+  termStart: localDateSchema,
+  termEnd: localDateSchema,
+  intervalWeeks: z.int().min(1).max(4),
+  excludedDates: z.array(localDateSchema).max(200),
+  attendanceWeight: attendanceWeightSchema,
+});
+export type ClassSlot = z.infer<typeof classSlotSchema>;
+
+/** One day without classes. Its id is its date. */
+export const holidaySchema = z.object({
+  id: idSchema,
+  date: localDateSchema,
+  name: createTextSchema(120),
+});
+export type Holiday = z.infer<typeof holidaySchema>;

@@ -1,0 +1,5 @@
+import type { DataRightsServices } from "../../client/src/interfaces/DataRightsServices";
+
+export function createPreviewDataRightsServices(): DataRightsServices {
+  return {};
+}

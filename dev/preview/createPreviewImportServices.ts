@@ -1,0 +1,5 @@
+import type { ImportServices } from "../../client/src/interfaces/ImportServices";
+
+export function createPreviewImportServices(): ImportServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotificationServices } from "../../client/src/interfaces/NotificationServices";
+
+export function createPreviewNotificationServices(): NotificationServices {
+  return {};
+}

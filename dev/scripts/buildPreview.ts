@@ -1,0 +1,5 @@
+import { PREVIEW_DIRECTORY } from "../backend/profiles";
+import { runExpo } from "./runExpo";
+import { runScript } from "./runScript";
+
+runScript(() => runExpo("dev", ["export", "--platform", "web", "--output-dir", PREVIEW_DIRECTORY]));

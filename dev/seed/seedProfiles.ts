@@ -1,0 +1,3 @@
+import type { SeedContext } from "./seedPeople";
+
+export const seedProfiles: (context: SeedContext) => Promise<void> = () => Promise.resolve();

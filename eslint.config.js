@@ -1,0 +1,91 @@
+const js = require("@eslint/js");
+const { defineConfig } = require("eslint/config");
+const reactHooks = require("eslint-plugin-react-hooks");
+const globals = require("globals");
+const typescript = require("typescript-eslint");
+
+const TEST_FILES = ["**/*.test.{ts,tsx}", "**/*.spec.ts"];
+const TEST_SUPPORT_FILES = ["**/test/**"];
+
+const DEV = { regex: "^((\\.\\./)+|@quadmate/)dev/", message: "Production code excludes dev/." };
+const SERVER = { regex: "^((\\.\\./)+|@quadmate/)server/", message: "Share code through common/." };
+const CLIENT = { regex: "^((\\.\\./)+|@quadmate/)client/", message: "Share code through common/." };
+const FIREBASE = { regex: "^@?firebase", message: "Access Firebase through services/." };
+const REACT = { regex: "^react(-native)?$", message: "This layer does not depend on React." };
+const VIEW_LAYERS = {
+  regex: "/(screens|components|hooks|providers|routes)/",
+  message: "Imports go from screens to hooks to services.",
+};
+const SCREENS = { regex: "/screens/", message: "Only routes import screens." };
+const NODE = { regex: "^node:", message: "common/ performs no I/O." };
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: [...TEST_FILES, ...TEST_SUPPORT_FILES],
+    rules: { "no-restricted-imports": ["error", { patterns }] },
+  };
+}
+
+const HERMES_MESSAGE = "Hermes does not provide this API on every platform.";
+const MISSING_HERMES_APIS = [
+  ...["RelativeTimeFormat", "DisplayNames", "ListFormat", "Segmenter", "Locale"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "AbortSignal", property: "timeout" },
+  { object: "crypto" },
+  { property: "formatToParts" },
+  { property: "formatRange" },
+  { property: "toSorted" },
+].map((api) => ({ ...api, message: HERMES_MESSAGE }));
+
+module.exports = defineConfig(
+  { ignores: ["**/dist/", "**/.expo/", "dev/.state/", "test-results/", "screenshots/"] },
+  js.configs.recommended,
+  { files: ["**/*.js"], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: ["**/*.{ts,tsx}"],
+    extends: [typescript.configs.recommendedTypeChecked, typescript.configs.strict],
+    languageOptions: { parserOptions: { project: true, tsconfigRootDir: __dirname } },
+    rules: {
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
+      eqeqeq: "error",
+      "no-nested-ternary": "error",
+      "@typescript-eslint/consistent-type-imports": "error",
+      "@typescript-eslint/no-misused-promises": [
+        "error",
+        { checksVoidReturn: { attributes: false, properties: false } },
+      ],
+      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
+    },
+  },
+  { files: TEST_FILES, extends: [typescript.configs.disableTypeChecked] },
+  {
+    files: ["{client,dev}/**/*.{ts,tsx}"],
+    plugins: { "react-hooks": reactHooks },
+    rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
+  },
+  {
+    files: ["{client,common}/src/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-properties": ["error", ...MISSING_HERMES_APIS],
+      "no-restricted-globals": ["error", "window", "document", "localStorage", "Buffer"],
+      "no-restricted-syntax": [
+        "error",
+        { selector: "Property[key.name=/^(signDisplay|notation)$/]", message: HERMES_MESSAGE },
+      ],
+    },
+  },
+  restrictImports(["common/**"], [DEV, SERVER, CLIENT, FIREBASE, REACT, NODE]),
+  restrictImports(["server/**"], [DEV, CLIENT]),
+  restrictImports(["client/**"], [DEV, SERVER]),
+  restrictImports(["client/src/{screens,routes}/**"], [DEV, SERVER, FIREBASE]),
+  restrictImports(["client/src/{components,hooks,providers}/**"], [DEV, SERVER, FIREBASE, SCREENS]),
+  restrictImports(["client/src/services/**"], [DEV, SERVER, REACT, VIEW_LAYERS]),
+);

@@ -1,0 +1,48 @@
+import { ApiError } from "@quadmate/common/api/ApiError";
+import {
+  OPERATION_NAMES,
+  OPERATIONS,
+  type OperationName,
+  type ParsedRequests,
+} from "@quadmate/common/api/operations";
+import { HttpsError, onCall } from "firebase-functions/https";
+import { z } from "zod";
+import { getClientAddress } from "./getClientAddress";
+import { HANDLERS } from "./handlers";
+import type { Handler, RequestContext } from "./handlerTypes";
+
+const envelopeSchema = z.object({ operation: z.enum(OPERATION_NAMES), request: z.unknown() });
+
+// Mapped over the same keys, so that the compiler relates each schema to its handler.
+const schemas: { [Name in OperationName]: { request: z.ZodType<ParsedRequests[Name]> } } =
+  OPERATIONS;
+const handlers: { [Name in OperationName]: Handler<ParsedRequests[Name], unknown> } = HANDLERS;
+
+function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const result = schema.safeParse(input);
+  if (!result.success) throw new ApiError("invalidRequest", z.prettifyError(result.error));
+  return result.data;
+}
+
+function runOperation<Name extends OperationName>(
+  { operation, request }: { operation: Name; request: unknown },
+  context: RequestContext,
+): ReturnType<(typeof handlers)[Name]> | Promise<unknown> {
+  return handlers[operation](parseInput(schemas[operation].request, request), context);
+}
+
+/** One callable serves every operation, so that rarely used operations have no cold start. */
+export const handleApiRequest = onCall(async ({ data, auth, rawRequest }) => {
+  try {
+    return await runOperation(parseInput(envelopeSchema, data), {
+      now: Date.now(),
+      ipAddress: getClientAddress(rawRequest),
+      token: auth?.token ?? null,
+    });
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    const { reason, message, params } = error;
+    const code = reason === "invalidRequest" ? "invalid-argument" : "failed-precondition";
+    throw new HttpsError(code, message, { reason, params });
+  }
+});

@@ -1,0 +1,3 @@
+import type { ScheduledJob } from "../api/handlerTypes";
+
+export const supportJobs: ScheduledJob[] = [];
