@@ -1,1 +1,5 @@
-export type NotificationServices = object;
+import type { PushService } from "./PushService";
+
+export interface NotificationServices {
+  pushService: PushService;
+}

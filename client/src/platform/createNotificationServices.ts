@@ -1,5 +1,6 @@
 import type { NotificationServices } from "../interfaces/NotificationServices";
+import { ExpoPushService } from "./ExpoPushService";
 
 export function createNotificationServices(): NotificationServices {
-  return {};
+  return { pushService: new ExpoPushService() };
 }
