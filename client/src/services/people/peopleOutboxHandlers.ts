@@ -1,3 +1,4 @@
 import type { OutboxHandler } from "../outbox/outboxHandler";
+import { blockOutboxHandler } from "./blocks";
 
-export const peopleOutboxHandlers: OutboxHandler[] = [];
+export const peopleOutboxHandlers: OutboxHandler[] = [blockOutboxHandler];

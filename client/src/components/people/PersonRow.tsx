@@ -1,0 +1,20 @@
+import type { ProfileView } from "../../hooks/useProfiles";
+import { Avatar } from "../avatars/Avatar";
+import { ListRow, type ListRowProps } from "../lists/ListRow";
+import { joinDetails } from "../text/joinDetails";
+
+interface PersonRowProps extends Omit<ListRowProps, "title" | "icon" | "leading"> {
+  person: Omit<ProfileView, "status">;
+}
+
+/** `subtitle` defaults to the person's course and college. */
+export function PersonRow({ person, subtitle, ...rowProps }: PersonRowProps) {
+  return (
+    <ListRow
+      {...rowProps}
+      title={person.displayName}
+      subtitle={subtitle ?? joinDetails(person.course, person.collegeName)}
+      leading={<Avatar name={person.displayName} photoUrl={person.photoUrl} size={44} />}
+    />
+  );
+}
