@@ -25,6 +25,8 @@ const config: ExpoConfig = {
       monochromeImage: "../client/assets/monochrome-icon.png",
       backgroundColor: tokens.light.hero,
     },
+    // Without it, Android 12 and later may deliver a reminder late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_MEDIA_IMAGES",

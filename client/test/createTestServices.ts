@@ -4,6 +4,7 @@ import { inMemoryPersistence } from "firebase/auth";
 import { createStore } from "zustand/vanilla";
 import { createEmulatorBackend } from "../../dev/backend/createEmulatorBackend";
 import { TEST_PROFILE } from "../../dev/backend/profiles";
+import { FakePushService } from "../../dev/fakes/FakePushService";
 import { MemoryStorage } from "../../dev/fakes/MemoryStorage";
 import type { AppServices } from "../src/interfaces/AppServices";
 import type { DeviceState } from "../src/interfaces/CoreServices";
@@ -24,6 +25,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     ...createPlatformServices(backend),
     keyValueStorage: new MemoryStorage(),
     deviceState: createStore<DeviceState>(() => ({ isOnline: false, isForeground: true })),
+    pushService: new FakePushService(),
     generateId: randomUUID,
     applyColorScheme: () => undefined,
     ...overrides,

@@ -1,7 +1,7 @@
 import type { BackendConfig } from "../services/backend/createBackend";
 
-function requireSetting(name: string, value: unknown): string {
-  if (typeof value !== "string" || value === "") {
+function requireSetting(name: string, value: string | undefined): string {
+  if (!value) {
     throw new Error(`environment variable ${name} is not set; see client/.env.example`);
   }
   return value;

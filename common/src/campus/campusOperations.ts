@@ -1,3 +1,7 @@
+import { z } from "zod";
 import type { OperationTable } from "../api/operationTypes";
+import { idSchema } from "../validation/fieldSchemas";
 
-export const campusOperations = {} satisfies OperationTable;
+export const campusOperations = {
+  deletePost: { request: z.object({ postId: idSchema }), response: z.void() },
+} satisfies OperationTable;

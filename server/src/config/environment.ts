@@ -4,7 +4,8 @@ type VariableName =
   (typeof SECRET_NAMES)[number] | "MAIL_FROM" | "OPERATOR_NAME" | "OPERATOR_EMAIL";
 
 export function getEnvironmentVariable(name: VariableName): string {
-  const value = process.env[name];
-  if (!value) throw new Error(`environment variable ${name} is not set; see server/.env.example`);
+  const value: unknown = process.env[name];
+  if (typeof value !== "string" || value === "")
+    throw new Error(`environment variable ${name} is not set; see server/.env.example`);
   return value;
 }

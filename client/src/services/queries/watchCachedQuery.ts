@@ -4,7 +4,7 @@ import type { AccountStorage } from "../storage/AccountStorage";
 import type { LiveQuery } from "./liveQuery";
 
 /** The cache is a copy of server data, so a failure to read or write it loses nothing. */
-function ignoreCacheError(): undefined {
+export function ignoreCacheError(): undefined {
   return undefined;
 }
 

@@ -1,0 +1,31 @@
+import type { Attendance, AttendanceStatus } from "@quadmate/common/attendance/calculateAttendance";
+import { i18n } from "../../translations/i18n";
+import type { ColorName } from "../../theme/theme";
+
+export const STATUS_COLORS: Record<AttendanceStatus, { onSurface: ColorName; onHero: ColorName }> =
+  {
+    empty: { onSurface: "text-muted", onHero: "on-hero-muted" },
+    safe: { onSurface: "success", onHero: "hero-success" },
+    atLimit: { onSurface: "warning", onHero: "hero-warning" },
+    belowTarget: { onSurface: "danger", onHero: "hero-danger" },
+    unreachable: { onSurface: "danger", onHero: "hero-danger" },
+  };
+
+export function formatPercentage(percentage: number | null): string {
+  return percentage === null ? "—" : `${percentage}%`;
+}
+
+/** `advice` is a fragment ("can skip 2"); `headline` is a sentence ("You can skip 2"). */
+export function formatAdvice(
+  attendance: Attendance,
+  form: "advice" | "headline" = "advice",
+): string {
+  const count = attendance.requiredCount || attendance.skippableCount;
+  return i18n.t(`${form}.${attendance.status}`, { ns: "attendance", count });
+}
+
+/** "90% · can skip 2" */
+export function formatAttendanceSummary(attendance: Attendance): string {
+  const advice = formatAdvice(attendance);
+  return attendance.percentage === null ? advice : `${attendance.percentage}% · ${advice}`;
+}

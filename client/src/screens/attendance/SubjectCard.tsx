@@ -1,0 +1,58 @@
+import type { Subject } from "@quadmate/common/timetable/timetableRecords";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import {
+  formatAdvice,
+  formatPercentage,
+  STATUS_COLORS,
+} from "../../components/attendance/attendanceText";
+import { SubjectIcon } from "../../components/icons/SubjectIcon";
+import { Text } from "../../components/text/Text";
+import { useSubjectAttendance } from "../../hooks/useAttendance";
+import { useTheme } from "../../providers/ThemeProvider";
+
+export const SubjectCard = memo(function SubjectCard({ subject }: { subject: Subject }) {
+  const { t } = useTranslation("attendance");
+  const navigation = useNavigation();
+  const { strong } = useTheme().getSubjectColors(subject.colorIndex);
+  const attendance = useSubjectAttendance(subject);
+  const { attendedCount, totalCount, percentage, status } = attendance;
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate("SubjectDetail", { subjectId: subject.id })}
+      className="gap-3 rounded-card bg-surface p-4 active:opacity-70"
+    >
+      <View className="flex-row items-center gap-3">
+        <SubjectIcon subject={subject} />
+        <View className="flex-1">
+          <Text bold numberOfLines={2}>
+            {subject.name}
+          </Text>
+          <Text variant="small" color="text-muted">
+            {totalCount > 0 && `${t("ratio", { attendedCount, totalCount })} · `}
+            <Text variant="small" bold color={STATUS_COLORS[status].onSurface}>
+              {formatAdvice(attendance)}
+            </Text>
+          </Text>
+        </View>
+        <Text variant="heading" style={{ fontSize: 23, lineHeight: 28 }}>
+          {formatPercentage(percentage)}
+        </Text>
+      </View>
+      <View className="my-0.5 h-2 justify-center rounded-full bg-surface-muted">
+        <View
+          className="h-2 rounded-full"
+          style={{ width: `${percentage ?? 0}%`, backgroundColor: strong }}
+        />
+        <View
+          className="absolute -ml-px h-3.5 w-0.5 rounded-full bg-text"
+          style={{ left: `${subject.targetPct}%` }}
+        />
+      </View>
+    </Pressable>
+  );
+});

@@ -1,0 +1,77 @@
+import Constants from "expo-constants";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Avatar } from "../../components/avatars/Avatar";
+import { Logo } from "../../components/icons/Logo";
+import { Screen } from "../../components/layout/Screen";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { ListCard } from "../../components/lists/ListCard";
+import { ListRow } from "../../components/lists/ListRow";
+import { joinDetails } from "../../components/text/joinDetails";
+import { Text } from "../../components/text/Text";
+import { useSignOut } from "../../hooks/useSignOut";
+import { useCurrentUser } from "../../providers/SessionProvider";
+import type { ScreenProps } from "../../routes/routeParams";
+import { AppearanceRow } from "./AppearanceRow";
+import { PrivacyCard } from "./PrivacyCard";
+
+export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
+  const { t } = useTranslation("settings");
+  const user = useCurrentUser();
+  const signOut = useSignOut();
+
+  return (
+    <Screen title={t("title")}>
+      <ScrollContent>
+        <ListCard>
+          <ListRow
+            aria-label={t("editProfile")}
+            leading={<Avatar name={user.displayName} photoUrl={user.photoUrl} size={48} />}
+            title={user.displayName}
+            subtitle={joinDetails(user.course, user.collegeName)}
+            onPress={() => navigation.navigate("EditProfile")}
+          />
+          {user.role === "moderator" && (
+            <ListRow
+              icon="shield-check-outline"
+              title={t("moderation")}
+              onPress={() => navigation.navigate("Moderation")}
+            />
+          )}
+        </ListCard>
+
+        <PrivacyCard />
+
+        <ListCard title={t("app.title")}>
+          <ListRow
+            icon="bell-outline"
+            title={t("app.notifications")}
+            onPress={() => navigation.navigate("NotificationSettings")}
+          />
+          <AppearanceRow />
+        </ListCard>
+
+        <ListCard title={t("account.title")}>
+          <ListRow
+            icon="bank-outline"
+            title={t("account.changeCollege")}
+            onPress={() => navigation.navigate("ChangeCollege")}
+          />
+          <ListRow
+            icon="key-outline"
+            title={t("account.changePassword")}
+            onPress={() => navigation.navigate("ChangePassword")}
+          />
+          <ListRow icon="logout" title={t("account.signOut")} trailing={null} onPress={signOut} />
+        </ListCard>
+
+        <View className="flex-row items-center justify-center gap-2 py-2">
+          <Logo size={16} />
+          <Text variant="small" color="text-muted">
+            {t("version", { version: Constants.expoConfig?.version })}
+          </Text>
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}

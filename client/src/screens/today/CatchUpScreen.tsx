@@ -1,0 +1,92 @@
+import { toMarkTarget } from "@quadmate/common/attendance/markClasses";
+import type { ClassOccurrence } from "@quadmate/common/timetable/expandClassSlots";
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "../../components/buttons/Button";
+import { HeroCard } from "../../components/layout/Card";
+import { Screen } from "../../components/layout/Screen";
+import { SectionHeader } from "../../components/layout/SectionHeader";
+import { Text } from "../../components/text/Text";
+import { useClassMarking } from "../../hooks/useClassMarking";
+import { useTimetable } from "../../hooks/useTimetable";
+import { useAllClasses, useUnmarkedClasses } from "../../hooks/useUnmarkedClasses";
+import { useDialogs } from "../../providers/DialogProvider";
+import { useLocale } from "../../providers/LocaleProvider";
+import type { ScreenProps } from "../../routes/routeParams";
+import { ClassCard } from "./ClassCard";
+
+export function CatchUpScreen({ navigation }: ScreenProps<"CatchUp">) {
+  const { t } = useTranslation(["attendance", "common"]);
+  const { formatDate } = useLocale();
+  const { showMenu } = useDialogs();
+  const { markClassesWithUndo, listMarkAllMenuItems } = useClassMarking();
+  const { slots, subjectsById } = useTimetable();
+  const unmarkedTargets = useUnmarkedClasses(slots).ended.map(toMarkTarget);
+  // A class stays listed once it is marked, so that rows do not move under the thumb.
+  const [listedIds] = useState(() => new Set(unmarkedTargets.map(({ id }) => id)));
+  const classes = useAllClasses(slots)
+    .filter(({ id }) => listedIds.has(id))
+    .reverse();
+  const title = t("catchUp.remaining", { count: unmarkedTargets.length });
+  const isComplete = unmarkedTargets.length === 0;
+
+  function renderClass({ item, index }: ListRenderItemInfo<ClassOccurrence>) {
+    const subject = subjectsById.get(item.slot.subjectId);
+    const dayTargets = unmarkedTargets.filter(({ date }) => date === item.date);
+    const dayAction = {
+      label: t("catchUp.wentAllDay"),
+      onPress: () => markClassesWithUndo(dayTargets, "went"),
+    };
+    return (
+      <View className="gap-3 pt-3">
+        {classes[index - 1]?.date !== item.date && (
+          <SectionHeader
+            title={formatDate(item.date)}
+            action={dayTargets.length > 1 ? dayAction : undefined}
+          />
+        )}
+        {subject && <ClassCard occurrence={item} subject={subject} isMarkable />}
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      title={t("catchUp.title")}
+      footer={
+        isComplete ? (
+          <Button label={t("common:actions.done")} onPress={() => navigation.goBack()} />
+        ) : (
+          <Button
+            icon="check-all"
+            label={t("catchUp.markRest")}
+            onPress={() => showMenu({ title, items: listMarkAllMenuItems(unmarkedTargets) })}
+          />
+        )
+      }
+    >
+      <FlashList
+        data={classes}
+        keyExtractor={({ id }) => id}
+        renderItem={renderClass}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+        ListHeaderComponent={
+          <HeroCard className="gap-1">
+            <Text
+              variant="title"
+              color={isComplete ? "hero-success" : "on-hero"}
+              aria-live="polite"
+            >
+              {title}
+            </Text>
+            <Text variant="small" color="on-hero-muted">
+              {t("catchUp.message")}
+            </Text>
+          </HeroCard>
+        }
+      />
+    </Screen>
+  );
+}

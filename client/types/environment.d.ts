@@ -1,0 +1,9 @@
+// Expo declares every other environment variable as `any`.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_FIREBASE_API_KEY?: string;
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID?: string;
+    EXPO_PUBLIC_FIREBASE_APP_ID?: string;
+    EXPO_PUBLIC_FUNCTIONS_URL?: string;
+  }
+}
