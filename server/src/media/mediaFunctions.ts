@@ -1,1 +1,1 @@
-export {};
+export { handleMediaRequest } from "./handleMediaRequest";

@@ -1,3 +1,5 @@
 import type { ScheduledJob } from "../api/handlerTypes";
+import { purgeExpiredMedia } from "./removeMedia";
+import { purgeExpiredUploadQuotas } from "./uploadQuotas";
 
-export const mediaJobs: ScheduledJob[] = [];
+export const mediaJobs: ScheduledJob[] = [purgeExpiredMedia, purgeExpiredUploadQuotas];

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useTheme } from "../../providers/ThemeProvider";
 import { getColorIndex } from "../../theme/theme";
+import { RemoteImage } from "../media/RemoteImage";
 import { Text } from "../text/Text";
 
 interface AvatarProps {
@@ -14,8 +15,8 @@ function getInitials(name: string): string {
   return words.map(([firstCharacter = ""]) => firstCharacter.toUpperCase()).join("");
 }
 
-/** Decorative: the name is shown or labelled beside it. */
-export function Avatar({ name, size = 40 }: AvatarProps) {
+/** Decorative: the name is shown or labelled beside it. Initials show until a photo loads. */
+export function Avatar({ name, photoUrl, size = 40 }: AvatarProps) {
   const { soft, strong } = useTheme().getSubjectColors(getColorIndex(name));
   return (
     <View
@@ -31,6 +32,7 @@ export function Avatar({ name, size = 40 }: AvatarProps) {
       >
         {getInitials(name)}
       </Text>
+      {photoUrl ? <RemoteImage mediaUrl={photoUrl} /> : null}
     </View>
   );
 }

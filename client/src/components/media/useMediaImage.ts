@@ -1,0 +1,60 @@
+import type { ImageProps } from "expo-image";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useStore } from "zustand";
+import { useIsConnected } from "../../hooks/useIsConnected";
+import type { MediaSource } from "../../interfaces/MediaStore";
+import { useSession } from "../../providers/SessionProvider";
+import { resolveMediaSource } from "../../services/media/localAttachments";
+
+export type ImageStatus = "loading" | "loaded" | "failed";
+
+interface LoadState {
+  mediaUrl: string;
+  status: ImageStatus;
+  source: MediaSource | null;
+}
+
+const FADE_DURATION_MS = 150;
+
+/** Returns the props of an expo-image `Image`. A failed load is repeated on reconnecting. */
+export function useMediaImage(mediaUrl: string) {
+  const session = useSession();
+  const hasToken = useStore(session.state, (state) => state.authStatus === "valid");
+  const canDownload = useIsConnected() && hasToken;
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [state, setState] = useState<LoadState | null>(null);
+  // A recycled list cell still holds the state of its previous URL.
+  const { status, source }: LoadState =
+    state?.mediaUrl === mediaUrl ? state : { mediaUrl, status: "loading", source: null };
+
+  useEffect(() => {
+    let isCurrent = true;
+    resolveMediaSource(session, mediaUrl).then(
+      (source) => isCurrent && setState({ mediaUrl, status: "loading", source }),
+      () => isCurrent && setState({ mediaUrl, status: "failed", source: null }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [session, mediaUrl, attemptCount]);
+
+  function retryLoad() {
+    setState(null);
+    setAttemptCount(attemptCount + 1);
+  }
+
+  const retryFailedLoad = useEffectEvent(() => status === "failed" && retryLoad());
+  useEffect(() => {
+    if (canDownload) retryFailedLoad();
+  }, [canDownload]);
+
+  const imageProps = {
+    source,
+    recyclingKey: mediaUrl,
+    cachePolicy: "memory-disk",
+    transition: FADE_DURATION_MS,
+    onLoad: () => setState({ mediaUrl, status: "loaded", source }),
+    onError: () => setState({ mediaUrl, status: "failed", source: null }),
+  } satisfies ImageProps;
+  return { status, imageProps, retryLoad };
+}

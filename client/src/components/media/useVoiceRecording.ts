@@ -1,0 +1,72 @@
+import { SECOND_MS } from "@quadmate/common/dates/durations";
+import { MAX_VOICE_NOTE_MS } from "@quadmate/common/media/mediaLimits";
+import { encodeWaveform, toAudioLevel } from "@quadmate/common/media/waveform";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import type { VoiceNote } from "../../interfaces/MediaServices";
+import { useSession } from "../../providers/SessionProvider";
+import { getVoicePlayback } from "../../services/media/VoicePlayback";
+
+const METER_INTERVAL_MS = 100;
+/** Android fails to finish a file that has no audio frames yet. */
+const MIN_VOICE_NOTE_MS = SECOND_MS;
+
+/** Records from mounting until `finishRecording`, the length limit, or the screen losing focus. */
+export function useVoiceRecording(onError: (error: unknown) => void) {
+  const session = useSession();
+  const { useMicrophone, mediaFileSystem } = session.services;
+  const microphone = useMicrophone();
+  const isFocused = useIsFocused();
+  const [phase, setPhase] = useState<"starting" | "recording" | "stopped">("starting");
+  const [durationMs, setDurationMs] = useState(0);
+  const [levels, setLevels] = useState<number[]>([]);
+  const finishedNote = useRef<Promise<VoiceNote> | null>(null);
+  const reportError = useEffectEvent(onError);
+
+  function finishRecording(): Promise<VoiceNote> {
+    setPhase("stopped");
+    finishedNote.current ??= microphone
+      .stopRecording()
+      .then((file) => ({ file, durationMs, waveform: encodeWaveform(levels) }));
+    return finishedNote.current;
+  }
+
+  /** A recording that is still running is discarded by unmounting. */
+  async function discardRecording(): Promise<void> {
+    const note = await finishedNote.current;
+    if (note) mediaFileSystem.discardTemporaryFile(note.file.uri);
+  }
+
+  useEffect(() => {
+    getVoicePlayback(session).stop();
+    microphone.startRecording().then(
+      () => setPhase("recording"),
+      (error: unknown) => reportError(error),
+    );
+  }, [microphone, session]);
+
+  const sampleMeter = useEffectEvent(() => {
+    if (!isFocused || durationMs === MAX_VOICE_NOTE_MS) {
+      finishRecording().catch(onError);
+      return;
+    }
+    const reading = microphone.readMeter();
+    setDurationMs(Math.min(Math.round(reading.durationMs), MAX_VOICE_NOTE_MS));
+    setLevels([...levels, toAudioLevel(reading.decibels)]);
+  });
+
+  useEffect(() => {
+    if (phase !== "recording") return;
+    const timer = setInterval(() => sampleMeter(), METER_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [phase]);
+
+  return {
+    isStopped: phase === "stopped",
+    canFinish: durationMs >= MIN_VOICE_NOTE_MS,
+    durationMs,
+    levels,
+    finishRecording,
+    discardRecording,
+  };
+}

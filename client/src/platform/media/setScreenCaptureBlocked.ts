@@ -1,0 +1,5 @@
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from "expo-screen-capture";
+
+export function setScreenCaptureBlocked(isBlocked: boolean): Promise<void> {
+  return isBlocked ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+}

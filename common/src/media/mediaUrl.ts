@@ -1,0 +1,18 @@
+import { z } from "zod";
+import { idSchema } from "../validation/fieldSchemas";
+
+const URL_PREFIX = "media/";
+
+export function toMediaUrl(mediaId: string): string {
+  return URL_PREFIX + mediaId;
+}
+
+export function getMediaId(mediaUrl: string): string {
+  return mediaUrl.slice(URL_PREFIX.length);
+}
+
+/** Relative, so that no document can point a phone and its ID token at another host. */
+export const mediaUrlSchema = z
+  .string()
+  .startsWith(URL_PREFIX)
+  .refine((mediaUrl) => idSchema.safeParse(getMediaId(mediaUrl)).success);

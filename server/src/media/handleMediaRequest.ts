@@ -1,0 +1,80 @@
+import { ApiError } from "@quadmate/common/api/ApiError";
+import type { Response } from "express";
+import { onRequest, type Request } from "firebase-functions/https";
+import { authorizeUser, type AccessLevel } from "../api/accessGuards";
+import type { UserContext } from "../api/handlerTypes";
+import { canDownload } from "./mediaAccess";
+import { findMediaFile } from "./mediaFiles";
+import { parseMediaId, parseUpload, verifyCallerId } from "./parseMediaRequest";
+import { removeMediaFile } from "./removeMedia";
+import { sendBlob } from "./sendBlob";
+import { storeUpload } from "./storeUpload";
+
+/** A request holds a few copies of a file of up to 8 MB, on an instance of 512 MiB. */
+const MAX_CONCURRENT_REQUESTS = 16;
+
+const FORBIDDEN_STATUS = 403;
+const STATUSES_BY_REASON: Record<string, number> = {
+  invalidRequest: 400,
+  unauthenticated: 401,
+  notFound: 404,
+  mediaTooLarge: 413,
+  mediaUnsupported: 415,
+  uploadQuotaExceeded: 429,
+};
+
+async function authorizeCaller(request: Request, accessLevel: AccessLevel): Promise<UserContext> {
+  const now = Date.now();
+  return { now, user: await authorizeUser(await verifyCallerId(request), accessLevel, now) };
+}
+
+/** A file that the caller may not read is indistinguishable from a missing one. */
+async function handleDownload(request: Request, response: Response): Promise<void> {
+  const context = await authorizeCaller(request, "member");
+  const file = await findMediaFile(parseMediaId(request));
+  if (!file || !(await canDownload(file, context))) throw new ApiError("notFound", "not found");
+  await sendBlob(request, response, file);
+}
+
+async function handleUpload(request: Request, response: Response): Promise<void> {
+  const context = await authorizeCaller(request, "active");
+  await storeUpload(parseUpload(request), context);
+  response.status(204).end();
+}
+
+async function handleRemoval(request: Request, response: Response): Promise<void> {
+  const { user } = await authorizeCaller(request, "member");
+  const file = await findMediaFile(parseMediaId(request));
+  if (file?.ownerId === user.id && file.audience.kind !== "evidence") await removeMediaFile(file);
+  response.status(204).end();
+}
+
+function routeRequest(request: Request, response: Response): Promise<void> {
+  switch (request.method) {
+    case "GET":
+    case "HEAD":
+      return handleDownload(request, response);
+    case "PUT":
+      return handleUpload(request, response);
+    case "DELETE":
+      return handleRemoval(request, response);
+    default:
+      throw new ApiError("invalidRequest", `method ${request.method} is not supported`);
+  }
+}
+
+export const handleMediaRequest = onRequest(
+  { concurrency: MAX_CONCURRENT_REQUESTS },
+  async (request, response) => {
+    try {
+      await routeRequest(request, response);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const { reason, message, params } = error;
+      response
+        .status(STATUSES_BY_REASON[reason] ?? FORBIDDEN_STATUS)
+        .set("Cache-Control", "no-store")
+        .json({ message, details: { reason, params } });
+    }
+  },
+);
