@@ -12,6 +12,8 @@ export interface PushScript {
   promptResult?: NotificationPermission;
   /** Null makes `register` reject, as in Expo Go on Android. */
   token?: string | null;
+  /** The response that launched the app. */
+  launchResponse?: NotificationResponse;
 }
 
 /** Records calls and emits scripted messages and responses. */
@@ -21,6 +23,7 @@ export class FakePushService implements PushService {
   permission: NotificationPermission;
   promptResult: NotificationPermission;
   token: string | null;
+  private launchResponse: NotificationResponse | null;
   private readonly messageHandlers = new Set<(message: PushMessage) => void>();
   private readonly responseHandlers = new Set<(response: NotificationResponse) => void>();
 
@@ -29,6 +32,7 @@ export class FakePushService implements PushService {
     this.permission = permission;
     this.promptResult = promptResult;
     this.token = token;
+    this.launchResponse = script.launchResponse ?? null;
   }
 
   emitMessage(message: PushMessage): void {
@@ -45,6 +49,11 @@ export class FakePushService implements PushService {
     return Promise.resolve(this.token);
   }
 
+  unregister(): Promise<void> {
+    this.calls.push("unregister");
+    return Promise.resolve();
+  }
+
   onMessage(handler: (message: PushMessage) => void): () => void {
     this.calls.push("onMessage");
     this.messageHandlers.add(handler);
@@ -54,6 +63,8 @@ export class FakePushService implements PushService {
   onResponse(handler: (response: NotificationResponse) => void): () => void {
     this.calls.push("onResponse");
     this.responseHandlers.add(handler);
+    if (this.launchResponse) handler(this.launchResponse);
+    this.launchResponse = null;
     return () => void this.responseHandlers.delete(handler);
   }
 

@@ -25,6 +25,8 @@ export interface NotificationResponse {
 export interface PushService {
   /** Resolves to this device's APNs or FCM token. Rejects if the system issues none. */
   register(): Promise<string>;
+  /** Invalidates the token. */
+  unregister(): Promise<void>;
   /** Reports remote messages that arrive in the foreground, where the system shows no banner. */
   onMessage(handler: (message: PushMessage) => void): () => void;
   /** Reports each response once, including the one that launched the app. */

@@ -14,9 +14,12 @@ import {
   configureNotifications,
 } from "./configureNotifications";
 
-function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (status.granted) return "granted";
-  return status.canAskAgain ? "requestable" : "blocked";
+function toPermission(
+  response: Notifications.NotificationPermissionsStatus,
+): NotificationPermission {
+  if (response.status === Notifications.PermissionStatus.GRANTED) return "granted";
+  // Android can report `granted` while the app's notifications are switched off in its settings.
+  return response.canAskAgain && !response.granted ? "requestable" : "blocked";
 }
 
 function isRemote({ request: { trigger } }: Notifications.Notification): boolean {
@@ -46,6 +49,10 @@ export class ExpoPushService implements PushService {
   async register(): Promise<string> {
     const token = await Notifications.getDevicePushTokenAsync();
     return String(token.data);
+  }
+
+  unregister(): Promise<void> {
+    return Notifications.unregisterForNotificationsAsync();
   }
 
   onMessage(handler: (message: PushMessage) => void): () => void {

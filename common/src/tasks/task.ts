@@ -11,3 +11,7 @@ export const taskSchema = z.object({
   done: z.boolean(),
 });
 export type Task = z.infer<typeof taskSchema>;
+
+export function hasUpcomingReminder(task: Task, now: number): boolean {
+  return !task.done && task.remindAt !== null && task.remindAt > now;
+}

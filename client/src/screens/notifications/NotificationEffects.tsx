@@ -1,3 +1,11 @@
+import { InAppReminder } from "./InAppReminder";
+import { useNotificationResponses } from "./useNotificationResponses";
+import { useNotificationScheduling } from "./useNotificationScheduling";
+import { usePushTokenRegistration } from "./usePushTokenRegistration";
+
 export function NotificationEffects() {
-  return null;
+  useNotificationScheduling();
+  useNotificationResponses();
+  usePushTokenRegistration();
+  return <InAppReminder />;
 }

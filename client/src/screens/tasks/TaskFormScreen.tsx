@@ -1,0 +1,111 @@
+import type { Task } from "@quadmate/common/tasks/task";
+import { taskSchema } from "@quadmate/common/tasks/task";
+import { createTaskDraft, toTaskDraft, type TaskDraft } from "@quadmate/common/tasks/taskDraft";
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/buttons/Button";
+import { IconButton } from "../../components/buttons/IconButton";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { SegmentedControl } from "../../components/inputs/SegmentedControl";
+import { TextField } from "../../components/inputs/TextField";
+import { Screen } from "../../components/layout/Screen";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { ListCard } from "../../components/lists/ListCard";
+import { CheckRow } from "../../components/lists/SelectionRows";
+import { useSession } from "../../providers/SessionProvider";
+import type { ScreenProps } from "../../routes/routeParams";
+import { DueFields } from "./DueFields";
+import { ReminderFields } from "./ReminderFields";
+import { SubjectField } from "./SubjectField";
+import { useTaskActions } from "./useTaskActions";
+import { useTaskForm } from "./useTaskForm";
+
+export function TaskFormScreen({ route, navigation }: ScreenProps<"TaskForm">) {
+  const { t } = useTranslation(["tasks", "common"]);
+  const { records } = useSession();
+  const { taskId, subjectId = null, type = "assignment" } = route.params ?? {};
+  // A snapshot, so that a sync or a deletion does not replace the form while it is open.
+  const [savedTask] = useState(() => (taskId ? records.getRecord("tasks", taskId) : undefined));
+
+  if (savedTask) return <TaskForm initialDraft={toTaskDraft(savedTask)} savedTask={savedTask} />;
+  if (!taskId)
+    return <TaskForm initialDraft={{ ...createTaskDraft(Date.now()), subjectId, type }} />;
+  return (
+    <Screen isModal>
+      <ScrollContent>
+        <EmptyState
+          icon="flag-off-outline"
+          title={t("missing.title")}
+          message={t("missing.message")}
+        >
+          <Button
+            variant="secondary"
+            label={t("common:actions.back")}
+            onPress={() => navigation.goBack()}
+          />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function TaskForm({ initialDraft, savedTask }: { initialDraft: TaskDraft; savedTask?: Task }) {
+  const { t } = useTranslation("tasks");
+  const { deleteTask } = useTaskActions();
+  const { form, submitForm, leaveForm } = useTaskForm(initialDraft, savedTask);
+  const { field: typeField } = useController({ control: form.control, name: "type" });
+  const { field: doneField } = useController({ control: form.control, name: "done" });
+
+  return (
+    <Screen
+      isModal
+      title={t(savedTask ? "form.editTitle" : "add")}
+      actions={
+        savedTask && (
+          <IconButton
+            icon="trash-can-outline"
+            color="danger"
+            label={t("menu.delete")}
+            onPress={() => {
+              deleteTask(savedTask);
+              leaveForm();
+            }}
+          />
+        )
+      }
+      footer={<Button label={t("form.save")} onPress={submitForm} />}
+    >
+      <ScrollContent>
+        <SegmentedControl
+          options={taskSchema.shape.type.options.map((value) => ({
+            value,
+            label: t(`types.${value}`),
+          }))}
+          value={typeField.value}
+          onChange={typeField.onChange}
+        />
+        <TextField
+          control={form.control}
+          name="title"
+          label={t("form.title")}
+          placeholder={t(`form.titlePlaceholders.${typeField.value}`)}
+          autoFocus={!savedTask}
+          returnKeyType="done"
+        />
+        <SubjectField control={form.control} />
+        <DueFields form={form} />
+        <ReminderFields form={form} />
+        {savedTask && (
+          <ListCard>
+            <CheckRow
+              title={t("menu.markDone")}
+              isChecked={doneField.value}
+              onChange={doneField.onChange}
+            />
+          </ListCard>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
