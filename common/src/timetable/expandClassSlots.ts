@@ -6,7 +6,7 @@ import {
   type DateRange,
   type LocalDate,
 } from "../dates/localDate";
-import type { ClassSlot, Holiday } from "./timetableRecords";
+import type { ClassSlot, Holiday, SlotPattern } from "./timetableRecords";
 
 /** One dated meeting of a slot. */
 export interface ClassOccurrence {
@@ -16,8 +16,12 @@ export interface ClassOccurrence {
   slot: ClassSlot;
 }
 
+export function createOccurrence(slot: ClassSlot, date: LocalDate): ClassOccurrence {
+  return { id: getMarkId(slot.seriesId, date), date, slot };
+}
+
 /** Lists the dates within `range` on which `slot` meets, ignoring holidays. */
-export function listSlotDates(slot: ClassSlot, range: DateRange): LocalDate[] {
+export function listSlotDates(slot: SlotPattern, range: DateRange): LocalDate[] {
   if (slot.termEnd < range.startDate || slot.termStart > range.endDate) return [];
 
   const intervalDays = slot.intervalWeeks * 7;
@@ -41,13 +45,17 @@ export function expandClassSlots(
   range: DateRange,
 ): ClassOccurrence[] {
   const holidayDates = new Set(holidays.map((holiday) => holiday.date));
-  return slots
-    .flatMap((slot) =>
-      listSlotDates(slot, range)
-        .filter((date) => !holidayDates.has(date))
-        .map((date) => ({ id: getMarkId(slot.seriesId, date), date, slot })),
-    )
-    .sort(compareOccurrences);
+  const occurrencesById = new Map<string, ClassOccurrence>();
+  for (const slot of slots) {
+    for (const date of listSlotDates(slot, range)) {
+      const occurrence = createOccurrence(slot, date);
+      // Edits from two devices can leave a series with two slots on a date. The later one applies.
+      const otherSlot = occurrencesById.get(occurrence.id)?.slot;
+      const isSuperseded = otherSlot !== undefined && otherSlot.termStart > slot.termStart;
+      if (!isSuperseded && !holidayDates.has(date)) occurrencesById.set(occurrence.id, occurrence);
+    }
+  }
+  return [...occurrencesById.values()].sort(compareOccurrences);
 }
 
 function compareOccurrences(left: ClassOccurrence, right: ClassOccurrence): number {

@@ -9,8 +9,12 @@ import {
 export const DEFAULT_TARGET_PCT = 75;
 export const SUBJECT_COLOR_COUNT = 8;
 export const MAX_INITIAL_COUNT = 999;
+export const MAX_ATTENDANCE_WEIGHT = 8;
+export const MAX_CODE_LENGTH = 24;
+export const MAX_SECTION_LENGTH = 16;
+export const MAX_ROOM_LENGTH = 120;
 
-export const attendanceWeightSchema = z.int().min(1).max(8);
+export const attendanceWeightSchema = z.int().min(1).max(MAX_ATTENDANCE_WEIGHT);
 
 export const termSchema = z.object({
   id: idSchema,
@@ -25,8 +29,8 @@ export const subjectSchema = z.object({
   id: idSchema,
   termId: idSchema,
   name: createTextSchema(120),
-  code: createTextSchema(24).nullable(),
-  section: createTextSchema(16).nullable(),
+  code: createTextSchema(MAX_CODE_LENGTH).nullable(),
+  section: createTextSchema(MAX_SECTION_LENGTH).nullable(),
   targetPct: z.int().min(1).max(100),
   colorIndex: z.int().min(0).lt(SUBJECT_COLOR_COUNT),
   iconName: createTextSchema(40),
@@ -48,7 +52,7 @@ export const classSlotSchema = z.object({
   weekday: z.int().min(0).max(6),
   start: localTimeSchema,
   end: localTimeSchema,
-  room: createTextSchema(120).nullable(),
+  room: createTextSchema(MAX_ROOM_LENGTH).nullable(),
   termStart: localDateSchema,
   termEnd: localDateSchema,
   intervalWeeks: z.int().min(1).max(4),
@@ -56,6 +60,7 @@ export const classSlotSchema = z.object({
   attendanceWeight: attendanceWeightSchema,
 });
 export type ClassSlot = z.infer<typeof classSlotSchema>;
+export type SlotPattern = Omit<ClassSlot, "id" | "seriesId" | "subjectId">;
 
 /** One day without classes. Its id is its date. */
 export const holidaySchema = z.object({

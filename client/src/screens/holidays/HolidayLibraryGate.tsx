@@ -1,0 +1,33 @@
+import type * as publicHolidays from "@quadmate/common/holidays/publicHolidays";
+import { useEffect, useState, type ReactNode } from "react";
+import { useErrorBoundary } from "react-error-boundary";
+import { ListSkeleton } from "../../components/feedback/Skeleton";
+import { Screen } from "../../components/layout/Screen";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+
+export type HolidayLibrary = typeof publicHolidays;
+
+interface HolidayLibraryGateProps {
+  /** Shown above the skeleton. */
+  title: string;
+  children: (library: HolidayLibrary) => ReactNode;
+}
+
+/** Loads date-holidays on first use, which keeps it off the start-up path. */
+export function HolidayLibraryGate({ title, children }: HolidayLibraryGateProps) {
+  const [library, setLibrary] = useState<HolidayLibrary | null>(null);
+  const { showBoundary } = useErrorBoundary();
+
+  useEffect(() => {
+    import("@quadmate/common/holidays/publicHolidays").then(setLibrary, showBoundary);
+  }, [showBoundary]);
+
+  if (library) return children(library);
+  return (
+    <Screen title={title}>
+      <ScrollContent>
+        <ListSkeleton />
+      </ScrollContent>
+    </Screen>
+  );
+}

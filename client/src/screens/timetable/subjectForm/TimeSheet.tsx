@@ -1,0 +1,54 @@
+import { clampDate } from "@quadmate/common/dates/dateRanges";
+import type { DateRange } from "@quadmate/common/dates/localDate";
+import type { ClassDetails } from "@quadmate/common/timetable/classTime";
+import type { SubjectTime } from "@quadmate/common/timetable/subjectTimes";
+import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../../components/buttons/Button";
+import { Sheet } from "../../../components/sheets/Sheet";
+import { useToday } from "../../../hooks/useNow";
+import { useSchemaForm } from "../../../hooks/useSchemaForm";
+import { weeklyTimeSchema } from "../fields/classFormSchemas";
+import { WeeklyTimeFields } from "../fields/WeeklyTimeFields";
+
+/** A time whose weekday may not have been chosen yet. */
+export type DraftTime = Omit<SubjectTime, "weekday"> & { weekday: number | null };
+
+interface TimeSheetProps {
+  time: DraftTime;
+  term: DateRange;
+  otherClasses: readonly ClassDetails[];
+  /** Gets one time for each chosen weekday. */
+  onSave: (times: SubjectTime[]) => void;
+  onClose: () => void;
+}
+
+export function TimeSheet({ time, term, otherClasses, onSave, onClose }: TimeSheetProps) {
+  const { t } = useTranslation(["timetable", "common"]);
+  const today = useToday();
+  const { seriesId, weekday: initialWeekday, ...initialValues } = time;
+  const form = useSchemaForm(weeklyTimeSchema, {
+    ...initialValues,
+    room: time.room ?? "",
+    weekdays: initialWeekday === null ? [] : [initialWeekday],
+  });
+
+  const submitForm = form.handleSubmit(({ weekdays, ...values }) => {
+    onSave(weekdays.map((weekday) => ({ ...values, weekday, seriesId })));
+    onClose();
+  });
+
+  return (
+    <Sheet title={t("subjectForm.timeTitle")} isDraggable={false} onClose={onClose}>
+      <FormProvider {...form}>
+        <WeeklyTimeFields
+          term={term}
+          fromDate={clampDate(today, term)}
+          otherClasses={otherClasses}
+          allowsMultipleDays={seriesId === null}
+        />
+      </FormProvider>
+      <Button label={t("common:actions.done")} onPress={submitForm} />
+    </Sheet>
+  );
+}

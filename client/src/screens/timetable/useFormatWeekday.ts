@@ -1,0 +1,10 @@
+import { getNextWeekdayDate } from "@quadmate/common/dates/localDate";
+import { useLocale } from "../../providers/LocaleProvider";
+import { REFERENCE_DATE } from "../../services/locale/createDateFormatter";
+
+export function useFormatWeekday() {
+  const { formatDate } = useLocale();
+  return function formatWeekday(weekday: number, style: "weekday" | "shortWeekday" = "weekday") {
+    return formatDate(getNextWeekdayDate(REFERENCE_DATE, weekday), style);
+  };
+}
