@@ -1,3 +1,7 @@
+import { useConversationSummaries } from "./useConversationSummaries";
+
+/** Muted conversations do not count. */
 export function useUnreadConversationCount(): number {
-  return 0;
+  const summaries = useConversationSummaries() ?? [];
+  return summaries.filter(({ isUnread, isMuted }) => isUnread && !isMuted).length;
 }

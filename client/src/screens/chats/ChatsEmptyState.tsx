@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { Button } from "../../components/buttons/Button";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { ErrorState } from "../../components/feedback/ErrorState";
+import { ListSkeleton } from "../../components/feedback/Skeleton";
+import type { IconName } from "../../components/icons/Icon";
+import { useIsConnected } from "../../hooks/useIsConnected";
+import { useSession } from "../../providers/SessionProvider";
+import { getChatStore } from "../../services/chats/chatStore";
+import type { ConversationFilter } from "./conversationFilters";
+import { OfflineState } from "./OfflineState";
+
+const FILTER_ICONS: Record<ConversationFilter, IconName> = {
+  all: "forum-outline",
+  lecture: "school-outline",
+  group: "account-group-outline",
+  unread: "check-all",
+};
+
+/** Why the list has no rows: it failed, is loading, or has nothing under `filter`. */
+export function ChatsEmptyState({ filter }: { filter: ConversationFilter }) {
+  const { t } = useTranslation("chats");
+  const navigation = useNavigation();
+  const isConnected = useIsConnected();
+  const { conversations, error, retry } = useStore(getChatStore(useSession()));
+
+  if (error) return <ErrorState error={error} onRetry={retry} />;
+  if (!conversations) return isConnected ? <ListSkeleton rowCount={6} /> : <OfflineState />;
+  return (
+    <EmptyState
+      icon={FILTER_ICONS[filter]}
+      tone={filter === "unread" ? "success" : "accent"}
+      title={t(`list.empty.${filter}.title`)}
+      message={t(`list.empty.${filter}.message`)}
+    >
+      {filter === "all" && (
+        <Button label={t("list.startChat")} onPress={() => navigation.navigate("NewChat")} />
+      )}
+      {filter === "group" && (
+        <Button label={t("group.new")} onPress={() => navigation.navigate("NewGroupChat")} />
+      )}
+      {(filter === "all" || filter === "lecture") && (
+        <Button
+          variant="secondary"
+          label={t("list.openTimetable")}
+          onPress={() =>
+            navigation.navigate("Tabs", { screen: "Academics", params: { pane: "timetable" } })
+          }
+        />
+      )}
+    </EmptyState>
+  );
+}

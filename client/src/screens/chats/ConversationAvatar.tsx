@@ -1,0 +1,15 @@
+import { Avatar } from "../../components/avatars/Avatar";
+import { SubjectIcon } from "../../components/icons/SubjectIcon";
+import type { ConversationAppearance } from "./useConversationAppearances";
+
+export function ConversationAvatar({
+  appearance,
+  size,
+}: {
+  appearance: ConversationAppearance;
+  size: number;
+}) {
+  const { title, photoUrl, subject } = appearance;
+  if (subject) return <SubjectIcon subject={subject} size={size} />;
+  return <Avatar name={title} photoUrl={photoUrl} size={size} />;
+}

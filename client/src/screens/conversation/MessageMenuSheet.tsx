@@ -1,0 +1,111 @@
+import { isPeerDeleted, type Conversation } from "@quadmate/common/chats/conversation";
+import type { ReactionEmoji } from "@quadmate/common/chats/message";
+import { useTranslation } from "react-i18next";
+import { MenuSheet, type MenuItem } from "../../components/sheets/MenuSheet";
+import { useIsSuspended } from "../../hooks/useIsSuspended";
+import { useProfile } from "../../hooks/useProfiles";
+import { useSafetyActions } from "../../hooks/useSafetyActions";
+import { playSelectionHaptic } from "../../platform/haptics";
+import { useDialogs } from "../../providers/DialogProvider";
+import { useSession } from "../../providers/SessionProvider";
+import { isDelivered, type MessageRowData } from "../../services/chats/buildMessageRows";
+import { updateDraft } from "../../services/chats/drafts";
+import { sendDeletion, sendReaction } from "../../services/chats/sendMessages";
+import { splitLinks } from "../../services/chats/splitLinks";
+import { copyText } from "../chats/copyText";
+import { describeMessage } from "../chats/describeMessage";
+import { openLink } from "./openLink";
+import { ReactionPicker } from "./ReactionPicker";
+
+interface MessageMenuSheetProps {
+  conversation: Conversation;
+  row: MessageRowData;
+  onShowDetails: () => void;
+  onClose: () => void;
+}
+
+export function MessageMenuSheet({
+  conversation,
+  row,
+  onShowDetails,
+  onClose,
+}: MessageMenuSheetProps) {
+  const { id: messageId, senderId, body, reactions } = row.message;
+  const { t } = useTranslation(["chats", "common"]);
+  const session = useSession();
+  const { confirmAction } = useDialogs();
+  const { createSafetyMenuItems } = useSafetyActions();
+  const { displayName } = useProfile(senderId);
+  const canRespond = !useIsSuspended() && !isPeerDeleted(conversation) && isDelivered(row);
+  const key = { conversationId: conversation.id, messageId };
+  const firstUrl = splitLinks(body ?? "").find(({ url }) => url !== null)?.url ?? null;
+
+  function changeReaction(emoji: ReactionEmoji | null) {
+    playSelectionHaptic();
+    sendReaction(session, key, emoji);
+    onClose();
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: t("messageMenu.deleteTitle"),
+      message: t("messageMenu.deleteMessage"),
+      confirmLabel: t("common:actions.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) sendDeletion(session, key);
+  }
+
+  function listDestructiveItems(): MenuItem[] {
+    if (senderId === null) return [];
+    if (senderId !== session.userId) {
+      return createSafetyMenuItems({ type: "message", ...key }, { id: senderId, displayName });
+    }
+    const action = isDelivered(row)
+      ? { label: t("messageMenu.delete"), onPress: confirmDeletion }
+      : {
+          label: t("messageMenu.cancelSending"),
+          onPress: () => session.outbox.discardItem(messageId),
+        };
+    return [{ ...action, icon: "trash-can-outline", isDestructive: true }];
+  }
+
+  return (
+    <MenuSheet
+      title={describeMessage(row.message)}
+      onClose={onClose}
+      header={
+        canRespond && (
+          <ReactionPicker
+            selectedEmoji={reactions.find(({ userId }) => userId === session.userId)?.emoji}
+            onChange={changeReaction}
+          />
+        )
+      }
+      items={[
+        canRespond && {
+          label: t("messageMenu.reply"),
+          icon: "reply-outline",
+          onPress: () => updateDraft(session, conversation.id, { replyToId: messageId }),
+        },
+        body !== null && {
+          label: t("messageMenu.copy"),
+          icon: "content-copy",
+          onPress: () => copyText(body),
+        },
+        firstUrl !== null && {
+          label: t("messageMenu.openLink"),
+          icon: "open-in-new",
+          onPress: () => openLink(firstUrl),
+        },
+        isDelivered(row) &&
+          senderId === session.userId && {
+            label: t("messageMenu.details"),
+            icon: "check-all",
+            onPress: onShowDetails,
+          },
+        ...listDestructiveItems(),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { MAX_MESSAGE_LENGTH } from "@quadmate/common/chats/message";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { z } from "zod";
+import { Button } from "../../components/buttons/Button";
+import { TextField } from "../../components/inputs/TextField";
+import { ListCard } from "../../components/lists/ListCard";
+import { SwitchRow } from "../../components/lists/SelectionRows";
+import { PhotoPreview } from "../../components/media/PhotoPreview";
+import { Sheet } from "../../components/sheets/Sheet";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import type { LocalImage } from "../../interfaces/MediaServices";
+import type { ComposedContent } from "../../services/chats/sendMessages";
+import { KIND_ICONS } from "../chats/describeMessage";
+
+/** The height that the sheet's title and controls need beside the preview. */
+const CONTROLS_HEIGHT = 420;
+
+const formSchema = z.object({ caption: z.string().trim().max(MAX_MESSAGE_LENGTH) });
+
+export interface PickedPhoto {
+  photo: LocalImage;
+  /** The initial state of the view-once switch. */
+  isViewOnce: boolean;
+}
+
+interface SendPhotoSheetProps extends PickedPhoto {
+  onSend: (content: ComposedContent, photo: LocalImage) => void;
+  onClose: () => void;
+}
+
+export function SendPhotoSheet({ photo, onSend, onClose, ...props }: SendPhotoSheetProps) {
+  const { t } = useTranslation("chats");
+  const { height } = useWindowDimensions();
+  const [isViewOnce, setIsViewOnce] = useState(props.isViewOnce);
+  const { control, handleSubmit } = useSchemaForm(formSchema, { caption: "" });
+
+  const submitForm = handleSubmit(({ caption }) => {
+    onSend(isViewOnce ? { kind: "viewonce" } : { kind: "photo", body: caption || null }, photo);
+    onClose();
+  });
+
+  return (
+    <Sheet title={t(isViewOnce ? "kinds.viewonce" : "kinds.photo")} onClose={onClose}>
+      <PhotoPreview photo={photo} maxHeight={Math.max(120, height - CONTROLS_HEIGHT)} />
+      <ListCard>
+        <SwitchRow
+          icon={KIND_ICONS.viewonce}
+          title={t("photo.viewOnce")}
+          subtitle={isViewOnce && t("photo.viewOnceDescription")}
+          isChecked={isViewOnce}
+          onChange={setIsViewOnce}
+        />
+      </ListCard>
+      {!isViewOnce && (
+        <TextField
+          control={control}
+          name="caption"
+          label={t("photo.caption")}
+          placeholder={t("photo.captionPlaceholder")}
+        />
+      )}
+      <Button icon="send" label={t("photo.send")} onPress={submitForm} />
+    </Sheet>
+  );
+}

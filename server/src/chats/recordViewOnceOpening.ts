@@ -1,0 +1,28 @@
+import { ApiError } from "@quadmate/common/api/ApiError";
+import type { MessageKey } from "@quadmate/common/chats/message";
+import { FieldValue } from "firebase-admin/firestore";
+import type { UserContext } from "../api/handlerTypes";
+import { removeViewOnceRecipient } from "../media/viewOnceRecipients";
+import {
+  findMessage,
+  getMessageReference,
+  requireMembership,
+  toMessageUpdate,
+} from "./chatDocuments";
+
+/** The app calls this after the download and before showing the photo. Idempotent. */
+export async function recordViewOnceOpening(key: MessageKey, { user }: UserContext): Promise<void> {
+  await requireMembership(key.conversationId, user.id);
+  const message = await findMessage(key);
+  if (message?.kind !== "viewonce" || message.mediaUrl === null || message.senderId === user.id) {
+    throw new ApiError(
+      "messageUnavailable",
+      `messageId ${key.messageId} is not a view-once photo sent to the caller`,
+    );
+  }
+
+  await removeViewOnceRecipient({ mediaUrl: message.mediaUrl, recipientId: user.id });
+  await getMessageReference(key).update(
+    toMessageUpdate({ openedBy: FieldValue.arrayUnion(user.id) }),
+  );
+}
