@@ -1,5 +1,14 @@
+import { Share } from "react-native";
 import type { ImportServices } from "../interfaces/ImportServices";
+import { pickCalendarFile } from "./pickCalendarFile";
+import { QrScanner } from "./QrScanner";
 
 export function createImportServices(): ImportServices {
-  return {};
+  return {
+    QrScanner,
+    pickCalendarFile,
+    async shareText(message) {
+      await Share.share({ message });
+    },
+  };
 }

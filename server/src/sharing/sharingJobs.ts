@@ -1,3 +1,4 @@
 import type { ScheduledJob } from "../api/handlerTypes";
+import { purgeExpiredShares } from "./timetableShares";
 
-export const sharingJobs: ScheduledJob[] = [];
+export const sharingJobs: ScheduledJob[] = [purgeExpiredShares];

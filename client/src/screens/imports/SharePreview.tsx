@@ -1,0 +1,75 @@
+import type { SharedTimetable } from "@quadmate/common/sharing/sharedTimetable";
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "../../components/buttons/Button";
+import { Screen } from "../../components/layout/Screen";
+import { joinDetails } from "../../components/text/joinDetails";
+import { Text } from "../../components/text/Text";
+import { ImportSummary } from "./ImportSummary";
+import { SubjectPreviewCard } from "./SubjectPreviewCard";
+import { useApplyImport } from "./useApplyImport";
+import { useShareImport } from "./useShareImport";
+
+export function SharePreview({ shared }: { shared: SharedTimetable }) {
+  const { t } = useTranslation(["imports", "common"]);
+  const { target, subjects, selectedIds, selectIds, changes } = useShareImport(shared);
+  const applyImport = useApplyImport();
+
+  const isComplete = subjects.every(({ series }) => series.every(({ isStored }) => isStored));
+  const subjectCount = new Set(changes.classSlots?.save?.map((slot) => slot.subjectId)).size;
+  const selectedPatterns = subjects.flatMap(({ series, colorIndex }) =>
+    series
+      .filter(({ id }) => selectedIds.has(id))
+      .flatMap(({ patterns }) => patterns.map((pattern) => ({ ...pattern, colorIndex }))),
+  );
+
+  return (
+    <Screen
+      title={t("preview.title")}
+      footer={
+        <Button
+          label={t(isComplete ? "common:actions.done" : "preview.add")}
+          isDisabled={subjectCount === 0 && !isComplete}
+          onPress={() => applyImport(changes, t("preview.added", { count: subjectCount }))}
+        />
+      }
+    >
+      <FlashList
+        data={subjects}
+        contentContainerStyle={{ paddingHorizontal: 16 }}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <ImportSummary
+              sourceName={shared.term.name}
+              headline={
+                isComplete
+                  ? t("preview.nothingNew")
+                  : t("preview.subjectCount", { count: subjectCount })
+              }
+              patterns={selectedPatterns}
+              target={target}
+            />
+            <Text variant="small" color="text-muted" className="px-1.5">
+              {t(isComplete ? "preview.nothingNewHint" : "preview.hint")}
+            </Text>
+          </View>
+        }
+        renderItem={({ item }) => (
+          <View className="pb-3">
+            <SubjectPreviewCard
+              subject={item}
+              detail={joinDetails(
+                item.code,
+                item.section && t("preview.section", { section: item.section }),
+              )}
+              series={item.series}
+              selectedIds={selectedIds}
+              onSelect={selectIds}
+            />
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}

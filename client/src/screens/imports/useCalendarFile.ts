@@ -1,0 +1,43 @@
+import {
+  groupOccurrences,
+  type CalendarContents,
+} from "@quadmate/common/calendar/groupOccurrences";
+import { ApiError } from "@quadmate/common/api/ApiError";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import type { CalendarFile } from "../../interfaces/ImportServices";
+import { useLocale } from "../../providers/LocaleProvider";
+import { useServices } from "../../providers/ServicesProvider";
+import { getErrorMessage } from "../../translations/getErrorMessage";
+
+export interface LoadedCalendar {
+  fileName: string;
+  contents: CalendarContents;
+}
+
+export function useCalendarFile() {
+  const { t } = useTranslation("imports");
+  const { pickCalendarFile } = useServices();
+  const { timeZone } = useLocale();
+  const [calendar, setCalendar] = useState<LoadedCalendar>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  async function loadCalendar({ name, text }: CalendarFile): Promise<LoadedCalendar> {
+    const { parseCalendar } = await import("@quadmate/common/calendar/parseCalendar");
+    const occurrences = parseCalendar(text, timeZone);
+    if (occurrences.length === 0) throw new ApiError("calendarEmpty", "text has no occurrences");
+    return { fileName: name, contents: groupOccurrences(occurrences, t("calendar.untitled")) };
+  }
+
+  const [chooseFile, isLoading] = useAsyncAction(async () => {
+    try {
+      const file = await pickCalendarFile();
+      if (file) setCalendar(await loadCalendar(file));
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+    }
+  });
+
+  return { calendar, errorMessage, isLoading, chooseFile };
+}

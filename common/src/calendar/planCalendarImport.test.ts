@@ -1,0 +1,301 @@
+import fc from "fast-check";
+import { RecordStore } from "../../../client/src/services/records/RecordStore";
+import { AccountStorage } from "../../../client/src/services/storage/AccountStorage";
+import { MemoryStorage } from "../../../dev/fakes/MemoryStorage";
+import {
+  buildAllDayLines,
+  buildCalendar,
+  buildMeetingLines,
+  type MeetingFields,
+} from "../../../dev/fixtures/buildCalendar";
+import { buildMark, buildSlot, buildSubject, buildTerm } from "../../../dev/fixtures/buildRecords";
+import { addDaysToDate, toInstant } from "../dates/localDate";
+import { hasChanges } from "../imports/importChanges";
+import { createImportedTerm, resolveImportTarget } from "../imports/importTarget";
+import { expandClassSlots } from "../timetable/expandClassSlots";
+import { findActiveTerm } from "../timetable/findActiveTerm";
+import type { CalendarSelection, CalendarTarget } from "./calendarSelection";
+import { groupOccurrences, listPatterns, type CalendarContents } from "./groupOccurrences";
+import { parseCalendar } from "./parseCalendar";
+import { planCalendarImport } from "./planCalendarImport";
+import { suggestSelection } from "./suggestSelection";
+
+const TODAY = "2027-01-20";
+const MONDAYS = ["2027-01-04", "2027-01-11", "2027-01-18", "2027-01-25"];
+
+let records: RecordStore;
+
+async function resetRecords() {
+  records = await RecordStore.load(new AccountStorage(new MemoryStorage(), "user-1"));
+}
+
+beforeEach(resetRecords);
+
+function importEvents(
+  events: string[][],
+  choose?: (contents: CalendarContents) => Partial<CalendarSelection>,
+) {
+  const contents = groupOccurrences(
+    parseCalendar(buildCalendar(events), "Europe/Paris"),
+    "Untitled",
+  );
+  const timetable = {
+    term: findActiveTerm(records.listRecords("terms")),
+    subjects: records.listRecords("subjects"),
+    slots: records.listRecords("classSlots"),
+  };
+  const target: CalendarTarget = {
+    ...resolveImportTarget(timetable, listPatterns(contents.classGroups), TODAY),
+    today: TODAY,
+    marks: records.listRecords("attendanceMarks"),
+    tasks: records.listRecords("tasks"),
+    holidays: records.listRecords("holidays"),
+    settings: records.listRecords("settings"),
+    isDeleted: (name, id) => records.isDeleted(name, id),
+  };
+  const selection = { ...suggestSelection(contents, target), ...choose?.(contents) };
+  const changes = planCalendarImport(contents, selection, target, (range) =>
+    createImportedTerm(buildTerm(range)),
+  );
+  records.applyChanges(changes);
+  return changes;
+}
+
+function buildClasses(dates: string[], fields: Partial<MeetingFields> = {}): string[][] {
+  return dates.map((date) => buildMeetingLines({ title: "Algorithms", date, ...fields }));
+}
+
+function listClasses() {
+  const range = { startDate: "2020-01-01", endDate: "2040-01-01" };
+  return expandClassSlots(
+    records.listRecords("classSlots"),
+    records.listRecords("holidays"),
+    range,
+  );
+}
+
+function markFirstClass() {
+  const [{ date, slot }] = listClasses();
+  records.saveRecord(
+    "attendanceMarks",
+    buildMark({ date, seriesId: slot.seriesId, subjectId: slot.subjectId }),
+  );
+}
+
+function mergeAllGroups({ classGroups }: CalendarContents) {
+  return { subjectNames: new Map(classGroups.map(({ id }) => [id, "Algo"])) };
+}
+
+const LECTURES_AND_LABS = [
+  ...buildClasses(MONDAYS),
+  ...buildClasses(["2027-01-05"], { title: "Algorithms lab" }),
+];
+
+describe("a first import", () => {
+  it("expands to exactly the meetings of the selected titles", async () => {
+    const titles = ["Algebra", "Mécanique", "物理"];
+    const formatMeeting = ({ title, date, start, end }: MeetingFields) =>
+      `${title} ${date} ${start} ${end}`;
+    const meeting = fc.record({
+      title: fc.constantFrom(...titles),
+      date: fc
+        .tuple(fc.oneof(fc.nat(14), fc.nat(300)), fc.nat(1))
+        .map(([weekIndex, dayIndex]) => addDaysToDate("2027-01-03", weekIndex * 7 + dayIndex)),
+      start: fc.constantFrom("09:00", "09:30"),
+      end: fc.constantFrom("10:00", "11:00"),
+      room: fc.constantFrom("B12", "B12", "B12", "C01", null),
+    });
+    const meetingList = fc.uniqueArray(meeting, {
+      selector: formatMeeting,
+      maxLength: 300,
+      size: "max",
+    });
+
+    const property = fc.asyncProperty(
+      meetingList,
+      fc.subarray(titles),
+      async (meetings, selectedTitles) => {
+        await resetRecords();
+        importEvents(meetings.map(buildMeetingLines), ({ classGroups }) => {
+          const groups = classGroups.filter(({ title }) => selectedTitles.includes(title));
+          return {
+            selectedIds: new Set(groups.flatMap(({ series }) => series.map(({ id }) => id))),
+          };
+        });
+
+        const actual = listClasses().map(({ date, slot }) => ({
+          ...slot,
+          date,
+          title: records.getRecord("subjects", slot.subjectId)?.name ?? "",
+        }));
+        const expected = meetings.filter(({ title }) => selectedTitles.includes(title));
+        const formatWithRoom = (item: MeetingFields) => `${formatMeeting(item)} ${item.room}`;
+        expect(actual.map(formatWithRoom).sort()).toEqual(expected.map(formatWithRoom).sort());
+      },
+    );
+    await fc.assert(property, { seed: 3, numRuns: 100 });
+  });
+
+  it("stores a skipped week as an excluded date", () => {
+    importEvents(buildClasses(["2027-01-04", "2027-01-11", "2027-01-25"]));
+
+    expect(records.listRecords("classSlots")).toMatchObject([
+      { intervalWeeks: 1, excludedDates: ["2027-01-18"] },
+    ]);
+  });
+
+  it("stores alternate weeks as an interval", () => {
+    importEvents(buildClasses(["2027-01-04", "2027-01-18", "2027-02-01"]));
+
+    expect(records.listRecords("classSlots")).toMatchObject([
+      { intervalWeeks: 2, excludedDates: [] },
+    ]);
+  });
+
+  it("creates a term that covers the classes", () => {
+    importEvents(buildClasses(MONDAYS));
+
+    expect(records.listRecords("terms")).toMatchObject([
+      { startDate: "2027-01-04", endDate: "2027-01-25" },
+    ]);
+  });
+
+  it("archives a term that ended before the classes", () => {
+    records.saveRecord("terms", buildTerm({ startDate: "2026-09-01", endDate: "2026-12-18" }));
+
+    importEvents(buildClasses(MONDAYS));
+
+    expect(records.listRecords("terms")).toMatchObject([{ archived: true }, { archived: false }]);
+  });
+
+  it("adds nothing over a class that was typed by hand", () => {
+    records.applyChanges({
+      terms: { save: [buildTerm()] },
+      subjects: { save: [buildSubject({ name: "algorithms" })] },
+      classSlots: { save: [buildSlot()] },
+    });
+
+    expect(hasChanges(importEvents(buildClasses(MONDAYS)))).toBe(false);
+  });
+
+  it("links a deadline to the subject with its course code", () => {
+    importEvents([
+      ...buildClasses(MONDAYS, { title: "HIST140 Lecture" }),
+      buildAllDayLines("Essay [HIST140]", "2027-02-05"),
+    ]);
+
+    expect(records.listRecords("tasks")).toMatchObject([
+      {
+        subjectId: records.listRecords("subjects")[0].id,
+        dueAt: toInstant("2027-02-05", "23:59").getTime(),
+      },
+    ]);
+  });
+
+  it("makes each day of a break a holiday", () => {
+    importEvents([
+      [...buildAllDayLines("Spring break", "2027-03-01"), "DTEND;VALUE=DATE:20270303"],
+    ]);
+
+    expect(records.listRecords("holidays").map(({ date }) => date)).toEqual([
+      "2027-03-01",
+      "2027-03-02",
+    ]);
+  });
+
+  it("does not select a holiday that would hide a class", () => {
+    importEvents([...buildClasses(MONDAYS), buildAllDayLines("Library closed", "2027-01-25")]);
+
+    expect(listClasses()).toHaveLength(4);
+  });
+});
+
+describe("a repeated import", () => {
+  it("changes nothing after a merge", () => {
+    const events = [...LECTURES_AND_LABS, buildAllDayLines("Essay", "2027-02-05")];
+    importEvents(events, mergeAllGroups);
+
+    expect(hasChanges(importEvents(events))).toBe(false);
+  });
+
+  it("does not add the titles and series that were deselected", () => {
+    const events = [...LECTURES_AND_LABS, ...buildClasses(["2027-01-06"])];
+    importEvents(events, ({ classGroups }) => ({
+      selectedIds: new Set([classGroups[0].series[0].id]),
+    }));
+
+    expect(hasChanges(importEvents(events))).toBe(false);
+  });
+
+  it("removes a meeting that the file no longer has", () => {
+    importEvents(buildClasses(MONDAYS));
+
+    importEvents(buildClasses(MONDAYS.slice(0, 3)));
+
+    expect(listClasses().map(({ date }) => date)).toEqual(MONDAYS.slice(0, 3));
+  });
+
+  it("keeps the past when the file starts today", () => {
+    importEvents(buildClasses(MONDAYS));
+
+    importEvents(buildClasses(["2027-01-25"]));
+
+    expect(listClasses().map(({ date }) => date)).toEqual(MONDAYS);
+  });
+
+  it.each([{ room: "C01" }, { start: "14:00", end: "15:00" }])(
+    "keeps a mark on its class after the change %j",
+    (fields) => {
+      importEvents(buildClasses(MONDAYS));
+      markFirstClass();
+
+      importEvents(buildClasses(MONDAYS, fields));
+
+      expect(listClasses()[0].slot).toMatchObject(fields);
+      expect(records.listRecords("attendanceMarks")).toMatchObject([
+        { id: listClasses()[0].id, value: "went" },
+      ]);
+    },
+  );
+
+  it("merges two imported subjects with their marks", () => {
+    const events = [
+      ...buildClasses(MONDAYS, { title: "Lecture" }),
+      ...buildClasses(["2027-01-05"], { title: "Lab" }),
+    ];
+    importEvents(events);
+    markFirstClass();
+
+    importEvents(events, mergeAllGroups);
+
+    const [{ subjectId }] = records.listRecords("attendanceMarks");
+    expect(records.listRecords("subjects")).toMatchObject([{ id: subjectId, name: "Algo" }]);
+  });
+
+  it("moves a deadline and keeps its done flag", () => {
+    importEvents([["UID:d1", ...buildAllDayLines("Essay", "2027-02-05")]]);
+    records.saveRecord("tasks", { ...records.listRecords("tasks")[0], done: true });
+
+    importEvents([["UID:d1", ...buildAllDayLines("Essay", "2027-02-08")]]);
+
+    expect(records.listRecords("tasks")).toMatchObject([
+      { done: true, dueAt: toInstant("2027-02-08", "23:59").getTime() },
+    ]);
+  });
+
+  it("recognises a deadline whose UID changed", () => {
+    importEvents([["UID:d1", ...buildAllDayLines("Essay", "2027-02-05")]]);
+
+    expect(hasChanges(importEvents([["UID:d2", ...buildAllDayLines("Essay", "2027-02-05")]]))).toBe(
+      false,
+    );
+  });
+
+  it("does not restore a deleted holiday", () => {
+    const events = [buildAllDayLines("Bank holiday", "2027-03-01")];
+    importEvents(events);
+    records.removeRecord("holidays", "2027-03-01");
+
+    expect(hasChanges(importEvents(events))).toBe(false);
+  });
+});

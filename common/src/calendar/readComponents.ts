@@ -1,0 +1,94 @@
+import ICAL from "ical.js";
+import { ApiError } from "../api/ApiError";
+
+export interface CalendarProperty {
+  value: string;
+  timeZoneId: string | undefined;
+  range: string | undefined;
+}
+
+/** An event's properties by lower-case name. */
+export type EventProperties = Partial<Record<string, CalendarProperty[]>>;
+
+export interface CalendarComponents {
+  events: EventProperties[];
+  /** The source of each VTIMEZONE. */
+  timeZoneDefinitions: string[];
+  /** The value of X-WR-TIMEZONE. */
+  calendarTimeZoneId: string | undefined;
+}
+
+const TEXT_PROPERTIES = "UID|SUMMARY|LOCATION|CATEGORIES|STATUS";
+const RAW_PROPERTIES = "DTSTART|DTEND|DUE|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|SEQUENCE";
+const COMPONENT_BOUNDARY = "(?:BEGIN|END): ?V(?:EVENT|TODO|ALARM)";
+
+/** Other lines are skipped, so that a malformed description cannot fail the file. */
+const CONTENT_LINE_PATTERN = new RegExp(
+  `^(?:${COMPONENT_BOUNDARY}|(?:${TEXT_PROPERTIES}|${RAW_PROPERTIES})[;:].*)`,
+  "gim",
+);
+const TEXT_LINE_PATTERN = new RegExp(`^(?:${TEXT_PROPERTIES})`, "i");
+const BOUNDARY_LINE_PATTERN = /^(BEGIN|END): ?(\w+)/i;
+const LINE_FOLD_PATTERN = /(?:\r*\n|\r)[ \t]/g;
+const UNQUOTED_TIME_ZONE_PATTERN = /TZID=([^";:]*:[^";:]*):(?=\d{8})/;
+
+/** Leaves values as written: ical.js slices dates by position, which garbles non-standard ones. */
+const RAW_DESIGN = { ...ICAL.design.icalendar, property: {}, value: {} };
+
+function parseContentLine(line: string): ICAL.Property {
+  try {
+    return TEXT_LINE_PATTERN.test(line)
+      ? ICAL.Property.fromString(line)
+      : ICAL.Property.fromString(
+          line.replace(UNQUOTED_TIME_ZONE_PATTERN, 'TZID="$1":'),
+          RAW_DESIGN,
+        );
+  } catch (error) {
+    throw new ApiError("calendarInvalidLine", String(error), { line: line.slice(0, 80) });
+  }
+}
+
+function readEvents(unfoldedText: string): EventProperties[] {
+  const events: EventProperties[] = [];
+  const openComponents: EventProperties[] = [];
+
+  for (const line of unfoldedText.match(CONTENT_LINE_PATTERN) ?? []) {
+    const boundary = BOUNDARY_LINE_PATTERN.exec(line);
+    const component = openComponents.at(-1);
+    if (boundary?.[1]?.toUpperCase() === "BEGIN") {
+      const properties: EventProperties = {};
+      openComponents.push(properties);
+      if (boundary[2]?.toUpperCase() !== "VALARM") events.push(properties);
+    } else if (boundary) {
+      openComponents.pop();
+    } else if (component) {
+      const property = parseContentLine(line);
+      const value = String(property.jCal[3]).trim();
+      if (value === "") continue;
+      (component[property.name] ??= []).push({
+        value,
+        timeZoneId: property.getFirstParameter("tzid"),
+        range: property.getFirstParameter("range"),
+      });
+    }
+  }
+  return events;
+}
+
+export function readComponents(text: string): CalendarComponents {
+  // `\s` includes the byte order mark.
+  if (!/^\s{0,80}BEGIN: ?VCALENDAR/im.test(text)) {
+    throw new ApiError("notCalendar", "text is not a calendar: it has no BEGIN:VCALENDAR line");
+  }
+  // Some exporters stop after the last event.
+  if (!/END: ?(VCALENDAR|VEVENT\s*$)/i.test(text)) {
+    throw new ApiError("calendarTruncated", "text is truncated: it has no END:VCALENDAR line");
+  }
+
+  const unfoldedText = text.replace(LINE_FOLD_PATTERN, "");
+  return {
+    events: readEvents(unfoldedText),
+    timeZoneDefinitions: unfoldedText.match(/BEGIN:VTIMEZONE[^]*?(?:END:VTIMEZONE|$)/gi) ?? [],
+    calendarTimeZoneId: /X-WR-TIMEZONE[^:\n]*:(.+)/i.exec(unfoldedText)?.[1]?.trim(),
+  };
+}

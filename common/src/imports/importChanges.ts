@@ -1,0 +1,35 @@
+import type { RecordChanges } from "../records/syncedCollections";
+
+function serializeRecord(record: object): string {
+  return JSON.stringify(record, Object.keys(record).sort());
+}
+
+/** Keeps a repeated import from writing, and syncing, what is already stored. */
+export function omitUnchanged<Item extends { id: string }>(
+  records: readonly Item[],
+  storedRecords: readonly Item[],
+): Item[] {
+  const storedById = new Map(storedRecords.map((record) => [record.id, record]));
+  return records.filter((record) => {
+    const stored = storedById.get(record.id);
+    return !stored || serializeRecord(stored) !== serializeRecord(record);
+  });
+}
+
+/** Returns the changes that turn `storedRecords` into `records`. */
+export function planReplacement<Item extends { id: string }>(
+  storedRecords: readonly Item[],
+  records: readonly Item[],
+) {
+  const ids = new Set(records.map(({ id }) => id));
+  return {
+    save: omitUnchanged(records, storedRecords),
+    removeIds: storedRecords.map(({ id }) => id).filter((id) => !ids.has(id)),
+  };
+}
+
+export function hasChanges(changes: RecordChanges): boolean {
+  return Object.values(changes).some(
+    ({ save = [], removeIds = [] }) => save.length + removeIds.length > 0,
+  );
+}

@@ -1,0 +1,54 @@
+import type { z } from "zod";
+import { groupBy } from "../collections/groupBy";
+import type { DateRange, LocalDate } from "../dates/localDate";
+import { hasTimeOverlap } from "../timetable/classTime";
+import { listSlotDates } from "../timetable/expandClassSlots";
+import { classSlotSchema, type ClassSlot } from "../timetable/timetableRecords";
+
+/** A slot that does not belong to a timetable yet. */
+export const slotPatternSchema = classSlotSchema.omit({
+  id: true,
+  seriesId: true,
+  subjectId: true,
+});
+export type SlotPattern = z.infer<typeof slotPatternSchema>;
+
+export interface Meeting extends Pick<SlotPattern, "start" | "end" | "room"> {
+  date: LocalDate;
+}
+
+export function createSlots(
+  patterns: readonly SlotPattern[],
+  seriesId: string,
+  subjectId: string,
+): ClassSlot[] {
+  return patterns.map((pattern, index) => ({
+    ...pattern,
+    id: `${seriesId}-${index}`,
+    seriesId,
+    subjectId,
+  }));
+}
+
+export function listMeetings(patterns: readonly SlotPattern[]): Meeting[] {
+  return patterns.flatMap((pattern) => {
+    const { start, end, room, termStart, termEnd } = pattern;
+    const dates = listSlotDates(pattern, { startDate: termStart, endDate: termEnd });
+    return dates.map((date) => ({ date, start, end, room }));
+  });
+}
+
+/** Returns the range that covers `patterns`, or undefined if there are none. */
+export function getPatternRange(patterns: readonly SlotPattern[]): DateRange | undefined {
+  const dates = patterns.flatMap(({ termStart, termEnd }) => [termStart, termEnd]).sort();
+  const [startDate] = dates;
+  const endDate = dates.at(-1);
+  return startDate && endDate ? { startDate, endDate } : undefined;
+}
+
+/** Returns a predicate: whether a meeting overlaps any meeting of `patterns`. */
+export function createOverlapCheck(patterns: readonly SlotPattern[]) {
+  const meetingsByDate = groupBy(listMeetings(patterns), ({ date }) => date);
+  return (meeting: Meeting): boolean =>
+    meetingsByDate.get(meeting.date)?.some((other) => hasTimeOverlap(meeting, other)) ?? false;
+}
