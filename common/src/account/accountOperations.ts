@@ -1,3 +1,31 @@
+import { z } from "zod";
 import type { OperationTable } from "../api/operationTypes";
+import { collegeChoiceSchema } from "../colleges/addedCollege";
+import { courseSchema, displayNameSchema } from "../users/user";
+import { ageClaimSchema } from "./age";
+import { codePurposeSchema, emailSchema, passwordSchema, signInCodeSchema } from "./credentials";
 
-export const accountOperations = {} satisfies OperationTable;
+export const accountOperations = {
+  requestSignInCode: {
+    request: z.object({ email: emailSchema, purpose: codePurposeSchema }),
+    response: z.void(),
+  },
+  verifySignInCode: {
+    request: z.object({
+      email: emailSchema,
+      code: signInCodeSchema,
+      newPassword: passwordSchema.nullable(),
+    }),
+    response: z.object({ customToken: z.string() }),
+  },
+  confirmAge: { request: ageClaimSchema, response: z.void() },
+  completeSignUp: {
+    request: ageClaimSchema.extend({
+      college: collegeChoiceSchema,
+      displayName: displayNameSchema,
+      course: courseSchema.nullable(),
+    }),
+    response: z.void(),
+  },
+  changeCollege: { request: z.object({ college: collegeChoiceSchema }), response: z.void() },
+} satisfies OperationTable;

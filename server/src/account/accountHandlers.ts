@@ -1,4 +1,16 @@
 import type { accountOperations } from "@quadmate/common/account/accountOperations";
+import { requireAuthentication, requireUser } from "../api/accessGuards";
 import type { HandlerTable } from "../api/handlerTypes";
+import { changeCollege } from "./changeCollege";
+import { completeSignUp } from "./completeSignUp";
+import { enforceMinimumAge } from "./enforceMinimumAge";
+import { requestSignInCode } from "./requestSignInCode";
+import { verifySignInCode } from "./verifySignInCode";
 
-export const accountHandlers: HandlerTable<typeof accountOperations> = {};
+export const accountHandlers: HandlerTable<typeof accountOperations> = {
+  requestSignInCode,
+  verifySignInCode,
+  confirmAge: requireAuthentication(enforceMinimumAge),
+  completeSignUp: requireAuthentication(completeSignUp),
+  changeCollege: requireUser("active", changeCollege),
+};

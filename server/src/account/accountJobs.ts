@@ -1,3 +1,5 @@
 import type { ScheduledJob } from "../api/handlerTypes";
+import { purgeAbandonedSignUps } from "./pendingSignUps";
+import { purgeExpiredSignInCodes } from "./signInCodes";
 
-export const accountJobs: ScheduledJob[] = [];
+export const accountJobs: ScheduledJob[] = [purgeAbandonedSignUps, purgeExpiredSignInCodes];

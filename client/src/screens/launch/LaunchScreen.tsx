@@ -31,6 +31,13 @@ export function LaunchFailedScreen({ cause }: { cause: "storage" | "network" }) 
         message={t(`launch.${cause}.message`)}
       >
         <Button label={t("actions.retry")} onPress={() => accountController.start()} />
+        {cause === "network" && (
+          <Button
+            variant="link"
+            label={t("signOut.confirm", { ns: "account" })}
+            onPress={() => accountController.signOut()}
+          />
+        )}
       </EmptyState>
     </View>
   );

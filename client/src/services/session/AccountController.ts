@@ -1,26 +1,31 @@
-import { userSchema, type User } from "@quadmate/common/users/user";
+import { ApiError } from "@quadmate/common/api/ApiError";
+import type { User } from "@quadmate/common/users/user";
 import { onIdTokenChanged, signOut, type User as AuthUser } from "firebase/auth";
 import { createStore } from "zustand/vanilla";
 import type { AppServices } from "../../interfaces/AppServices";
+import { authenticateUser, type Credentials } from "../account/authenticateUser";
 import { awaitResponse } from "../backend/awaitResponse";
-import { AccountStorage } from "../storage/AccountStorage";
-import { getDeviceKey } from "../storage/storageKeys";
+import {
+  eraseActiveAccount,
+  readActiveAccount,
+  readActiveUserId,
+  writeActiveAccount,
+  type ActiveAccount,
+} from "./activeAccount";
 import { openSession } from "./openSession";
 import type { Session } from "./Session";
 import { watchUser } from "./userDocument";
 
-const ACTIVE_USER_ID_KEY = getDeviceKey("activeUserId");
-const USER_KEY = "user";
 const SIGN_OUT_TASK_TIMEOUT_MS = 3000;
 
-export type SignOutNotice = "banned" | "deleted";
+export type SignOutNotice = "banned" | "deleted" | "underage" | "signUpExpired";
 
 export type AccountState =
   | { status: "loading" }
   | { status: "failed"; cause: "storage" | "network" }
   | { status: "signedOut"; notice: SignOutNotice | null }
-  | { status: "onboarding"; email: string; isEmailVerified: boolean }
-  | { status: "signedIn"; session: Session };
+  | { status: "onboarding"; email: string }
+  | { status: "signedIn"; email: string; session: Session };
 
 /** Decides which account is open, from this device's storage first and Firebase Auth second. */
 export class AccountController {
@@ -29,6 +34,7 @@ export class AccountController {
   private transitions = Promise.resolve();
   private stopAuthListener?: () => void;
   private stopUserListener?: () => void;
+  private resolveSignIn?: () => void;
 
   constructor(private readonly services: AppServices) {}
 
@@ -36,17 +42,38 @@ export class AccountController {
   start(): void {
     this.stop();
     this.setState({ status: "loading" });
-    void this.enqueueTransition(() => this.restoreStoredAccount());
-    this.stopAuthListener = onIdTokenChanged(this.services.backend.auth, (authUser) => {
-      void this.enqueueTransition(() => this.handleAuthUser(authUser));
+    void this.enqueueTransition(async () => {
+      const account = await readActiveAccount(this.services.keyValueStorage);
+      if (account) await this.openAccount(account);
+      // Not reached if storage failed, so that unreadable data is not taken for no account.
+      this.stopAuthListener = onIdTokenChanged(this.services.backend.auth, (authUser) => {
+        void this.enqueueTransition(() => this.handleAuthUser(authUser));
+      });
     });
   }
 
   stop(): void {
-    this.stopAuthListener?.();
-    this.stopUserListener?.();
-    this.session?.stop();
-    this.session = null;
+    void this.enqueueTransition(async () => {
+      this.stopAuthListener?.();
+      this.stopUserListener?.();
+      await this.session?.records.flushWrites();
+      this.session?.stop();
+      this.session = null;
+    });
+  }
+
+  /** Resolves once the account is open or onboarding has begun. Rejects with an `ApiError`. */
+  async signIn(credentials: Credentials): Promise<void> {
+    const stateChange = new Promise<void>((resolve) => (this.resolveSignIn = resolve));
+    await awaitResponse(
+      authenticateUser(this.services.backend, credentials).then(() => stateChange),
+    );
+
+    const state = this.state.getState();
+    if (state.status === "signedOut") {
+      const reason = state.notice === "banned" ? "banned" : "accountMissing";
+      throw new ApiError(reason, `the account was closed with notice ${state.notice}`);
+    }
   }
 
   /** Signs out and removes the account's data from this device, unsynced changes included. */
@@ -70,44 +97,42 @@ export class AccountController {
     return this.transitions;
   }
 
-  private async restoreStoredAccount(): Promise<void> {
-    const { keyValueStorage } = this.services;
-    const userId = await keyValueStorage.getItem(ACTIVE_USER_ID_KEY);
-    if (!userId) return;
-    const user = await new AccountStorage(keyValueStorage, userId).readValue(USER_KEY, userSchema);
-    if (user) await this.openAccount(user);
-  }
-
-  private async openAccount(user: User): Promise<Session> {
+  private async openAccount({ user, email }: ActiveAccount): Promise<Session> {
     this.session = await openSession(this.services, user);
-    this.setState({ status: "signedIn", session: this.session });
+    this.setState({ status: "signedIn", email, session: this.session });
     return this.session;
   }
 
   private async handleAuthUser(authUser: AuthUser | null): Promise<void> {
-    if (!authUser) {
-      this.stopUserListener?.();
-      if (this.session) this.session.state.setState({ authStatus: "expired" });
-      else if (this.state.getState().status !== "signedOut") {
-        this.setState({ status: "signedOut", notice: null });
-      }
-      return;
-    }
+    if (!authUser?.emailVerified) return this.handleMissingToken();
 
-    const activeUserId = await this.services.keyValueStorage.getItem(ACTIVE_USER_ID_KEY);
-    if ((this.session?.userId ?? activeUserId ?? authUser.uid) !== authUser.uid) {
+    const { backend, keyValueStorage } = this.services;
+    const activeUserId = this.session?.userId ?? (await readActiveUserId(keyValueStorage));
+    if (activeUserId && activeUserId !== authUser.uid) {
       this.setState({ status: "loading" });
-      await this.eraseActiveAccount();
+      await this.eraseLocalData();
     }
 
     const isTokenRefresh = this.session?.state.getState().authStatus === "valid";
-    if (isTokenRefresh) return;
+    if (isTokenRefresh) return this.resolveSignIn?.();
     this.session?.state.setState({ authStatus: "valid" });
     this.stopUserListener?.();
-    this.stopUserListener = watchUser(this.services.backend.firestore, authUser.uid, {
-      onUser: (user) => void this.enqueueTransition(() => this.handleUser(authUser, user)),
+    this.stopUserListener = watchUser(backend.firestore, authUser.uid, {
+      onUser: async (user) => {
+        await this.enqueueTransition(() => this.handleUser(authUser, user));
+        this.resolveSignIn?.();
+      },
       onUnreachable: () => this.handleUnreachable(),
     });
+  }
+
+  /** An open account stays open, so that its data is readable and its changes are kept. */
+  private handleMissingToken(): void {
+    this.stopUserListener?.();
+    if (this.session) this.session.state.setState({ authStatus: "expired" });
+    else if (this.state.getState().status !== "signedOut") {
+      this.setState({ status: "signedOut", notice: null });
+    }
   }
 
   private handleUnreachable(): void {
@@ -118,44 +143,35 @@ export class AccountController {
   }
 
   private async handleUser(authUser: AuthUser, user: User | null): Promise<void> {
+    const email = authUser.email ?? "";
     if (this.services.backend.auth.currentUser?.uid !== authUser.uid) return;
     if (user?.status === "banned") return this.closeAccount("banned");
     if (user?.status === "deleted" || (!user && this.session)) return this.closeAccount("deleted");
-    if (!user) {
-      const { email, emailVerified } = authUser;
-      this.setState({ status: "onboarding", email: email ?? "", isEmailVerified: emailVerified });
-      return;
-    }
+    if (!user) return this.setState({ status: "onboarding", email });
 
-    const session = this.session ?? (await this.openAccount(user));
+    const session = this.session ?? (await this.openAccount({ user, email }));
     session.state.setState({ user, authStatus: "valid", isServerReachable: true });
     // If storage is full the session still works, and the record store reports the condition.
-    await Promise.allSettled([
-      this.services.keyValueStorage.setItem(ACTIVE_USER_ID_KEY, user.id),
-      session.storage.writeValue(USER_KEY, user),
-    ]);
+    await Promise.allSettled([writeActiveAccount(this.services.keyValueStorage, { user, email })]);
   }
 
   private async closeAccount(notice: SignOutNotice | null): Promise<void> {
     this.stopUserListener?.();
+    // Erased first: if the app is closed in between, the data is not left readable with no sign-in.
+    await this.eraseLocalData();
     await signOut(this.services.backend.auth);
-    await this.eraseActiveAccount();
     this.setState({ status: "signedOut", notice });
   }
 
-  private async eraseActiveAccount(): Promise<void> {
-    const { keyValueStorage } = this.services;
+  private async eraseLocalData(): Promise<void> {
     const { session } = this;
     this.session = null;
-
     if (session) {
       session.stop();
       await Promise.allSettled([...session.eraseTasks].map((run) => run()));
+      // Unlike `eraseActiveAccount`, this also drops the writes that are still in flight.
       await session.storage.eraseAccount();
-    } else {
-      const userId = await keyValueStorage.getItem(ACTIVE_USER_ID_KEY);
-      if (userId) await new AccountStorage(keyValueStorage, userId).eraseAccount();
     }
-    await keyValueStorage.removeItem(ACTIVE_USER_ID_KEY);
+    await eraseActiveAccount(this.services.keyValueStorage);
   }
 }
