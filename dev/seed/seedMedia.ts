@@ -4,9 +4,8 @@ import path from "node:path";
 import type { UploadAudience } from "@quadmate/common/media/mediaAudience";
 import { toMediaUrl } from "@quadmate/common/media/mediaUrl";
 import { encodeWaveform, toAudioLevel } from "@quadmate/common/media/waveform";
-import { firestore } from "../../server/src/database/firebaseAdmin";
 import { attachMedia } from "../../server/src/media/attachMedia";
-import { createMediaFile } from "../../server/src/media/mediaFiles";
+import { mediaCollection, storeMediaBytes } from "../../server/src/media/mediaFiles";
 import { buildMediaRecord } from "../../server/src/media/storeUpload";
 import { findUser } from "../../server/src/users/userDocuments";
 import voiceNote from "../assets/voice-note.json";
@@ -26,9 +25,8 @@ export async function seedMedia(bytes: Buffer, options: SeedMediaOptions): Promi
 
   const mediaId = randomUUID();
   const record = await buildMediaRecord({ mediaId, audience, bytes }, { user, now: Date.now() });
-  await firestore.runTransaction((transaction) =>
-    Promise.resolve(createMediaFile(transaction, mediaId, record, bytes)),
-  );
+  await mediaCollection.doc(mediaId).create(record);
+  await storeMediaBytes(mediaId, bytes);
   const mediaUrl = toMediaUrl(mediaId);
   await attachMedia({ mediaUrl, ...options });
   return mediaUrl;

@@ -1,5 +1,5 @@
 import { ApiError } from "@quadmate/common/api/ApiError";
-import type { CollectionReference, Transaction } from "firebase-admin/firestore";
+import type { CollectionReference, DocumentReference } from "firebase-admin/firestore";
 import { z } from "zod";
 import { deleteQueryResults } from "../database/deleteQueryResults";
 import { firestore } from "../database/firebaseAdmin";
@@ -19,16 +19,13 @@ function getChunks(blobId: string): CollectionReference {
   return firestore.collection("blobs").doc(blobId).collection("chunks");
 }
 
-function splitIntoChunks(blobId: string, bytes: Buffer) {
-  return Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTES) }, (_, index) => ({
-    reference: getChunks(blobId).doc(String(index)),
-    data: { bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES) },
-  }));
+function getChunk(blobId: string, index: number): DocumentReference {
+  return getChunks(blobId).doc(String(index));
 }
 
 async function readChunks(blobId: string, firstIndex: number, lastIndex: number): Promise<Buffer> {
   const references = Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) =>
-    getChunks(blobId).doc(String(firstIndex + offset)),
+    getChunk(blobId, firstIndex + offset),
   );
   const snapshots = await firestore.getAll(...references);
   if (snapshots.some((snapshot) => !snapshot.exists)) throw new ApiError("notFound", "not found");
@@ -38,15 +35,10 @@ async function readChunks(blobId: string, firstIndex: number, lastIndex: number)
 /** Keeps bytes in Firestore documents. To replace a blob, remove it first. */
 export const blobStore = {
   async write(blobId: string, bytes: Buffer): Promise<void> {
-    const chunks = splitIntoChunks(blobId, bytes);
-    await Promise.all(chunks.map(({ reference, data }) => reference.set(data)));
-  },
-
-  /** For a blob that fits one commit of 10 MiB and must not exist without its record. */
-  writeInTransaction(transaction: Transaction, blobId: string, bytes: Buffer): void {
-    for (const { reference, data } of splitIntoChunks(blobId, bytes)) {
-      transaction.set(reference, data);
-    }
+    const chunks = Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTES) }, (_, index) =>
+      bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
+    );
+    await Promise.all(chunks.map((chunk, index) => getChunk(blobId, index).set({ bytes: chunk })));
   },
 
   /** Reads only the chunks that `range` touches. Throws `notFound` for a missing blob. */

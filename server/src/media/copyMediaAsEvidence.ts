@@ -1,11 +1,11 @@
 import { toMediaUrl } from "@quadmate/common/media/mediaUrl";
 import { deriveId } from "@quadmate/common/records/deriveId";
-import { firestore } from "../database/firebaseAdmin";
 import { blobStore } from "./blobStore";
 import {
-  createMediaFile,
+  findMediaFile,
   findOwnedMedia,
   mediaCollection,
+  storeMediaBytes,
   type MediaRecord,
   type MediaReference,
 } from "./mediaFiles";
@@ -23,26 +23,21 @@ interface EvidenceRequest extends MediaReference {
 export async function copyMediaAsEvidence(request: EvidenceRequest): Promise<string | null> {
   // An upload's id must be a plain UUID, so no client can take this one first.
   const copyId = `evidence-${deriveId(request.evidenceId, request.mediaUrl)}`;
-  const copyUrl = toMediaUrl(copyId);
-  if (await findOwnedMedia({ mediaUrl: copyUrl, ownerId: request.ownerId })) return copyUrl;
+  if ((await findMediaFile(copyId))?.isStored) return toMediaUrl(copyId);
 
   const file = await findOwnedMedia(request);
-  if (!file || file.audience.kind === "viewOnce") return null;
+  if (!file?.isStored || file.audience.kind === "viewOnce") return null;
 
-  const bytes = await blobStore.read(file.blobId);
-  const record: MediaRecord = {
-    ownerId: file.ownerId,
+  const { id, blobId, ...original } = file;
+  const bytes = await blobStore.read(blobId);
+  await mediaCollection.doc(copyId).set({
+    ...original,
     audience: { kind: "evidence" },
-    mimeType: file.mimeType,
-    byteCount: file.byteCount,
-    recipientIds: [],
+    isStored: false,
     isAttached: true,
     createdAt: request.now,
     expiresAt: null,
-  };
-  await firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(mediaCollection.doc(copyId));
-    if (!snapshot.exists) createMediaFile(transaction, copyId, record, bytes);
-  });
-  return copyUrl;
+  } satisfies MediaRecord);
+  await storeMediaBytes(copyId, bytes);
+  return toMediaUrl(copyId);
 }

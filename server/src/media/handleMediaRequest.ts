@@ -1,4 +1,5 @@
 import { ApiError } from "@quadmate/common/api/ApiError";
+import { toMediaUrl } from "@quadmate/common/media/mediaUrl";
 import type { Response } from "express";
 import { onRequest, type Request } from "firebase-functions/https";
 import { authorizeUser, type AccessLevel } from "../api/accessGuards";
@@ -6,7 +7,7 @@ import type { UserContext } from "../api/handlerTypes";
 import { canDownload } from "./mediaAccess";
 import { findMediaFile } from "./mediaFiles";
 import { parseMediaId, parseUpload, verifyCallerId } from "./parseMediaRequest";
-import { removeMediaFile } from "./removeMedia";
+import { removeMedia } from "./removeMedia";
 import { sendBlob } from "./sendBlob";
 import { storeUpload } from "./storeUpload";
 
@@ -44,8 +45,7 @@ async function handleUpload(request: Request, response: Response): Promise<void>
 
 async function handleRemoval(request: Request, response: Response): Promise<void> {
   const { user } = await authorizeCaller(request, "member");
-  const file = await findMediaFile(parseMediaId(request));
-  if (file?.ownerId === user.id && file.audience.kind !== "evidence") await removeMediaFile(file);
+  await removeMedia({ mediaUrl: toMediaUrl(parseMediaId(request)), ownerId: user.id });
   response.status(204).end();
 }
 

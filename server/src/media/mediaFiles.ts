@@ -1,7 +1,7 @@
 import { mediaAudienceSchema } from "@quadmate/common/media/mediaAudience";
 import { mediaTypeSchema } from "@quadmate/common/media/mediaTypes";
 import { getMediaId } from "@quadmate/common/media/mediaUrl";
-import type { DocumentSnapshot, Query, Transaction } from "firebase-admin/firestore";
+import type { DocumentSnapshot, Query } from "firebase-admin/firestore";
 import { z } from "zod";
 import { firestore } from "../database/firebaseAdmin";
 import { blobStore } from "./blobStore";
@@ -11,6 +11,9 @@ const mediaRecordSchema = z.object({
   audience: mediaAudienceSchema,
   mimeType: mediaTypeSchema,
   byteCount: z.int(),
+  sha256: z.string(),
+  /** False until every chunk is written. */
+  isStored: z.boolean(),
   /** For a view-once photo, those who can still open it. */
   recipientIds: z.array(z.string()),
   isAttached: z.boolean(),
@@ -36,7 +39,7 @@ export const MEDIA_TOMBSTONE = { removed: true };
 export const mediaCollection = firestore.collection("media");
 
 /** Clients choose `mediaId`; the prefix keeps them from naming the blob of an export. */
-function getBlobId(mediaId: string): string {
+export function getBlobId(mediaId: string): string {
   return `media-${mediaId}`;
 }
 
@@ -50,14 +53,19 @@ export function isExpired(file: MediaFile, now: number): boolean {
   return file.expiresAt !== null && file.expiresAt <= now;
 }
 
-export function createMediaFile(
-  transaction: Transaction,
-  mediaId: string,
-  record: MediaRecord,
-  bytes: Buffer,
-): void {
-  transaction.create(mediaCollection.doc(mediaId), record);
-  blobStore.writeInTransaction(transaction, getBlobId(mediaId), bytes);
+/**
+ * Writes the bytes of a record that already exists. The record comes first, so that a purge finds
+ * the chunks of an interrupted write.
+ */
+export async function storeMediaBytes(mediaId: string, bytes: Buffer): Promise<void> {
+  const reference = mediaCollection.doc(mediaId);
+  await blobStore.write(getBlobId(mediaId), bytes);
+  const wasRemoved = await firestore.runTransaction(async (transaction) => {
+    const file = parseMediaFile(await transaction.get(reference));
+    if (file) transaction.update(reference, { isStored: true });
+    return file === null;
+  });
+  if (wasRemoved) await blobStore.remove(getBlobId(mediaId));
 }
 
 export async function findMediaFile(mediaId: string): Promise<MediaFile | null> {
@@ -77,7 +85,7 @@ export async function listMediaFiles(query: Query): Promise<MediaFile[]> {
 /** The uploads that their owner may still download. */
 export async function listOwnerMedia(ownerId: string, now: number): Promise<MediaFile[]> {
   const files = await listMediaFiles(mediaCollection.where("ownerId", "==", ownerId));
-  return files.filter(
-    (file) => !["viewOnce", "evidence"].includes(file.audience.kind) && !isExpired(file, now),
-  );
+  return files
+    .filter((file) => file.isStored && !isExpired(file, now))
+    .filter(({ audience }) => audience.kind !== "viewOnce" && audience.kind !== "evidence");
 }

@@ -34,9 +34,15 @@ async function removeMatchingFiles(
   } while (files.length === PAGE_SIZE);
 }
 
+/** Spares evidence, whose URL the reported user could otherwise put in a message and delete. */
 export async function removeMedia(reference: MediaReference): Promise<void> {
   const file = await findOwnedMedia(reference);
-  if (file) await removeMediaFile(file);
+  if (file && file.audience.kind !== "evidence") await removeMediaFile(file);
+}
+
+export async function removeEvidenceMedia(reference: MediaReference): Promise<void> {
+  const file = await findOwnedMedia(reference);
+  if (file?.audience.kind === "evidence") await removeMediaFile(file);
 }
 
 /** Includes the evidence copies of the owner's files. */

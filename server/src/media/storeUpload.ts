@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { ApiError } from "@quadmate/common/api/ApiError";
 import { assertMediaSize } from "@quadmate/common/media/assertMediaSize";
 import type { UploadAudience } from "@quadmate/common/media/mediaAudience";
@@ -7,7 +8,7 @@ import type { UserContext } from "../api/handlerTypes";
 import { firestore } from "../database/firebaseAdmin";
 import { detectMediaType } from "./detectMediaType";
 import { assertCanUpload, listRecipientIds } from "./mediaAccess";
-import { createMediaFile, mediaCollection, parseMediaFile, type MediaRecord } from "./mediaFiles";
+import { mediaCollection, parseMediaFile, storeMediaBytes, type MediaRecord } from "./mediaFiles";
 import { chargeUploadQuota } from "./uploadQuotas";
 
 export interface Upload {
@@ -37,6 +38,8 @@ export async function buildMediaRecord(
     audience,
     mimeType: requireSupportedType(upload),
     byteCount: bytes.length,
+    sha256: createHash("sha256").update(bytes).digest("hex"),
+    isStored: false,
     recipientIds:
       audience.kind === "viewOnce" ? await listRecipientIds(user, audience.conversationId) : [],
     isAttached: false,
@@ -52,19 +55,21 @@ export async function storeUpload(upload: Upload, context: UserContext): Promise
   await assertCanUpload(context.user, audience);
   const record = await buildMediaRecord(upload, context);
 
-  await firestore.runTransaction(async (transaction) => {
+  const needsBytes = await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(mediaCollection.doc(mediaId));
     if (!snapshot.exists) {
       await chargeUploadQuota(transaction, bytes.length, context);
-      createMediaFile(transaction, mediaId, record, bytes);
-      return;
+      transaction.create(snapshot.ref, record);
+      return true;
     }
 
     const file = parseMediaFile(snapshot);
-    if (!file) return;
-    if (file.ownerId !== record.ownerId) {
-      throw new ApiError("forbidden", `mediaId ${mediaId} has another owner`);
+    if (!file) return false;
+    if (file.ownerId !== record.ownerId || file.sha256 !== record.sha256) {
+      throw new ApiError("forbidden", `mediaId ${mediaId} has another owner or content`);
     }
     if (!file.isAttached) transaction.update(snapshot.ref, { expiresAt: record.expiresAt });
+    return !file.isStored;
   });
+  if (needsBytes) await storeMediaBytes(mediaId, bytes);
 }

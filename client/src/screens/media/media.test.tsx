@@ -1,0 +1,244 @@
+import { ApiError } from "@quadmate/common/api/ApiError";
+import { MAX_VOICE_NOTE_MS } from "@quadmate/common/media/mediaLimits";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
+import { MemoryMediaStore } from "../../../../dev/fakes/MemoryMediaStore";
+import { renderApp } from "../../../test/renderApp";
+import { GifPicker } from "../../components/media/GifPicker";
+import { GifView } from "../../components/media/GifView";
+import { MediaImage } from "../../components/media/MediaImage";
+import { ViewOnceViewer } from "../../components/media/ViewOnceViewer";
+import { VoicePlayer } from "../../components/media/VoicePlayer";
+import { VoiceRecordButton } from "../../components/media/VoiceRecordButton";
+import { VoiceRecorder } from "../../components/media/VoiceRecorder";
+import type { LocalImage, Microphone } from "../../interfaces/MediaServices";
+import {
+  releaseAttachment,
+  retainAttachment,
+  uploadAttachment,
+} from "../../services/media/attachments";
+import { resolveMediaSource } from "../../services/media/localAttachments";
+import { addRecentGif, MAX_RECENT_GIF_COUNT } from "../../services/media/recentGifs";
+import { MediaEffects } from "./MediaEffects";
+
+const PHOTO = { mediaUrl: "media/photo-1", width: 400, height: 300 };
+
+function createLocalImage(): LocalImage {
+  const file = new File(Paths.cache, "picked.jpg");
+  file.write("bytes");
+  return { uri: file.uri, mimeType: "image/jpeg", width: 400, height: 300 };
+}
+
+async function storePhoto(mediaStore = new MemoryMediaStore()): Promise<MemoryMediaStore> {
+  await mediaStore.upload(createLocalImage(), {
+    mediaId: "photo-1",
+    audience: { kind: "profile" },
+  });
+  return mediaStore;
+}
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
+
+describe("photos", () => {
+  it("shows a photo in the viewer", async () => {
+    const services = { mediaStore: await storePhoto() };
+
+    await renderApp({ route: { name: "PhotoViewer", params: PHOTO }, services });
+
+    expect(await screen.findByLabelText("Full-screen photo")).toBeOnTheScreen();
+  });
+
+  it("loads a failed image again on a press", async () => {
+    const mediaStore = new MemoryMediaStore();
+    await renderApp({ element: <MediaImage {...PHOTO} label="Photo" />, services: { mediaStore } });
+    await storePhoto(mediaStore);
+
+    await pressButton(/not loaded/);
+
+    expect(screen.getByRole("button", { name: "Photo" })).toBeOnTheScreen();
+  });
+});
+
+describe("attachments", () => {
+  async function createQueuedAttachment() {
+    const mediaStore = new MemoryMediaStore();
+    const session = await renderApp({ element: <MediaEffects />, services: { mediaStore } });
+    const image = createLocalImage();
+    const attachment = await retainAttachment(session, image);
+    const copy = new File((await resolveMediaSource(session, attachment.mediaUrl)).uri);
+    return { mediaStore, session, attachment, copy, original: new File(image.uri) };
+  }
+
+  it("keep their local copy after a failed upload", async () => {
+    const { mediaStore, session, attachment, copy } = await createQueuedAttachment();
+    mediaStore.uploadError = new ApiError("unreachable", "connection lost");
+
+    await expect(uploadAttachment(session, attachment, { kind: "profile" })).rejects.toThrow();
+
+    expect(copy.exists).toBe(true);
+  });
+
+  it("leave no file once released", async () => {
+    const { session, attachment, copy, original } = await createQueuedAttachment();
+
+    await releaseAttachment(session, attachment);
+
+    expect([original.exists, copy.exists]).toEqual([false, false]);
+  });
+
+  it("are erased with the account", async () => {
+    const { session, copy } = await createQueuedAttachment();
+    screen.unmount();
+
+    await Promise.allSettled([...session.eraseTasks].map((runTask) => runTask()));
+
+    expect(copy.exists).toBe(false);
+  });
+});
+
+describe("a view-once photo", () => {
+  async function renderViewer(recordOpening = jest.fn()) {
+    const services = { mediaStore: await storePhoto(), setScreenCaptureBlocked: jest.fn() };
+    const props = { mediaUrl: PHOTO.mediaUrl, senderName: "Mira", recordOpening };
+    await renderApp({ element: <ViewOnceViewer {...props} onClose={jest.fn()} />, services });
+    return { ...services, recordOpening };
+  }
+
+  it("is not consumed by a failed download", async () => {
+    const { mediaStore, recordOpening } = await renderViewer();
+    jest.spyOn(mediaStore, "downloadToMemory").mockRejectedValue(new ApiError("timeout", ""));
+
+    await pressButton("Open photo");
+
+    expect(recordOpening).not.toHaveBeenCalled();
+  });
+
+  it("stays hidden until its opening is recorded", async () => {
+    await renderViewer(jest.fn().mockRejectedValue(new ApiError("timeout", "")));
+
+    await pressButton("Open photo");
+
+    expect(screen.queryByLabelText("View-once photo")).toBeNull();
+  });
+
+  it("shows on a retry after a lost acknowledgement", async () => {
+    const recordOpening = jest.fn().mockRejectedValueOnce(new ApiError("timeout", ""));
+    const { mediaStore } = await renderViewer(recordOpening);
+    await pressButton("Open photo");
+    await mediaStore.remove(PHOTO.mediaUrl);
+
+    await pressButton("Open photo");
+
+    expect(screen.getByLabelText("View-once photo")).toHaveProp("cachePolicy", "none");
+  });
+
+  it("blocks screen capture until it closes", async () => {
+    const { setScreenCaptureBlocked } = await renderViewer();
+
+    await pressButton("Open photo");
+    screen.unmount();
+
+    expect(setScreenCaptureBlocked.mock.calls).toEqual([[true], [false]]);
+  });
+
+  it("says so when it is no longer on the server", async () => {
+    const { mediaStore } = await renderViewer();
+    await mediaStore.remove(PHOTO.mediaUrl);
+
+    await pressButton("Open photo");
+
+    expect(screen.getByText("This photo is gone")).toBeOnTheScreen();
+  });
+});
+
+describe("voice notes", () => {
+  const AUDIO_FILE = { uri: "note.m4a", mimeType: "audio/mp4", width: null, height: null } as const;
+
+  async function renderRecorder(durationMs: number) {
+    const microphone: Microphone = {
+      startRecording: async () => undefined,
+      readMeter: () => ({ durationMs, decibels: -10 }),
+      stopRecording: async () => AUDIO_FILE,
+    };
+    const onSend = jest.fn();
+    await renderApp({
+      element: <VoiceRecorder onSend={onSend} onCancel={jest.fn()} />,
+      services: { useMicrophone: () => microphone },
+    });
+    return onSend;
+  }
+
+  it("sends the file with its duration and waveform", async () => {
+    const onSend = await renderRecorder(2000);
+    await screen.findByText("0:02");
+
+    await pressButton("Send voice note");
+
+    const expectedNote = { file: AUDIO_FILE, durationMs: 2000, waveform: "f".repeat(40) };
+    expect(onSend).toHaveBeenCalledWith(expectedNote);
+  });
+
+  it("stops recording at the length limit", async () => {
+    await renderRecorder(MAX_VOICE_NOTE_MS + 50);
+
+    expect(await screen.findByLabelText("Recorded, 5:00")).toBeOnTheScreen();
+  });
+
+  it.each(["denied", "blocked"] as const)(
+    "does not start with the microphone %s",
+    async (state) => {
+      const onStart = jest.fn();
+      const microphonePermission = { getState: async () => state, request: async () => state };
+      const element = <VoiceRecordButton onStart={onStart} />;
+      await renderApp({ element, services: { microphonePermission } });
+
+      await pressButton("Allow the microphone to send voice notes.");
+
+      expect(onStart).not.toHaveBeenCalled();
+    },
+  );
+
+  it("offers a retry when playback fails", async () => {
+    await renderApp({
+      element: <VoicePlayer mediaUrl="media/missing" durationMs={14_000} waveform="" />,
+      services: { mediaStore: new MemoryMediaStore() },
+    });
+
+    await pressButton("Play voice note");
+
+    expect(screen.getByText("Couldn’t play. Tap to retry.")).toBeOnTheScreen();
+  });
+});
+
+describe("GIFs", () => {
+  it("selects a bundled clip without a file", async () => {
+    const onSelect = jest.fn();
+    await renderApp({ element: <GifPicker onSelect={onSelect} onClose={jest.fn()} /> });
+
+    await pressButton("GIF: Chai?");
+
+    expect(onSelect).toHaveBeenCalledWith(expect.objectContaining({ clipId: "chai", file: null }));
+  });
+
+  it("keeps the files of only the most recent ones", async () => {
+    const session = await renderApp({ element: <MediaEffects /> });
+
+    for (let index = 0; index <= MAX_RECENT_GIF_COUNT; index++) {
+      await addRecentGif(session, createLocalImage());
+    }
+
+    const files = await session.services.mediaFileSystem.listFiles("gifs");
+    expect(files).toHaveLength(MAX_RECENT_GIF_COUNT);
+  });
+
+  it("asks for an update when a clip is from a newer version", async () => {
+    await renderApp({
+      element: <GifView {...PHOTO} mediaUrl={null} clipId="new" maxWidth={200} />,
+    });
+
+    expect(screen.getByText("Update Quadmate to see this GIF")).toBeOnTheScreen();
+  });
+});
