@@ -42,6 +42,7 @@ function createNativeProject(platform) {
 function createBabelOptions(platform) {
   return {
     configFile: require.resolve("./client/babel.config.js"),
+    plugins: ["@babel/plugin-transform-dynamic-import"],
     caller: { name: "metro", bundler: "metro", platform },
   };
 }

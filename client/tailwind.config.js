@@ -13,6 +13,7 @@ function createColorVariables(colors) {
 module.exports = {
   content: [path.join(__dirname, "src/**/*.{ts,tsx}")],
   presets: [require("nativewind/preset")],
+  corePlugins: { preflight: false },
   darkMode: "class",
   theme: {
     colors: {

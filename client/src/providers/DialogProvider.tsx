@@ -1,5 +1,13 @@
 import { PortalProvider } from "@gorhom/portal";
-import { useMemo, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { ConfirmSheet, type ConfirmOptions } from "../components/sheets/ConfirmSheet";
 import { MenuSheet, type MenuOptions } from "../components/sheets/MenuSheet";
 import { createRequiredContext } from "./createRequiredContext";
@@ -12,6 +20,12 @@ interface Dialogs {
 
 const [DialogContextProvider, useDialogs] = createRequiredContext<Dialogs>("Dialogs");
 export { useDialogs };
+
+const IsDialogOpenContext = createContext(false);
+
+export function useIsDialogOpen(): boolean {
+  return useContext(IsDialogOpenContext);
+}
 
 export function DialogProvider({ children }: PropsWithChildren) {
   const [dialog, setDialog] = useState<ReactNode>(null);
@@ -38,7 +52,7 @@ export function DialogProvider({ children }: PropsWithChildren) {
   return (
     <DialogContextProvider value={dialogs}>
       <PortalProvider>
-        {children}
+        <IsDialogOpenContext value={dialog !== null}>{children}</IsDialogOpenContext>
         {dialog}
       </PortalProvider>
     </DialogContextProvider>

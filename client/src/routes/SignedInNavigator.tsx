@@ -1,7 +1,7 @@
 import { ChatEffects } from "../screens/chats/ChatEffects";
 import { MediaEffects } from "../screens/media/MediaEffects";
-import { MoneyEffects } from "../screens/money/MoneyEffects";
 import { NotificationEffects } from "../screens/notifications/NotificationEffects";
+import { PeopleEffects } from "../screens/people/PeopleEffects";
 import { accountRoutes } from "./accountRoutes";
 import { attendanceRoutes } from "./attendanceRoutes";
 import { campusRoutes } from "./campusRoutes";
@@ -40,7 +40,7 @@ export function SignedInNavigator() {
       <NotificationEffects />
       <ChatEffects />
       <MediaEffects />
-      <MoneyEffects />
+      <PeopleEffects />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { PostScope } from "@quadmate/common/campus/post";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
@@ -22,7 +23,7 @@ export type TabParams = {
   Today: undefined;
   Academics: { pane: AcademicsPane } | undefined;
   Money: { pane: MoneyPane } | undefined;
-  Campus: undefined;
+  Campus: { scope: PostScope } | undefined;
   Chats: undefined;
 };
 

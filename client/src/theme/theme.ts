@@ -61,5 +61,7 @@ export type Palette = ReturnType<typeof createPalette>;
 
 /** Returns a stable colour index for something that has none of its own. */
 export function getColorIndex(text: string): number {
-  return [...text].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const codeSum = [...text].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  // The last pair is grey, which would vanish against the page.
+  return codeSum % (tokens.subjectColors.light.length - 1);
 }

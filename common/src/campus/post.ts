@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { DAY_MS } from "../dates/durations";
 import type { User } from "../users/user";
-import { idSchema, instantSchema } from "../validation/fieldSchemas";
+import { createLengthCheck, idSchema, instantSchema } from "../validation/fieldSchemas";
 
 export const MAX_POST_LENGTH = 280;
 export const STORY_LIFETIME_MS = DAY_MS;
@@ -12,7 +12,7 @@ export const postSchema = z.object({
   collegeId: idSchema,
   scope: z.enum(["campus", "global"]),
   kind: z.enum(["vibe", "story"]),
-  text: z.string().max(MAX_POST_LENGTH),
+  text: z.string().check(createLengthCheck(MAX_POST_LENGTH)),
   mediaUrl: z.string().nullable(),
   mediaW: z.int().positive().nullable(),
   mediaH: z.int().positive().nullable(),

@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { idSchema } from "../validation/fieldSchemas";
+import { createLengthCheck, idSchema } from "../validation/fieldSchemas";
 
 /** Each setting is its own record, so that edits to different settings never conflict. */
 export const settingSchema = z.object({
   id: idSchema,
-  value: z.union([z.string().max(200), z.number(), z.boolean(), z.null()]),
+  value: z.union([z.string().check(createLengthCheck(200)), z.number(), z.boolean(), z.null()]),
 });
 export type SettingValue = z.infer<typeof settingSchema>["value"];
 

@@ -9,7 +9,15 @@ export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 export const instantSchema = z.int().nonnegative();
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 
-/** Non-blank text. `maxLength` counts UTF-16 code units. */
+/** Counts UTF-16 code units, as the rules and text inputs do. Zod's `max` counts code points. */
+export function createLengthCheck(maxLength: number): z.core.CheckFn<string> {
+  return ({ value, issues }) => {
+    if (value.length <= maxLength) return;
+    issues.push({ code: "too_big", origin: "string", maximum: maxLength, input: value });
+  };
+}
+
+/** Trimmed, non-blank text. */
 export function createTextSchema(maxLength: number) {
-  return z.string().trim().min(1).max(maxLength);
+  return z.string().trim().min(1).check(createLengthCheck(maxLength));
 }

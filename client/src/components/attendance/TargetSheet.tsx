@@ -7,7 +7,7 @@ import { SliderField } from "../inputs/SliderField";
 import { Card } from "../layout/Card";
 import { Sheet } from "../sheets/Sheet";
 
-const COMMON_TARGETS = [50, 65, 75, 80, 85, 90];
+const COMMON_TARGETS = [50, 75, 80, 85];
 
 interface TargetSheetProps {
   targetPct: number;

@@ -52,6 +52,13 @@ function createScale([min, max]: [number, number], [start, end]: [number, number
     start + (end - start) * (max === min ? 0.5 : (value - min) / (max - min));
 }
 
+/** The line passes above such a point on both sides, so its label goes below. */
+function isLocalMinimum(points: ChartPoint[], index: number): boolean {
+  const [previous, current, next] = [points[index - 1], points[index], points[index + 1]];
+  if (!previous || !current || !next) return false;
+  return current.value < Math.min(previous.value, next.value);
+}
+
 function Plot({ points, width, height, threshold, ...props }: LineChartProps & { width: number }) {
   const baseline = height - (points.some((point) => point.axisLabel) ? AXIS_HEIGHT : 0);
   const values = [...points, ...(threshold ? [threshold] : [])].map(({ value }) => value);
@@ -97,7 +104,7 @@ function Plot({ points, width, height, threshold, ...props }: LineChartProps & {
               <SvgText
                 {...LABEL_FONT}
                 textAnchor="middle"
-                y={getY(point.value) - 11}
+                y={getY(point.value) + (isLocalMinimum(points, index) ? 19 : -11)}
                 fill={point.color ?? props.labelColor}
               >
                 {point.label}

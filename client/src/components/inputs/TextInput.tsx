@@ -27,8 +27,9 @@ const INPUT_STYLE = {
   paddingVertical: 12,
   fontFamily: FONT_FAMILIES.regular,
   fontSize: 16,
+  outlineStyle: "solid",
   outlineWidth: 0,
-};
+} as const;
 
 /** The bordered input box. Forms use `TextField`, which adds the label and the error. */
 export function TextInput({ label, hasError, leading, trailing, style, ...props }: TextInputProps) {

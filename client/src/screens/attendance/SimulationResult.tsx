@@ -29,7 +29,8 @@ export function SimulationResult({ attendance, plan, remainingCount }: Simulatio
   const classCount = plan.attendedCount + plan.skippedCount;
   const from = formatPercentage(attendance.percentage);
   const to = formatPercentage(projected.percentage);
-  const points = listProjectionSteps(attendance, plan).map(({ percentage, meetsTarget }) => ({
+  const steps = classCount > 0 ? listProjectionSteps(attendance, plan) : [attendance, attendance];
+  const points = steps.map(({ percentage, meetsTarget }) => ({
     value: percentage ?? targetPct,
     label: formatPercentage(percentage),
     color: meetsTarget ? undefined : colors.danger,

@@ -11,6 +11,7 @@ import { joinDetails } from "../../components/text/joinDetails";
 import { Text } from "../../components/text/Text";
 import { useTheme } from "../../providers/ThemeProvider";
 import type { ColorName } from "../../theme/theme";
+import { LectureChatButton } from "../chats/LectureChatButton";
 import { SubjectSettings } from "./SubjectSettings";
 import { useSubjectOutlook } from "./useSubjectOutlook";
 
@@ -74,6 +75,7 @@ export function SubjectOverview({ subject }: { subject: Subject }) {
             label={t("subject.simulate")}
             onPress={() => navigation.navigate("Simulator", { subjectId })}
           />
+          <LectureChatButton subject={subject} className="grow" />
         </View>
       )}
       <SubjectSettings subject={subject} />

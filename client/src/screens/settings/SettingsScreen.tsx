@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Avatar } from "../../components/avatars/Avatar";
+import { SuspendedBanner } from "../../components/feedback/SuspendedBanner";
 import { Logo } from "../../components/icons/Logo";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
@@ -23,6 +24,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   return (
     <Screen title={t("title")}>
       <ScrollContent>
+        <SuspendedBanner />
         <ListCard>
           <ListRow
             aria-label={t("editProfile")}

@@ -1,4 +1,5 @@
 import { toMarkTarget } from "@quadmate/common/attendance/markClasses";
+import { countDaysBetween } from "@quadmate/common/dates/localDate";
 import type { ClassOccurrence } from "@quadmate/common/timetable/expandClassSlots";
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useState } from "react";
@@ -28,7 +29,7 @@ export function CatchUpScreen({ navigation }: ScreenProps<"CatchUp">) {
   const [listedIds] = useState(() => new Set(unmarkedTargets.map(({ id }) => id)));
   const classes = useAllClasses(slots)
     .filter(({ id }) => listedIds.has(id))
-    .reverse();
+    .sort((left, right) => countDaysBetween(left.date, right.date));
   const title = t("catchUp.remaining", { count: unmarkedTargets.length });
   const isComplete = unmarkedTargets.length === 0;
 

@@ -51,16 +51,15 @@ export function TodayScreen() {
       }
     >
       <ScrollContent>
-        {date === today ? (
+        {date !== today && <DayNavigation date={date} today={today} onSelect={selectDate} />}
+        {!hasTimetable && (isLoading ? <ListSkeleton rowCount={3} /> : <TimetableEmptyState />)}
+        {date === today && (
           <View className="flex-row gap-3">
             {hasTimetable && <AttendanceTile subjects={timetable.subjects} />}
-            <BudgetTile />
+            <BudgetTile isFullWidth={!hasTimetable} />
           </View>
-        ) : (
-          <DayNavigation date={date} today={today} onSelect={selectDate} />
         )}
         {hasTimetable && <DayClasses timetable={timetable} date={date} />}
-        {!hasTimetable && (isLoading ? <ListSkeleton rowCount={3} /> : <TimetableEmptyState />)}
         {date === today && <UpcomingTasks />}
       </ScrollContent>
       {isPickingDate && (

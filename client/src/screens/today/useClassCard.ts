@@ -24,7 +24,8 @@ export function useClassCard({ occurrence, subject }: ClassCardProps) {
   const attendance = useSubjectAttendance(subject);
   const isCancelled = useRecord("attendanceMarks", occurrence.id)?.value === "cancelled";
   const { start, end, room } = occurrence.slot;
-  const details = joinDetails(formatTimeRange(start, end), room);
+  const timeRange = formatTimeRange(start, end);
+  const details = joinDetails(timeRange, room);
 
   function openSubject() {
     navigation.navigate("SubjectDetail", { subjectId: subject.id });
@@ -41,5 +42,5 @@ export function useClassCard({ occurrence, subject }: ClassCardProps) {
     });
   }
 
-  return { attendance, details, isCancelled, openSubject, showClassMenu };
+  return { attendance, timeRange, details, isCancelled, openSubject, showClassMenu };
 }

@@ -49,8 +49,13 @@ export function createDateFormatter(languageTag: string, uses24HourClock: boolea
     return getFormat("time", options).format(instant);
   }
 
+  /** A day period that both times end with is written once: "9:00 – 10:00 am". */
   function formatTimeRange(start: LocalTime, end: LocalTime): string {
-    return `${formatTime(start)} – ${formatTime(end)}`;
+    const endText = formatTime(end);
+    const startText = formatTime(start).replace(/\s[a-z.\s]+$/i, (dayPeriod) =>
+      endText.endsWith(dayPeriod) ? "" : dayPeriod,
+    );
+    return `${startText} – ${endText}`;
   }
 
   return { formatDate, formatTime, formatTimeRange };

@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+import { Icon } from "../../components/icons/Icon";
+import { Text } from "../../components/text/Text";
+import { useFreeStatuses } from "./useFreeStatuses";
+
+const MAX_COUNTED_STATUSES = 10;
+
+export function FreeNowBanner({ isLive }: { isLive: boolean }) {
+  const { t } = useTranslation("campus");
+  const navigation = useNavigation();
+  const { statuses = [], isTruncated } = useFreeStatuses(MAX_COUNTED_STATUSES, isLive);
+  const count = statuses.length;
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate("FreeNow")}
+      className="min-h-12 flex-row items-center gap-2.5 rounded-card bg-success-soft px-4 py-2 active:opacity-70"
+    >
+      <Icon name="coffee-outline" color="success" />
+      <Text bold color="success" className="flex-1">
+        {isTruncated && count > 0 ? t("free.bannerMany") : t("free.banner", { count })}
+      </Text>
+      <Icon name="chevron-right" size={22} color="success" />
+    </Pressable>
+  );
+}

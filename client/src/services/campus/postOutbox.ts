@@ -1,0 +1,77 @@
+import { getPostAudience } from "@quadmate/common/campus/getPostAudience";
+import { postSchema, type Post } from "@quadmate/common/campus/post";
+import { attachmentSchema } from "@quadmate/common/media/attachment";
+import { doc, serverTimestamp } from "firebase/firestore";
+import { z } from "zod";
+import type { LocalImage } from "../../interfaces/MediaServices";
+import { releaseAttachment, retainAttachment, uploadAttachment } from "../media/attachments";
+import { createDocumentOnce } from "../outbox/createDocumentOnce";
+import type { OutboxHandler } from "../outbox/outboxHandler";
+import type { OutboxItem } from "../outbox/outboxItem";
+import type { Session } from "../session/Session";
+
+/** One queue keeps a deletion behind the creation of its post. */
+const QUEUE_ID = "posts";
+
+const postPayloadSchema = postSchema
+  .pick({ authorId: true, collegeId: true, scope: true, kind: true, text: true })
+  .extend({ attachment: attachmentSchema.nullable() });
+type PostPayload = z.infer<typeof postPayloadSchema>;
+
+export function toQueuedPost({ id, createdAt, payload }: OutboxItem<PostPayload>): Post {
+  const { attachment, ...fields } = payload;
+  return {
+    ...fields,
+    id,
+    createdAt,
+    mediaUrl: attachment?.mediaUrl ?? null,
+    mediaW: attachment?.width ?? null,
+    mediaH: attachment?.height ?? null,
+  };
+}
+
+export const postHandler: OutboxHandler<PostPayload> = {
+  name: "post",
+  schema: postPayloadSchema,
+
+  async sendItem(item, session) {
+    const { attachment } = item.payload;
+    const { id, ...fields } = toQueuedPost(item);
+    if (attachment) await uploadAttachment(session, attachment, getPostAudience(fields));
+    await createDocumentOnce(doc(session.backend.firestore, "posts", id), {
+      ...fields,
+      createdAt: serverTimestamp(),
+    });
+  },
+
+  async releaseItem({ payload }, session) {
+    if (payload.attachment) await releaseAttachment(session, payload.attachment);
+  },
+};
+
+export const postDeletionHandler: OutboxHandler<{ postId: string }> = {
+  name: "postDeletion",
+  schema: z.object({ postId: z.string() }),
+  sendItem: ({ payload }, session) => session.backend.callApi("deletePost", payload),
+};
+
+export async function publishPost(
+  session: Session,
+  { photo, ...fields }: Pick<Post, "scope" | "kind" | "text"> & { photo: LocalImage | null },
+): Promise<void> {
+  const attachment = photo && (await retainAttachment(session, photo));
+  const { id: authorId, collegeId } = session.state.getState().user;
+  session.outbox.enqueueItem(postHandler, {
+    id: session.services.generateId(),
+    queueId: QUEUE_ID,
+    payload: { ...fields, authorId, collegeId, attachment },
+  });
+}
+
+export function deletePost(session: Session, postId: string): void {
+  session.outbox.enqueueItem(postDeletionHandler, {
+    id: session.services.generateId(),
+    queueId: QUEUE_ID,
+    payload: { postId },
+  });
+}

@@ -1,0 +1,93 @@
+import { ApiError } from "@quadmate/common/api/ApiError";
+import { z } from "zod";
+import { MemoryStorage } from "../../../../dev/fakes/MemoryStorage";
+import { AccountStorage } from "../storage/AccountStorage";
+import { Outbox } from "./Outbox";
+
+const TEXT_KIND = { name: "text", schema: z.string() };
+const NETWORK_ERROR = new ApiError("unreachable", "no connection");
+const REFUSAL = new ApiError("suspended", "status is suspended");
+
+jest.useFakeTimers();
+
+async function loadOutbox(storage = new MemoryStorage()) {
+  const sentIds = [];
+  const transport = {
+    sendItem: jest.fn(async (item) => void sentIds.push(item.id)),
+    releaseItem: jest.fn(async () => undefined),
+  };
+  const outbox = await Outbox.load(new AccountStorage(storage, "user-1"), transport);
+  const enqueueText = (id, queueId = "queue-1") =>
+    outbox.enqueueItem(TEXT_KIND, { id, queueId, payload: "Hello" });
+  return { outbox, transport, sentIds, enqueueText };
+}
+
+async function sendAfterFailure(error, secondQueueId = "queue-1") {
+  const context = await loadOutbox();
+  context.transport.sendItem.mockRejectedValueOnce(error);
+  context.enqueueText("first");
+  context.enqueueText("second", secondQueueId);
+  context.outbox.resume();
+  await jest.advanceTimersByTimeAsync(0);
+  return context;
+}
+
+it("sends queued items in order after a restart", async () => {
+  const storage = new MemoryStorage();
+  const original = await loadOutbox(storage);
+  original.enqueueText("b");
+  original.enqueueText("a");
+  await original.outbox.sendNow();
+  const restarted = await loadOutbox(storage);
+
+  restarted.outbox.resume();
+  await restarted.outbox.sendNow();
+
+  expect(restarted.sentIds).toEqual(["b", "a"]);
+});
+
+it("holds a queue behind a network failure", async () => {
+  const { sentIds } = await sendAfterFailure(NETWORK_ERROR);
+
+  expect(sentIds).toEqual([]);
+});
+
+it("does not hold other queues behind a network failure", async () => {
+  const { sentIds } = await sendAfterFailure(NETWORK_ERROR, "queue-2");
+
+  expect(sentIds).toEqual(["second"]);
+});
+
+it("retries a network failure after a delay", async () => {
+  const { sentIds } = await sendAfterFailure(NETWORK_ERROR);
+
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(sentIds).toEqual(["first", "second"]);
+});
+
+it("keeps only the refused item, with its reason", async () => {
+  const { outbox } = await sendAfterFailure(REFUSAL);
+
+  expect(outbox.state.getState().items).toMatchObject([
+    { id: "first", failure: { reason: "suspended" } },
+  ]);
+});
+
+it("sends a refused item on retry", async () => {
+  const { outbox, sentIds } = await sendAfterFailure(REFUSAL);
+
+  outbox.retryItem("first");
+  await outbox.sendNow();
+
+  expect(sentIds).toEqual(["second", "first"]);
+});
+
+it("releases a discarded item", async () => {
+  const { outbox, transport, enqueueText } = await loadOutbox();
+  enqueueText("first");
+
+  await outbox.discardItem("first");
+
+  expect(transport.releaseItem).toHaveBeenCalledWith(expect.objectContaining({ id: "first" }));
+});

@@ -1,0 +1,62 @@
+import { setLogLevel } from "firebase/firestore";
+import { buildMark, buildTerm } from "../../../../dev/fixtures/buildRecords";
+import { writeSyncedRecords } from "../../../../server/src/records/writeSyncedRecords";
+import { createSignedInClient, signInClient } from "../../../../server/test/testClients";
+import { waitUntil } from "../../../../server/test/waitUntil";
+import { loadRecordStore } from "../../../test/loadRecordStore";
+import { createFirestoreRecords } from "./createFirestoreRecords";
+import { SyncEngine } from "./SyncEngine";
+
+const engines = [];
+const buildMarks = (length) =>
+  Array.from({ length }, (_, index) => buildMark({ seriesId: `series-${index}` }));
+
+beforeAll(() => setLogLevel("silent"));
+
+afterEach(() => {
+  for (const engine of engines.splice(0)) engine.stop();
+});
+
+async function createDevice(client, now = 1000) {
+  const store = await loadRecordStore(undefined, now);
+  const engine = new SyncEngine(store, createFirestoreRecords(client.firestore, client.id));
+  engines.push(engine);
+  return { store, engine };
+}
+
+it("pulls more than a page of records that share one syncedAt", async () => {
+  const client = await createSignedInClient();
+  await writeSyncedRecords(client.id, "attendanceMarks", buildMarks(620), 1);
+  const { store, engine } = await createDevice(client);
+
+  engine.resume();
+
+  await waitUntil(() => expect(store.listRecords("attendanceMarks")).toHaveLength(620));
+});
+
+it("delivers more than a batch of edits to a device that is already open", async () => {
+  const client = await createSignedInClient();
+  const writer = await createDevice(client);
+  const reader = await createDevice(await signInClient(client));
+  writer.engine.resume();
+  reader.engine.resume();
+
+  writer.store.applyChanges({ attendanceMarks: { save: buildMarks(130) } });
+
+  await waitUntil(() => expect(reader.store.listRecords("attendanceMarks")).toHaveLength(130));
+});
+
+it("does not let a stale device's older edit undo a deletion", async () => {
+  const client = await createSignedInClient();
+  const stale = await createDevice(client, 1000);
+  const current = await createDevice(await signInClient(client), 2000);
+  stale.store.saveRecord("terms", buildTerm());
+  current.store.removeRecord("terms", "term-1");
+  current.engine.resume();
+  await current.engine.pushNow();
+
+  stale.engine.resume();
+  await stale.engine.pushNow();
+
+  expect(stale.store.isDeleted("terms", "term-1")).toBe(true);
+});

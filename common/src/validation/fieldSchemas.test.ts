@@ -1,0 +1,8 @@
+import { createTextSchema } from "./fieldSchemas";
+
+it.each([
+  ["😀😀", true],
+  ["😀😀a", false],
+])("counts %s in UTF-16 code units against a maxLength of 4", (text, expected) => {
+  expect(createTextSchema(4).safeParse(text).success).toBe(expected);
+});

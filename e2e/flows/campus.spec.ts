@@ -1,0 +1,113 @@
+import { randomUUID } from "node:crypto";
+import { createTestAccount } from "../../dev/fixtures/createTestAccount";
+import { createTestPost } from "../../dev/fixtures/createTestPost";
+import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
+import { setAirplaneMode } from "../support/airplaneMode";
+import { expect, test } from "../support/fixtures";
+import { choosePhotoFile } from "../support/media";
+
+async function createClassmates() {
+  const collegeId = randomUUID();
+  const asha = await createTestAccount({ collegeId, displayName: "Asha Rao" });
+  const mira = await createTestAccount({ collegeId, displayName: "Mira Kapoor" });
+  return { asha: asha.user, mira: mira.user };
+}
+
+async function openCampus(openDevice, user) {
+  const page = await openDevice(user.id);
+  await selectTab(page, "Campus");
+  return page;
+}
+
+test("acceptance check 8: a user is in Free now only while sharing is on", async ({
+  openDevice,
+}) => {
+  const { asha, mira } = await createClassmates();
+  const ashaPhone = await openCampus(openDevice, asha);
+  const miraPhone = await openCampus(openDevice, mira);
+  await pressButton(ashaPhone, /Free for a bit/);
+  await pressButton(miraPhone, /Free for a bit/);
+  await expect(getVisibleText(ashaPhone, "Nobody’s free right now")).toBeVisible();
+
+  await miraPhone.getByRole("switch", { name: /I’m free/ }).click();
+  await expect(getVisibleText(ashaPhone, "Mira Kapoor")).toBeVisible();
+
+  await pressButton(miraPhone, "Back");
+  await pressButton(miraPhone, "Profile and settings");
+  await miraPhone.getByRole("switch", { name: "Share when I’m free" }).click();
+  await expect(getVisibleText(ashaPhone, "Nobody’s free right now")).toBeVisible();
+});
+
+test("acceptance check 10: a block hides posts and stories in both directions", async ({
+  openDevice,
+}) => {
+  const { asha, mira } = await createClassmates();
+  await createTestPost(asha, { text: "Vibe by Asha" });
+  await createTestPost(mira, { text: "Vibe by Mira" });
+  await createTestPost(mira, { kind: "story" });
+  const ashaPhone = await openCampus(openDevice, asha);
+  const miraPhone = await openCampus(openDevice, mira);
+  await getVisibleText(miraPhone, "Vibe by Asha").waitFor();
+
+  await pressButton(ashaPhone, "More for the post by Mira Kapoor");
+  await pressButton(ashaPhone, /^Block Mira/);
+  await pressButton(ashaPhone, "Block");
+
+  await expect(getVisibleText(ashaPhone, "Vibe by Mira")).toBeHidden();
+  await expect(ashaPhone.getByRole("button", { name: /story by Mira/ })).toBeHidden();
+  await expect(getVisibleText(miraPhone, "Vibe by Asha")).toBeHidden();
+});
+
+test("a photo vibe posted offline reaches a classmate behind the pill", async ({ openDevice }) => {
+  const { asha, mira } = await createClassmates();
+  await createTestPost(mira, { text: "Earlier vibe" });
+  const ashaPhone = await openCampus(openDevice, asha);
+  const miraPhone = await openCampus(openDevice, mira);
+  await getVisibleText(miraPhone, "Earlier vibe").waitFor();
+  await setAirplaneMode(ashaPhone, true);
+
+  await pressButton(ashaPhone, "Post a vibe");
+  await fillField(ashaPhone, "Your vibe", "छत पर मिलो 🌇");
+  await pressButton(ashaPhone, "Add a photo");
+  await choosePhotoFile(ashaPhone, () => pressButton(ashaPhone, "Choose from library"));
+  await ashaPhone.getByRole("button", { name: "Remove photo" }).waitFor();
+  await pressButton(ashaPhone, "Post");
+  await getVisibleText(ashaPhone, "Waiting to send").waitFor();
+  await setAirplaneMode(ashaPhone, false);
+  await pressButton(miraPhone, "1 new vibe");
+
+  await expect(getVisibleText(miraPhone, "छत पर मिलो 🌇")).toBeVisible();
+  await expect(miraPhone.getByLabel("Photo by Asha Rao")).toBeVisible();
+});
+
+test("the feed loads older vibes past the first 30", async ({ openDevice }) => {
+  const { asha, mira } = await createClassmates();
+  await Promise.all(
+    Array.from({ length: 33 }, (_, index) =>
+      createTestPost(mira, { text: `Vibe ${index}.`, createdAt: 1000 + index }),
+    ),
+  );
+  const page = await openCampus(openDevice, asha);
+  await getVisibleText(page, "Vibe 32.").hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2500);
+    await expect(getVisibleText(page, "Vibe 0.")).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
+
+test("stepping through a classmate's stories marks them as seen", async ({ openDevice }) => {
+  const { asha, mira } = await createClassmates();
+  await createTestPost(mira, { kind: "story", text: "First story" });
+  await createTestPost(mira, { kind: "story", text: "Second story" });
+  const page = await openCampus(openDevice, asha);
+
+  await pressButton(page, "New story by Mira Kapoor");
+  await pressButton(page, "Next story");
+  await getVisibleText(page, "Second story").waitFor();
+  await pressButton(page, "Next story");
+
+  await expect(
+    page.getByRole("button", { name: "Story by Mira Kapoor", exact: true }),
+  ).toBeVisible();
+});
