@@ -4,29 +4,26 @@ import type { LocalNotification } from "../interfaces/PushService";
 import { ExpoPushService } from "./ExpoPushService";
 
 // The mock omits getExpoPushTokenAsync, the only call that enables requests to Expo's servers.
-jest.mock("expo-notifications", () => {
-  const actual = jest.requireActual("expo-notifications");
-  return {
-    AndroidImportance: actual.AndroidImportance,
-    DEFAULT_ACTION_IDENTIFIER: actual.DEFAULT_ACTION_IDENTIFIER,
-    PermissionStatus: actual.PermissionStatus,
-    SchedulableTriggerInputTypes: actual.SchedulableTriggerInputTypes,
-    addNotificationReceivedListener: jest.fn(),
-    addNotificationResponseReceivedListener: jest.fn(),
-    cancelAllScheduledNotificationsAsync: jest.fn(),
-    clearLastNotificationResponse: jest.fn(),
-    dismissAllNotificationsAsync: jest.fn(),
-    dismissNotificationAsync: jest.fn(),
-    getDevicePushTokenAsync: jest.fn(),
-    getLastNotificationResponse: jest.fn(),
-    getPermissionsAsync: jest.fn(),
-    requestPermissionsAsync: jest.fn(),
-    scheduleNotificationAsync: jest.fn(),
-    setNotificationCategoryAsync: jest.fn(),
-    setNotificationChannelAsync: jest.fn(),
-    setNotificationHandler: jest.fn(),
-  };
-});
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  DEFAULT_ACTION_IDENTIFIER: "expo.modules.notifications.actions.DEFAULT",
+  PermissionStatus: { GRANTED: "granted" },
+  SchedulableTriggerInputTypes: { DATE: "date" },
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const nativeMock = jest.requireMock("expo-notifications");
 const CLASS_TARGET = { type: "class", seriesId: "slot-1", date: "2027-02-08" } as const;

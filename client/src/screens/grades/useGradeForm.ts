@@ -2,7 +2,7 @@ import type { CourseGrade } from "@quadmate/common/grades/courseGrade";
 import { removeGrade, saveGrade } from "@quadmate/common/grades/editGrades";
 import { GRADE_SCALE_SETTING } from "@quadmate/common/grades/gradeSettings";
 import { groupGradesByTerm } from "@quadmate/common/grades/gradeTerms";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast, showUndoToast } from "../../components/feedback/showToast";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
@@ -56,6 +56,10 @@ export function useGradeForm(params: RouteParams["GradeForm"]) {
     savedGrade ? toFormInput(savedGrade) : createEmptyInput(defaultTerm),
   );
   const leaveForm = useDiscardGuard(form.formState.isDirty);
+
+  const { clearErrors } = form;
+  // An error about the previous scale no longer applies.
+  useEffect(() => clearErrors("gradePoint"), [clearErrors, scaleMax]);
 
   function saveValues(values: GradeFormOutput) {
     const { name, term, credits, replacedGradeId } = values;

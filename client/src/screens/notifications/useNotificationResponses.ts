@@ -1,6 +1,5 @@
 import { toMarkTarget } from "@quadmate/common/attendance/markClasses";
-import type { LocalDate } from "@quadmate/common/dates/localDate";
-import { toLocalDate } from "@quadmate/common/dates/localDate";
+import { toLocalDate, type LocalDate } from "@quadmate/common/dates/localDate";
 import { expandClassSlots } from "@quadmate/common/timetable/expandClassSlots";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";

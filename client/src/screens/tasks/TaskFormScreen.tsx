@@ -1,5 +1,4 @@
-import type { Task } from "@quadmate/common/tasks/task";
-import { taskSchema } from "@quadmate/common/tasks/task";
+import { taskSchema, type Task } from "@quadmate/common/tasks/task";
 import { createTaskDraft, toTaskDraft, type TaskDraft } from "@quadmate/common/tasks/taskDraft";
 import { useState } from "react";
 import { useController } from "react-hook-form";

@@ -82,27 +82,27 @@ export const TaskRow = memo(function TaskRow({ task, now }: TaskRowProps) {
   );
 });
 
-/** A long subject name is truncated, so that the due time always stays readable. */
+/** The due time wraps below a long subject name, so that it is never truncated. */
 function TaskDetails({ task, now }: TaskRowProps) {
   const { getSubjectColors } = useTheme();
   const subject = useRecord("subjects", task.subjectId);
-  const dueTime = formatDueTime(task.dueAt, now, useLocale());
+  const locale = useLocale();
 
   return (
-    <View className="flex-row gap-1">
+    <View className="flex-row flex-wrap gap-x-1">
       {subject && (
         <Text
           variant="small"
           bold
           numberOfLines={1}
           tint={getSubjectColors(subject.colorIndex).strong}
-          className="shrink"
+          className="max-w-full"
         >
-          {subject.name}
+          {`${subject.name} ·`}
         </Text>
       )}
-      <Text variant="small" color="text-muted" className="max-w-[75%] shrink-0">
-        {subject ? `· ${dueTime}` : dueTime}
+      <Text variant="small" color="text-muted">
+        {formatDueTime(task.dueAt, now, locale)}
       </Text>
     </View>
   );
@@ -112,22 +112,21 @@ function TaskBadges({ task, now }: TaskRowProps) {
   const { t } = useTranslation("tasks");
   const remainingMs = task.dueAt - now;
   const duration = formatDuration(Math.abs(remainingMs));
-  const isExam = task.type === "exam";
 
   return (
-    <>
+    <View className="items-end gap-0.5">
+      {task.type === "exam" && <Badge tone="danger" label={t("types.exam")} />}
+      {remainingMs < DAY_MS && (
+        <Badge
+          tone="danger"
+          label={t(remainingMs < 0 ? `row.overdueBy.${task.type}` : "row.dueIn", { duration })}
+        />
+      )}
       {hasUpcomingReminder(task, now) && (
         <View role="img" aria-label={t("row.hasReminder")}>
           <Icon name="bell-outline" size={20} color="text-muted" />
         </View>
       )}
-      {isExam && <Badge tone="danger" label={t("types.exam")} />}
-      {!isExam && remainingMs < DAY_MS && (
-        <Badge
-          tone="danger"
-          label={t(remainingMs < 0 ? "row.overdueBy" : "row.dueIn", { duration })}
-        />
-      )}
-    </>
+    </View>
   );
 }

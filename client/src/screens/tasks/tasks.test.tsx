@@ -197,6 +197,19 @@ describe("notifications", () => {
     expect(records.listRecords("attendanceMarks")).toEqual([]);
   });
 
+  it("combines reminders that fell due while the app was closed", async () => {
+    const tasks = ["Essay", "Quiz"].map((title) => ({
+      ...task,
+      id: title,
+      title,
+      remindAt: NOW - HOUR_MS,
+    }));
+
+    await renderWithPush({ records: { tasks: { save: tasks } } }, { permission: "blocked" });
+
+    expect(await screen.findByLabelText("Reminder: 2 reminders. Essay · Quiz")).toBeOnTheScreen();
+  });
+
   it("opens a task from its in-app reminder", async () => {
     const records = { tasks: { save: [{ ...task, remindAt: NOW - HOUR_MS }] } };
     await renderWithPush({ records }, { permission: "blocked" });

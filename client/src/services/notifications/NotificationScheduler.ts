@@ -115,15 +115,20 @@ export class NotificationScheduler {
   }
 }
 
+/** Lists the upcoming notifications, after those that are due but still pending. */
 function listExpected(
   listNotifications: ScheduleInput["listNotifications"],
   pendingIds: ReadonlySet<string>,
   now: number,
 ): LocalNotification[] {
+  const upcoming = listNotifications(now);
+  const upcomingIds = new Set(upcoming.map(({ id }) => id));
+  if ([...pendingIds].every((id) => upcomingIds.has(id))) return upcoming;
+
   const awaitingDelivery = listNotifications(now - DELIVERY_GRACE_MS).filter(
     ({ id, triggerAt }) => triggerAt <= now && pendingIds.has(id),
   );
-  return [...awaitingDelivery, ...listNotifications(now)].slice(0, MAX_PENDING_NOTIFICATION_COUNT);
+  return [...awaitingDelivery, ...upcoming].slice(0, MAX_PENDING_NOTIFICATION_COUNT);
 }
 
 export const getNotificationScheduler = createSessionResource((session) => {
