@@ -1,5 +1,4 @@
 import { groupBy } from "../collections/groupBy";
-import { DAY_MS } from "../dates/durations";
 import type { CalendarOccurrence } from "./calendarOccurrence";
 import type { EventInstance } from "./expandEvents";
 import type { TimeZone, WallTime } from "./timeZones";

@@ -2,12 +2,15 @@ import { groupBy } from "../collections/groupBy";
 import { getMatchKey } from "../imports/importedSubject";
 import type { ImportTarget } from "../imports/importTarget";
 import { suggestColorIndex, suggestSubjectIcon } from "../timetable/subjectAppearance";
-import type { Subject } from "../timetable/timetableRecords";
+import { SUBJECT_COLOR_COUNT, type Subject } from "../timetable/timetableRecords";
+import type { CalendarSelection } from "./calendarSelection";
 import { getGroupId, type ClassGroup } from "./groupOccurrences";
 
 /** The groups that become one subject. */
 export interface SubjectDraft extends Pick<Subject, "name" | "colorIndex" | "iconName"> {
   groups: ClassGroup[];
+  /** The groups with at least one selected series. */
+  selectedGroups: ClassGroup[];
   /** The subject that the import updates. */
   storedSubject: Subject | undefined;
 }
@@ -20,10 +23,17 @@ export function findImportedSubjects({ subjects, slots }: ImportTarget) {
   );
 }
 
+/** Goes by position while that colour is free, so that deselecting one draft recolours no other. */
+function pickColorIndex(draftIndex: number, subjects: Pick<Subject, "colorIndex">[]): number {
+  const colorIndex = draftIndex % SUBJECT_COLOR_COUNT;
+  const isUsed = subjects.some((subject) => subject.colorIndex === colorIndex);
+  return isUsed ? suggestColorIndex(subjects) : colorIndex;
+}
+
 /** A draft updates the subject of the same name, or else renames the one that holds its classes. */
 export function createSubjectDrafts(
   classGroups: readonly ClassGroup[],
-  subjectNames: ReadonlyMap<string, string>,
+  { subjectNames, selectedIds }: CalendarSelection,
   target: ImportTarget,
 ): SubjectDraft[] {
   const getName = (group: ClassGroup) => subjectNames.get(group.id) ?? group.title;
@@ -35,7 +45,7 @@ export function createSubjectDrafts(
   );
   const coloredSubjects: Pick<Subject, "colorIndex">[] = [...target.subjects];
 
-  return [...groupsByKey].map(([key, groups]) => {
+  return [...groupsByKey].map(([key, groups], draftIndex) => {
     const name = getName(groups[0]);
     const previousSubjects = groups.map((group) => importedSubjects.get(group.id));
     const namedSubjects: Subject[] = subjectsByKey.get(key) ?? [];
@@ -47,12 +57,13 @@ export function createSubjectDrafts(
 
     const draft = {
       name: namedSubject?.name ?? name,
-      colorIndex: storedSubject?.colorIndex ?? suggestColorIndex(coloredSubjects),
+      colorIndex: storedSubject?.colorIndex ?? pickColorIndex(draftIndex, coloredSubjects),
       iconName: storedSubject?.iconName ?? suggestSubjectIcon(name),
       groups,
+      selectedGroups: groups.filter(({ series }) => series.some(({ id }) => selectedIds.has(id))),
       storedSubject,
     };
-    if (!storedSubject) coloredSubjects.push(draft);
+    if (!storedSubject && draft.selectedGroups.length > 0) coloredSubjects.push(draft);
     return draft;
   });
 }

@@ -8,7 +8,7 @@ import type { RecordChanges } from "../records/syncedCollections";
 import type { Subject, Term } from "../timetable/timetableRecords";
 import { applyEntryKinds, type CalendarSelection, type CalendarTarget } from "./calendarSelection";
 import { createSubjectDrafts, type SubjectDraft } from "./createSubjectDrafts";
-import type { CalendarContents, ClassGroup } from "./groupOccurrences";
+import type { CalendarContents } from "./groupOccurrences";
 import { listEmptiedSubjects } from "./listEmptiedSubjects";
 import { planClasses } from "./planClasses";
 import { planHolidays } from "./planHolidays";
@@ -45,17 +45,16 @@ export function planCalendarImport(
 ): RecordChanges {
   const { classGroups } = contents;
   const isSelected = ({ id }: { id: string }) => selection.selectedIds.has(id);
-  const hasSelectedSeries = (group: ClassGroup) => group.series.some(isSelected);
 
   const selectedSeries = classGroups.flatMap((group) => group.series.filter(isSelected));
   const range = getPatternRange(selectedSeries.flatMap((series) => series.patterns));
   const term = target.term ?? proposeTerm(range);
 
-  const importedGroups = createSubjectDrafts(classGroups, selection.subjectNames, target)
-    .filter((draft) => draft.groups.some(hasSelectedSeries))
+  const importedGroups = createSubjectDrafts(classGroups, selection, target)
+    .filter((draft) => draft.selectedGroups.length > 0)
     .flatMap((draft) => {
       const subject = createSubject(draft, term.id, target);
-      return draft.groups.filter(hasSelectedSeries).map((group) => ({ group, subject }));
+      return draft.selectedGroups.map((group) => ({ group, subject }));
     });
   const subjects = [...new Set(importedGroups.map(({ subject }) => subject))];
 

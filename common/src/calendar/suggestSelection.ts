@@ -34,9 +34,12 @@ function suggestNewGroups(groups: ClassGroup[], { term, today }: CalendarTarget)
 
 function suggestEntries({ classGroups, entries }: CalendarContents, target: CalendarTarget) {
   const findTask = createTaskFinder(entries, target.tasks);
-  const classDates = getClassDates(classGroups);
+  const classDates = new Set([
+    ...getClassDates(classGroups),
+    ...target.marks.map(({ date }) => date),
+  ]);
 
-  // A holiday would hide the classes that the file has on that date.
+  // A holiday would hide the classes that the file has, or the student marked, on that date.
   const isFreeDate = (date: string) => !classDates.has(date) && !target.isDeleted("holidays", date);
   const isOpenTask = (entry: CalendarEntry) =>
     entry.dueDate >= target.today &&

@@ -1,8 +1,8 @@
 import type { SubjectDraft } from "@quadmate/common/calendar/createSubjectDrafts";
-import { getClassDates, type CalendarEntry } from "@quadmate/common/calendar/groupOccurrences";
+import type { CalendarEntry } from "@quadmate/common/calendar/groupOccurrences";
 import { foldText } from "@quadmate/common/text/foldText";
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyState } from "../../components/feedback/EmptyState";
@@ -42,12 +42,11 @@ interface CalendarItemListProps {
 /** The subjects of a calendar in one pane, and its tasks and days off in another. */
 export function CalendarItemList({ calendarImport, header, onEditDraft }: CalendarItemListProps) {
   const { t } = useTranslation("imports");
-  const { drafts, entries, selectedIds, selectIds, setEntryKind } = calendarImport;
+  const { drafts, entries, classDates, selectedIds, selectIds, setEntryKind } = calendarImport;
   const [pane, setPane] = useState<(typeof PANES)[number]>(
     drafts.length > 0 ? "subjects" : "entries",
   );
   const [query, setQuery] = useState("");
-  const classDates = useMemo(() => getClassDates(drafts.flatMap(({ groups }) => groups)), [drafts]);
 
   const items = filterItems(pane === "subjects" ? drafts : entries, query);
   const itemIds = items.flatMap(listItemIds);

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "../../components/feedback/Banner";
 import { HeroCard } from "../../components/layout/Card";
-import { joinDetails } from "../../components/text/joinDetails";
 import { Text } from "../../components/text/Text";
 import { useFormatDateRange } from "../../hooks/useFormatDateRange";
 import { WeekThumbnail, type ColoredPattern } from "./WeekThumbnail";
@@ -29,7 +28,7 @@ export function ImportSummary({
   const { t } = useTranslation("imports");
   const formatDateRange = useFormatDateRange();
   const range = getPatternRange(patterns);
-  const detail = joinDetails(range && formatDateRange(range, "shortWithYear"), props.detail);
+  const details = [props.detail, range && formatDateRange(range, "shortWithYear")].filter(Boolean);
 
   return (
     <View className="gap-3">
@@ -41,11 +40,11 @@ export function ImportSummary({
           <Text variant="title" color="on-hero" aria-live="polite">
             {props.headline}
           </Text>
-          {detail !== "" && (
-            <Text variant="small" color="on-hero-muted">
+          {details.map((detail) => (
+            <Text key={detail} variant="small" color="on-hero-muted">
               {detail}
             </Text>
-          )}
+          ))}
         </View>
         {showsWeek && <WeekThumbnail patterns={patterns} />}
       </HeroCard>

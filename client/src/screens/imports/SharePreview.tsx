@@ -1,3 +1,4 @@
+import { hasChanges } from "@quadmate/common/imports/importChanges";
 import type { SharedTimetable } from "@quadmate/common/sharing/sharedTimetable";
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
@@ -16,13 +17,22 @@ export function SharePreview({ shared }: { shared: SharedTimetable }) {
   const { target, subjects, selectedIds, selectIds, changes } = useShareImport(shared);
   const applyImport = useApplyImport();
 
-  const isComplete = subjects.every(({ series }) => series.every(({ isStored }) => isStored));
-  const subjectCount = new Set(changes.classSlots?.save?.map((slot) => slot.subjectId)).size;
+  const allSeries = subjects.flatMap(({ series }) => series);
+  const isComplete = allSeries.every(({ isStored }) => isStored);
   const selectedPatterns = subjects.flatMap(({ series, colorIndex }) =>
     series
       .filter(({ id }) => selectedIds.has(id))
       .flatMap(({ patterns }) => patterns.map((pattern) => ({ ...pattern, colorIndex }))),
   );
+
+  function describeAdditions(): string {
+    if (isComplete) return t("preview.nothingNew");
+    const subjectCount = changes.subjects?.save?.length ?? 0;
+    if (subjectCount > 0) return t("preview.subjectCount", { count: subjectCount });
+    const addedSeries = allSeries.filter(({ id, isStored }) => selectedIds.has(id) && !isStored);
+    return t("preview.seriesCount", { count: addedSeries.length });
+  }
+  const headline = describeAdditions();
 
   return (
     <Screen
@@ -30,8 +40,8 @@ export function SharePreview({ shared }: { shared: SharedTimetable }) {
       footer={
         <Button
           label={t(isComplete ? "common:actions.done" : "preview.add")}
-          isDisabled={subjectCount === 0 && !isComplete}
-          onPress={() => applyImport(changes, t("preview.added", { count: subjectCount }))}
+          isDisabled={!hasChanges(changes) && !isComplete}
+          onPress={() => applyImport(changes, t("preview.added", { summary: headline }))}
         />
       }
     >
@@ -42,11 +52,7 @@ export function SharePreview({ shared }: { shared: SharedTimetable }) {
           <View className="gap-3 pb-3">
             <ImportSummary
               sourceName={shared.term.name}
-              headline={
-                isComplete
-                  ? t("preview.nothingNew")
-                  : t("preview.subjectCount", { count: subjectCount })
-              }
+              headline={headline}
               patterns={selectedPatterns}
               target={target}
             />

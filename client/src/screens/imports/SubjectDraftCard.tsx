@@ -12,7 +12,7 @@ interface SubjectDraftCardProps {
   onEdit: () => void;
 }
 
-export function SubjectDraftCard({ draft, ...cardProps }: SubjectDraftCardProps) {
+export function SubjectDraftCard({ draft, onEdit, ...cardProps }: SubjectDraftCardProps) {
   const { t } = useTranslation("imports");
   const isMerged = draft.groups.length > 1;
   const series = draft.groups.flatMap((group) =>
@@ -25,7 +25,13 @@ export function SubjectDraftCard({ draft, ...cardProps }: SubjectDraftCardProps)
 
   return (
     <View className="pb-3">
-      <SubjectPreviewCard subject={draft} detail={detail} series={series} {...cardProps} />
+      <SubjectPreviewCard
+        subject={draft}
+        detail={detail}
+        series={series}
+        onEdit={draft.selectedGroups.length > 0 ? onEdit : undefined}
+        {...cardProps}
+      />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { applyEntryKinds, type CalendarTarget } from "@quadmate/common/calendar/
 import type { EntryKind } from "@quadmate/common/calendar/classifyOccurrence";
 import { createSubjectDrafts } from "@quadmate/common/calendar/createSubjectDrafts";
 import {
+  getClassDates,
   listPatterns,
   type CalendarContents,
   type ClassGroup,
@@ -47,10 +48,11 @@ export function useCalendarImport(contents: CalendarContents) {
   const { selectedIds, subjectNames, entryKinds } = selection;
 
   const drafts = useMemo(
-    () => createSubjectDrafts(contents.classGroups, subjectNames, target),
-    [contents, subjectNames, target],
+    () => createSubjectDrafts(contents.classGroups, selection, target),
+    [contents, selection, target],
   );
   const entries = useMemo(() => applyEntryKinds(contents, { entryKinds }), [contents, entryKinds]);
+  const classDates = useMemo(() => getClassDates(contents.classGroups), [contents]);
 
   function selectIds(ids: string[], isSelected: boolean) {
     setSelection({ ...selection, selectedIds: updateSelectedIds(selectedIds, ids, isSelected) });
@@ -81,6 +83,7 @@ export function useCalendarImport(contents: CalendarContents) {
     target,
     drafts,
     entries,
+    classDates,
     selectedIds,
     isDirty,
     selectIds,
