@@ -1,0 +1,51 @@
+import { z } from "zod";
+import { Button } from "../../../components/buttons/Button";
+import { TextField } from "../../../components/inputs/TextField";
+import { Sheet } from "../../../components/sheets/Sheet";
+import { useSchemaForm } from "../../../hooks/useSchemaForm";
+import { getErrorMessage } from "../../../translations/getErrorMessage";
+
+interface NameSheetProps {
+  title: string;
+  message?: string;
+  label: string;
+  submitLabel: string;
+  initialName?: string;
+  nameSchema: z.ZodType<string, string>;
+  /** A rejection is shown under the field. */
+  onSubmit: (name: string) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Asks for the name of a group or a guest. */
+export function NameSheet({ initialName = "", ...props }: NameSheetProps) {
+  const form = useSchemaForm(z.object({ name: props.nameSchema }), { name: initialName });
+
+  const submitName = form.handleSubmit(async ({ name }) => {
+    try {
+      await props.onSubmit(name);
+      props.onClose();
+    } catch (error) {
+      form.setError("name", { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <Sheet title={props.title} message={props.message} onClose={props.onClose}>
+      <TextField
+        control={form.control}
+        name="name"
+        label={props.label}
+        autoFocus
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={() => submitName()}
+      />
+      <Button
+        label={props.submitLabel}
+        isLoading={form.formState.isSubmitting}
+        onPress={submitName}
+      />
+    </Sheet>
+  );
+}

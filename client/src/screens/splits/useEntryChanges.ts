@@ -1,0 +1,26 @@
+import { useOutboxItems } from "../../hooks/useOutboxItems";
+import { useSession } from "../../providers/SessionProvider";
+import {
+  enqueueGroupItem,
+  entryChangeHandler,
+  type EntryChange,
+} from "../../services/splits/splitOutboxHandlers";
+import { useGroup } from "./GroupProvider";
+
+/** The group's changes that are still in this device's outbox. */
+export function useEntryChanges() {
+  const session = useSession();
+  const { group } = useGroup();
+  const items = useOutboxItems(entryChangeHandler, group.id);
+
+  /** A new change to an entry replaces those that the server refused. */
+  function submitChange(change: EntryChange): void {
+    enqueueGroupItem(session, entryChangeHandler, group.id, change);
+    for (const { id, failure, payload } of items) {
+      if (failure && payload.entry.id === change.entry.id) void session.outbox.discardItem(id);
+    }
+  }
+
+  const queuedChanges = items.filter(({ failure }) => !failure).map(({ payload }) => payload);
+  return { items, queuedChanges, submitChange };
+}

@@ -1,0 +1,44 @@
+import { splitEntrySchema } from "@quadmate/common/splits/splitEntry";
+import { MAX_GROUP_COUNT, splitGroupSchema } from "@quadmate/common/splits/splitGroup";
+import { collection, doc, limit, orderBy, query, where } from "firebase/firestore";
+import { createDocumentQuery, createListQuery } from "../queries/liveQuery";
+import type { Session } from "../session/Session";
+
+export const ENTRY_PAGE_SIZE = 25;
+
+/** Most recently changed first. */
+export function createSplitGroupsQuery({ backend, userId }: Session) {
+  return createListQuery(
+    { key: "splitGroups" },
+    query(
+      collection(backend.firestore, "splitGroups"),
+      where("memberIds", "array-contains", userId),
+      orderBy("updatedAt", "desc"),
+      limit(MAX_GROUP_COUNT),
+    ),
+    splitGroupSchema,
+  );
+}
+
+/** Newest first. Only the first page is stored for offline use. */
+export function createSplitEntriesQuery({ backend }: Session, groupId: string, entryCount: number) {
+  const cacheKey = entryCount === ENTRY_PAGE_SIZE ? `splitEntries/${groupId}` : null;
+  return createListQuery(
+    { key: `splitEntries/${groupId}/${entryCount}`, cacheKey },
+    query(
+      collection(backend.firestore, "splitGroups", groupId, "entries"),
+      orderBy("date", "desc"),
+      orderBy("createdAt", "desc"),
+      limit(entryCount),
+    ),
+    splitEntrySchema,
+  );
+}
+
+export function createSplitEntryQuery({ backend }: Session, groupId: string, entryId: string) {
+  return createDocumentQuery(
+    { key: `splitEntry/${groupId}/${entryId}`, cacheKey: null },
+    doc(backend.firestore, "splitGroups", groupId, "entries", entryId),
+    splitEntrySchema,
+  );
+}

@@ -1,0 +1,18 @@
+import { getDeviceCurrency } from "./currencies";
+import { searchCurrencies } from "./searchCurrencies";
+
+it.each([
+  ["EUR", "DE", "EUR"],
+  [null, "IN", "INR"],
+  ["XXX", null, "USD"],
+])("resolves currencyCode %j and regionCode %j to %s", (currencyCode, regionCode, expected) => {
+  expect(getDeviceCurrency(currencyCode, regionCode)).toBe(expected);
+});
+
+it.each(["jod", "Jordan", "dinar jord"])("finds JOD by %j", (query) => {
+  expect(searchCurrencies(query, [])).toEqual(["JOD"]);
+});
+
+it("lists preferred currencies first", () => {
+  expect(searchCurrencies("peso", ["MXN"])[0]).toBe("MXN");
+});
