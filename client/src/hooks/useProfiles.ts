@@ -9,7 +9,7 @@ import { useCanReachServer } from "./useCanReachServer";
 import { useHiddenUserIds } from "./useHiddenUsers";
 
 /** How a user is shown. Unless `status` is `available`, `displayName` is a placeholder. */
-export interface ProfileView {
+export interface DisplayedProfile {
   status: "loading" | "available" | "hidden" | "deleted";
   displayName: string;
   photoUrl: string | null;
@@ -17,11 +17,16 @@ export interface ProfileView {
   collegeName: string | null;
 }
 
-function toProfileView({ displayName, photoUrl, course, collegeName }: Profile): ProfileView {
+function toDisplayedProfile({
+  displayName,
+  photoUrl,
+  course,
+  collegeName,
+}: Profile): DisplayedProfile {
   return { status: "available", displayName, photoUrl, course, collegeName };
 }
 
-function createPlaceholderView(status: "loading" | "hidden" | "deleted"): ProfileView {
+function createPlaceholder(status: "loading" | "hidden" | "deleted"): DisplayedProfile {
   const displayName = i18n.t(`people:placeholderNames.${status}`);
   return { status, displayName, photoUrl: null, course: null, collegeName: null };
 }
@@ -29,7 +34,7 @@ function createPlaceholderView(status: "loading" | "hidden" | "deleted"): Profil
 /** Loads the profiles of `userIds` and returns their getter. A null id is a deleted user. */
 export function useProfiles(
   userIds: readonly (string | null)[],
-): (userId: string | null) => ProfileView {
+): (userId: string | null) => DisplayedProfile {
   const cache = getProfileCache(useSession());
   const currentUser = useCurrentUser();
   const hiddenUserIds = useHiddenUserIds();
@@ -53,18 +58,18 @@ export function useProfiles(
 
   return useMemo(
     () => (userId) => {
-      if (userId === null) return createPlaceholderView("deleted");
-      if (userId === currentUser.id) return toProfileView(currentUser);
-      if (hiddenUserIds.has(userId)) return createPlaceholderView("hidden");
+      if (userId === null) return createPlaceholder("deleted");
+      if (userId === currentUser.id) return toDisplayedProfile(currentUser);
+      if (hiddenUserIds.has(userId)) return createPlaceholder("hidden");
       const profile = profilesById.get(userId);
-      if (profile) return toProfileView(profile);
-      return createPlaceholderView(profile === null ? "deleted" : "loading");
+      if (profile) return toDisplayedProfile(profile);
+      return createPlaceholder(profile === null ? "deleted" : "loading");
     },
     [currentUser, hiddenUserIds, profilesById],
   );
 }
 
-export function useProfile(userId: string | null): ProfileView {
+export function useProfile(userId: string | null): DisplayedProfile {
   const getProfile = useProfiles([userId]);
   return useMemo(() => getProfile(userId), [getProfile, userId]);
 }

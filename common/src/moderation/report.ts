@@ -43,6 +43,17 @@ export const evidenceSchema = z.object({
 });
 export type Evidence = z.infer<typeof evidenceSchema>;
 
+/** Every field of `Evidence` except `kind`. */
+export const EMPTY_EVIDENCE = {
+  text: null,
+  mediaUrl: null,
+  width: null,
+  height: null,
+  durationMs: null,
+  waveform: null,
+  clipId: null,
+};
+
 export const reportActionSchema = z.enum(["dismiss", "remove", "suspend", "ban"]);
 export type ReportAction = z.infer<typeof reportActionSchema>;
 

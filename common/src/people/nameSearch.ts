@@ -1,29 +1,13 @@
+import { foldText } from "../text/foldText";
+
 const MAX_KEY_LENGTH = 12;
 
-/** Latin, Greek and Cyrillic accents and Hebrew and Arabic vowel points. Indic signs are kept. */
-const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]/g;
 /** Chinese, Japanese and Korean names have no spaces, so each syllable counts as a word. */
 const SYLLABLE_STARTS = /[\u1100-\u115f\u3041-\u3096\u30a1-\u30fa\u3400-\u9fff]/g;
 const WORDS = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  æ: "ae",
-  đ: "d",
-  ð: "d",
-  ı: "i",
-  ł: "l",
-  ø: "o",
-  œ: "oe",
-  ß: "ss",
-  þ: "th",
-  ς: "σ",
-};
-
 function splitWords(text: string): string[] {
-  const characters = [...text.normalize("NFKD").toLowerCase().replace(OPTIONAL_MARKS, "")];
-  const foldedText = characters.map((letter) => LETTER_REPLACEMENTS[letter] ?? letter).join("");
-  return foldedText.replace(SYLLABLE_STARTS, " $&").match(WORDS) ?? [];
+  return foldText(text).replace(SYLLABLE_STARTS, " $&").match(WORDS) ?? [];
 }
 
 /** The name from each word on: "Mary O’Brien" gives "maryobrien", "obrien" and "brien". */

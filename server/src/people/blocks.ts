@@ -5,6 +5,7 @@ import { FieldValue, type CollectionReference } from "firebase-admin/firestore";
 import type { UserContext } from "../api/handlerTypes";
 import { deleteQueryResults } from "../database/deleteQueryResults";
 import { firestore } from "../database/firebaseAdmin";
+import { removeViewOnceAccess } from "../media/viewOnceRecipients";
 import { enforceRateLimit } from "../security/rateLimits";
 import { getUserReference, parseUser } from "../users/userDocuments";
 
@@ -54,6 +55,11 @@ export async function setBlock(
     transaction.update(getUserReference(blocker.id), createUpdate(userId));
     transaction.update(getUserReference(userId), createUpdate(blocker.id));
   });
+
+  if (isBlocked) {
+    await removeViewOnceAccess({ recipientId: userId, ownerId: blocker.id });
+    await removeViewOnceAccess({ recipientId: blocker.id, ownerId: userId });
+  }
 }
 
 /** For account deletion: removes the blocks by and of `userId`. Safe to repeat. */

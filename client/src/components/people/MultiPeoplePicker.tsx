@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { playSelectionHaptic } from "../../platform/haptics";
 import { Avatar } from "../avatars/Avatar";
+import { ChipRow } from "../buttons/Chip";
 import { showToast } from "../feedback/showToast";
 import { Icon } from "../icons/Icon";
 import { Text } from "../text/Text";
@@ -26,14 +27,15 @@ export function MultiPeoplePicker(props: MultiPeoplePickerProps) {
     else showToast({ message: t("picker.limit", { count: maxCount }) });
   }
 
+  const newestFirst = [...selection].reverse();
   const headerWithSelection = (
     <>
       {props.header}
-      <View className="flex-row flex-wrap gap-x-2">
-        {selection.map((person) => (
+      <ChipRow>
+        {newestFirst.map((person) => (
           <SelectedPersonChip key={person.id} person={person} onRemove={togglePerson} />
         ))}
-      </View>
+      </ChipRow>
     </>
   );
 

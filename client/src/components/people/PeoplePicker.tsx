@@ -31,6 +31,12 @@ export function PeoplePicker({ onSelect, selectedIds, excludedIds, header }: Peo
   const { profiles, error, retry } = usePeopleSearch(query);
   const people = profiles?.filter(({ id }) => !excludedIds?.includes(id)) ?? [];
 
+  function selectPerson(person: Profile) {
+    onSelect(person);
+    // When picking several people, the field is cleared for the next name.
+    if (selectedIds) setQuery("");
+  }
+
   function renderPerson({ item: person, index }: { item: Profile; index: number }) {
     const isChecked = selectedIds?.includes(person.id);
     const isAtOtherCollege = person.collegeId !== collegeId;
@@ -42,7 +48,7 @@ export function PeoplePicker({ onSelect, selectedIds, excludedIds, header }: Peo
           role={isChecked === undefined ? "button" : "checkbox"}
           aria-checked={isChecked}
           trailing={isChecked === undefined ? undefined : <CheckMark isChecked={isChecked} />}
-          onPress={() => onSelect(person)}
+          onPress={() => selectPerson(person)}
         />
       </ListCell>
     );

@@ -1,10 +1,10 @@
-import type { ProfileView } from "../../hooks/useProfiles";
+import type { DisplayedProfile } from "../../hooks/useProfiles";
 import { Avatar } from "../avatars/Avatar";
 import { ListRow, type ListRowProps } from "../lists/ListRow";
 import { joinDetails } from "../text/joinDetails";
 
 interface PersonRowProps extends Omit<ListRowProps, "title" | "icon" | "leading"> {
-  person: Omit<ProfileView, "status">;
+  person: Omit<DisplayedProfile, "status">;
 }
 
 /** `subtitle` defaults to the person's course and college. */

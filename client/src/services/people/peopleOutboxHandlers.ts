@@ -1,4 +1,5 @@
 import type { OutboxHandler } from "../outbox/outboxHandler";
 import { blockOutboxHandler } from "./blocks";
+import { reportOutboxHandler } from "./reports";
 
-export const peopleOutboxHandlers: OutboxHandler[] = [blockOutboxHandler];
+export const peopleOutboxHandlers: OutboxHandler[] = [blockOutboxHandler, reportOutboxHandler];

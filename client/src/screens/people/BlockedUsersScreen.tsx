@@ -1,0 +1,80 @@
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { Avatar } from "../../components/avatars/Avatar";
+import { Button } from "../../components/buttons/Button";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { ErrorState } from "../../components/feedback/ErrorState";
+import { ListSkeleton } from "../../components/feedback/Skeleton";
+import { Screen } from "../../components/layout/Screen";
+import { ListCell } from "../../components/lists/ListCard";
+import { ListRow } from "../../components/lists/ListRow";
+import { Text } from "../../components/text/Text";
+import { useIsConnected } from "../../hooks/useIsConnected";
+import { useSafetyActions } from "../../hooks/useSafetyActions";
+import { useLocale } from "../../providers/LocaleProvider";
+import type { BlockedUser } from "../../services/people/blocks";
+import { useBlockedUsers } from "./useBlockedUsers";
+
+export function BlockedUsersScreen() {
+  const { t } = useTranslation("people");
+  const isConnected = useIsConnected();
+  const { blockedUsers, isLoaded, error, retry } = useBlockedUsers();
+
+  function renderEmptyState() {
+    if (error) return <ErrorState error={error} onRetry={retry} />;
+    if (!isLoaded && isConnected) return <ListSkeleton rowCount={2} />;
+    const stateName = isLoaded ? "empty" : "offline";
+    return (
+      <EmptyState
+        icon={isLoaded ? "account-cancel-outline" : "cloud-off-outline"}
+        title={t(`blockedUsers.${stateName}Title`)}
+        message={t(`blockedUsers.${stateName}Message`)}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t("blockedUsers.title")}>
+      <FlashList
+        data={blockedUsers}
+        keyExtractor={(user) => user.blockedId}
+        renderItem={({ item, index }) => (
+          <ListCell isFirst={index === 0} isLast={index === blockedUsers.length - 1}>
+            <BlockedUserRow user={item} />
+          </ListCell>
+        )}
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={
+          blockedUsers.length > 0 ? (
+            <Text variant="small" color="text-muted" className="px-1.5 pt-3">
+              {t("blockedUsers.explanation")}
+            </Text>
+          ) : null
+        }
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+      />
+    </Screen>
+  );
+}
+
+function BlockedUserRow({ user: { blockedId, displayName, createdAt } }: { user: BlockedUser }) {
+  const { t } = useTranslation("people");
+  const { formatDate } = useLocale();
+  const { unblockUser } = useSafetyActions();
+  return (
+    <ListRow
+      title={displayName}
+      subtitle={t("blockedUsers.since", { date: formatDate(createdAt, "short") })}
+      leading={<Avatar name={displayName} />}
+      action={
+        <Button
+          isCompact
+          variant="secondary"
+          label={t("unblock.confirm")}
+          accessibilityLabel={t("unblock.action", { name: displayName })}
+          onPress={() => unblockUser(blockedId, displayName)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,272 @@
+import { ApiError } from "@quadmate/common/api/ApiError";
+import { DAY_MS } from "@quadmate/common/dates/durations";
+import type { ModeratedAccount } from "@quadmate/common/moderation/moderatedAccount";
+import { EMPTY_EVIDENCE, type Report } from "@quadmate/common/moderation/report";
+import { toProfile } from "@quadmate/common/people/profile";
+import type { User } from "@quadmate/common/users/user";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { buildReport } from "../../../../dev/fixtures/buildReport";
+import { buildUser } from "../../../../dev/fixtures/buildUser";
+import { createTestServices } from "../../../test/createTestServices";
+import { renderApp } from "../../../test/renderApp";
+import { MultiPeoplePicker } from "../../components/people/MultiPeoplePicker";
+import { listHiddenUserIds } from "../../services/people/hiddenUsers";
+import * as cachedQueryModule from "../../services/queries/watchCachedQuery";
+
+const MIRA = toProfile(buildUser({ id: "mira", displayName: "Mira Kapoor", course: "Design" }));
+const JON = toProfile(buildUser({ id: "jon", displayName: "Jon Okafor" }));
+const SUSPENSION: Partial<User> = {
+  status: "suspended",
+  statusReason: "spam",
+  suspendedUntil: Date.now() + DAY_MS,
+};
+
+const callApi = jest.fn();
+
+afterEach(() => {
+  callApi.mockReset();
+});
+
+function renderWithApi(options: NonNullable<Parameters<typeof renderApp>[0]>) {
+  return renderApp({
+    ...options,
+    services: { backend: { ...createTestServices().backend, callApi } },
+  });
+}
+
+function renderProfile(user?: Partial<User>) {
+  return renderWithApi({
+    user,
+    route: { name: "Profile", params: { userId: MIRA.id } },
+    cachedQueries: { profiles: [{ profile: MIRA, fetchedAt: Date.now() }] },
+  });
+}
+
+async function pressControl(name: string | RegExp, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(control);
+  });
+}
+
+describe("Profile", () => {
+  it("shows a stored profile offline", async () => {
+    await renderProfile();
+
+    expect(await screen.findByText("Design")).toBeOnTheScreen();
+  });
+
+  it("offers a retry for a profile that is not stored", async () => {
+    await renderApp({ route: { name: "Profile", params: { userId: MIRA.id } } });
+
+    expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+  });
+
+  it("hides a user as soon as they are blocked, also offline", async () => {
+    await renderProfile();
+
+    await pressControl("Block Mira Kapoor");
+    await pressControl("Block");
+
+    expect(screen.getByText("You blocked Mira Kapoor")).toBeOnTheScreen();
+    expect(screen.queryByText("Design")).toBeNull();
+  });
+
+  it("explains and reverts a block that the server refuses", async () => {
+    callApi.mockRejectedValue(new ApiError("tooManyBlocks", "refused", { limit: 500 }));
+    const session = await renderProfile();
+    await pressControl("Block Mira Kapoor");
+    await pressControl("Block");
+
+    await act(async () => session.outbox.resume());
+
+    expect(await screen.findByText(/You can block up to 500 people/)).toBeOnTheScreen();
+    expect(listHiddenUserIds(session)).toEqual([]);
+  });
+
+  it("does not show the stored profile of someone who blocked the user", async () => {
+    await renderProfile({ hiddenUserIds: [MIRA.id] });
+
+    expect(await screen.findByText("Profile not available")).toBeOnTheScreen();
+    expect(screen.queryByText(/Mira/)).toBeNull();
+  });
+});
+
+describe("Report", () => {
+  it("asks for a reason", async () => {
+    await renderProfile();
+    await pressControl("Report profile");
+
+    await pressControl("Send report");
+
+    expect(screen.getByText("Choose a reason.")).toBeOnTheScreen();
+  });
+
+  it("queues the report and the block of a suspended user", async () => {
+    const session = await renderProfile(SUSPENSION);
+    await pressControl("Report profile");
+    await pressControl(/Harassment/, "radio");
+    await pressControl("Also block Mira Kapoor", "switch");
+
+    await pressControl("Send report");
+
+    expect(session.outbox.state.getState().items).toMatchObject([
+      { payload: { target: { type: "user", userId: MIRA.id }, reason: "harassment", note: null } },
+      { payload: { userId: MIRA.id, isBlocked: true } },
+    ]);
+  });
+});
+
+describe("BlockedUsers", () => {
+  it("removes an unblocked user from the list at once", async () => {
+    const block = {
+      blockerId: "user-1",
+      blockedId: MIRA.id,
+      displayName: MIRA.displayName,
+      createdAt: 1,
+    };
+    await renderApp({
+      route: { name: "BlockedUsers" },
+      user: { hiddenUserIds: [MIRA.id] },
+      cachedQueries: { blocks: [block] },
+    });
+
+    await pressControl("Unblock Mira Kapoor");
+    await pressControl("Unblock");
+
+    expect(screen.getByText("You haven’t blocked anyone")).toBeOnTheScreen();
+  });
+});
+
+describe("EditProfile", () => {
+  it("tells a suspended user why", async () => {
+    await renderApp({ route: { name: "EditProfile" }, user: SUSPENSION });
+
+    expect(screen.getByText(/This is for spam/)).toBeOnTheScreen();
+  });
+
+  it("shows no banner once the suspension has ended", async () => {
+    await renderApp({ route: { name: "EditProfile" }, user: { ...SUSPENSION, suspendedUntil: 1 } });
+
+    expect(screen.getByDisplayValue("Asha Rao")).toBeOnTheScreen();
+    expect(screen.queryByText(/Suspended until/)).toBeNull();
+  });
+});
+
+describe("MultiPeoplePicker", () => {
+  async function renderPicker(maxCount: number, user?: Partial<User>) {
+    const onChange = jest.fn();
+    callApi.mockResolvedValue([MIRA, JON]);
+    await renderWithApi({
+      user,
+      element: <MultiPeoplePicker selection={[JON]} maxCount={maxCount} onChange={onChange} />,
+    });
+    await screen.findByRole("checkbox", { name: /Jon Okafor/ });
+    return onChange;
+  }
+
+  it("adds a person to the selection", async () => {
+    const onChange = await renderPicker(2);
+
+    await pressControl(/Mira Kapoor/, "checkbox");
+
+    expect(onChange).toHaveBeenCalledWith([JON, MIRA]);
+  });
+
+  it("adds nobody beyond maxCount", async () => {
+    const onChange = await renderPicker(1);
+
+    await pressControl(/Mira Kapoor/, "checkbox");
+
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  it("narrows the results before the server answers", async () => {
+    await renderPicker(2);
+
+    fireEvent.changeText(screen.getByPlaceholderText("Search by name"), "kap");
+
+    expect(screen.getByRole("checkbox")).toHaveTextContent(/Mira Kapoor/);
+  });
+
+  it("omits a hidden user whom the server still returns", async () => {
+    await renderPicker(2, { hiddenUserIds: [MIRA.id] });
+
+    expect(screen.queryByText("Mira Kapoor")).toBeNull();
+  });
+});
+
+describe("Moderation", () => {
+  const ACCOUNT: ModeratedAccount = {
+    ...MIRA,
+    status: "active",
+    suspendedUntil: null,
+    penaltyCount: 1,
+    createdAt: 1,
+  };
+  let watchCachedQuery: jest.SpiedFunction<typeof cachedQueryModule.watchCachedQuery>;
+
+  beforeEach(() => {
+    watchCachedQuery = jest.spyOn(cachedQueryModule, "watchCachedQuery");
+  });
+
+  afterEach(() => watchCachedQuery.mockRestore());
+
+  async function renderConsole(reportFields: Partial<Report> = {}) {
+    callApi.mockResolvedValue([ACCOUNT]);
+    watchCachedQuery.mockImplementation((_storage, { key }, onData) => {
+      if (key.startsWith("reports/open"))
+        onData([buildReport({ targetUserId: MIRA.id, ...reportFields })], false);
+      return () => undefined;
+    });
+    const session = await renderWithApi({
+      route: { name: "Moderation" },
+      user: { role: "moderator" },
+    });
+    // Stops sync, which would otherwise connect once the session counts as online.
+    session.stop();
+    act(() => {
+      session.services.deviceState.setState({ isOnline: true });
+      session.state.setState({ authStatus: "valid" });
+    });
+    await screen.findByText(/1 earlier action/);
+  }
+
+  it("is closed to a student", async () => {
+    await renderApp({ route: { name: "Moderation" } });
+
+    expect(screen.getByText("For moderators only")).toBeOnTheScreen();
+  });
+
+  it("suspends for the chosen length", async () => {
+    await renderConsole();
+
+    await pressControl("Suspend");
+    await pressControl("3 days", "tab");
+    await pressControl("Suspend account");
+
+    expect(callApi).toHaveBeenCalledWith("resolveReport", {
+      reportId: "report-1",
+      decision: { action: "suspend", reason: "spam", dayCount: 3 },
+    });
+  });
+
+  it("says that a view-once photo has no copy", async () => {
+    await renderConsole({ evidence: { ...EMPTY_EVIDENCE, kind: "viewonce" } });
+
+    expect(screen.getByText("View-once photo. No copy is kept.")).toBeOnTheScreen();
+  });
+
+  it("reinstates a banned account", async () => {
+    callApi.mockResolvedValue([{ ...ACCOUNT, status: "banned" }]);
+    await renderWithApi({
+      route: { name: "ModeratedAccount", params: { userId: MIRA.id } },
+      user: { role: "moderator" },
+    });
+
+    await pressControl("Reinstate");
+    await pressControl("Reinstate account");
+
+    expect(callApi).toHaveBeenCalledWith("reinstateUser", { userId: MIRA.id });
+  });
+});

@@ -1,0 +1,68 @@
+import { createMessageTarget, createTestReport } from "../../dev/fixtures/reportFixtures";
+import { resolveReport } from "../../server/src/moderation/resolveReport";
+import { getVisibleText, pressButton, selectTab } from "../support/actions";
+import { setAirplaneMode } from "../support/airplaneMode";
+import { captureScreen } from "../support/captureScreen";
+import { test } from "../support/fixtures";
+import {
+  createModerationAccounts,
+  getReportCard,
+  moveReportsToFront,
+  openSettingsRow,
+} from "../support/moderation";
+
+test("the seeded console", async ({ openDevice }) => {
+  const page = await openDevice("moderator");
+  await openSettingsRow(page, "Moderation");
+  const card = getReportCard(page, "Quick Essays");
+  await card.waitFor();
+  await captureScreen(page, "moderation-open");
+
+  await pressButton(card, "Suspend");
+  await captureScreen(page, "moderation-suspend-sheet");
+
+  await pressButton(page, "Cancel");
+  await setAirplaneMode(page, true);
+  await selectTab(page, "Resolved");
+  await getVisibleText(page, "Reports load when you’re back").waitFor();
+  await captureScreen(page, "moderation-offline");
+});
+
+test("media evidence, decisions and an account's history", async ({ openDevice }) => {
+  const { reporter, author, moderator } = await createModerationAccounts(
+    "Александра Константиновна Воскресенская",
+  );
+  const reportIds = [];
+  for (const kind of ["photo", "viewonce", "voice"] as const) {
+    const target = await createMessageTarget(author.id, reporter.id, kind);
+    reportIds.push(await createTestReport(reporter, { target, reason: "harassment" }));
+    if (kind === "photo") await moveReportsToFront(author.id);
+  }
+  const page = await openDevice(moderator.id);
+  await openSettingsRow(page, "Moderation");
+  await getReportCard(page, author.displayName).locator("img").waitFor();
+  await captureScreen(page, "moderation-photo");
+
+  const decisions = [
+    { action: "dismiss", reason: "harassment" },
+    { action: "remove", reason: "nudity" },
+    { action: "suspend", reason: "harassment", dayCount: 7 },
+  ] as const;
+  for (const [index, decision] of decisions.entries()) {
+    await resolveReport(
+      { reportId: reportIds[index] ?? "", decision },
+      { user: moderator, now: Date.now() },
+    );
+  }
+  await selectTab(page, "Resolved");
+  await getVisibleText(page, "Suspended · 2 earlier actions").waitFor();
+  await captureScreen(page, "moderation-resolved");
+
+  await selectTab(page, "Audit log");
+  await getVisibleText(page, /^Suspended Александра/).waitFor();
+  await captureScreen(page, "moderation-audit-log");
+
+  await pressButton(page, /^Suspended Александра/);
+  await page.getByRole("button", { name: "Reinstate" }).waitFor();
+  await captureScreen(page, "moderation-account");
+});

@@ -1,0 +1,104 @@
+import { randomUUID } from "node:crypto";
+import type { Page } from "@playwright/test";
+import { DAY_MS } from "@quadmate/common/dates/durations";
+import { createTestAccount } from "../../dev/fixtures/createTestAccount";
+import { createTestPost } from "../../dev/fixtures/createTestPost";
+import { setBlock } from "../../server/src/people/blocks";
+import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
+import { captureScreen } from "../support/captureScreen";
+import { test } from "../support/fixtures";
+import { openSettingsRow } from "../support/moderation";
+
+const LONG_NAME = "Venkatanarasimha Raju Subrahmanyam Iyer";
+
+async function openAuthorProfile(page: Page, name: string) {
+  await selectTab(page, "Campus");
+  await page
+    .getByRole("button", { name: `More for the post by ${name}` })
+    .first()
+    .click();
+  await pressButton(page, "View profile");
+  await page.getByRole("button", { name: "Report profile" }).waitFor();
+}
+
+test("profile and report", async ({ openDevice }) => {
+  const page = await openDevice("asha");
+  await openAuthorProfile(page, "Mira Kapoor");
+  await captureScreen(page, "people-profile");
+
+  await pressButton(page, "Report profile");
+  await page.getByRole("radio", { name: /^Harassment/ }).click();
+  await captureScreen(page, "people-report");
+});
+
+test("edit profile", async ({ openDevice }) => {
+  const page = await openDevice("mira");
+  await openSettingsRow(page, "Edit profile");
+  await captureScreen(page, "people-edit-profile");
+});
+
+test("edit profile while suspended", async ({ openDevice }) => {
+  const { id } = await createTestAccount({
+    collegeId: randomUUID(),
+    status: "suspended",
+    statusReason: "spam",
+    suspendedUntil: Date.now() + 7 * DAY_MS,
+  });
+  const page = await openDevice(id);
+  await openSettingsRow(page, "Edit profile");
+  await captureScreen(page, "people-suspended");
+});
+
+test("people picker", async ({ openDevice }) => {
+  const page = await openDevice("asha");
+  await selectTab(page, "Chats");
+  await pressButton(page, "New chat");
+  await pressButton(page, /^New group/);
+  await page
+    .getByRole("checkbox", { name: /Mira Kapoor/ })
+    .first()
+    .click();
+  await page
+    .getByRole("checkbox", { name: /Jon Okafor/ })
+    .first()
+    .click();
+  await captureScreen(page, "people-picker");
+
+  await fillField(page, "Search by name", "zzz");
+  await getVisibleText(page, "No one by that name").waitFor();
+  await captureScreen(page, "people-picker-no-match");
+});
+
+test("blocking", async ({ openDevice }) => {
+  const collegeId = randomUUID();
+  const viewer = await createTestAccount({ collegeId });
+  const author = await createTestAccount({
+    collegeId,
+    displayName: LONG_NAME,
+    course: "Metallurgical Engineering and Materials Science",
+  });
+  await createTestPost(author.user);
+  const page = await openDevice(viewer.id);
+  await openSettingsRow(page, "Blocked people");
+  await getVisibleText(page, "You haven’t blocked anyone").waitFor();
+  await captureScreen(page, "people-blocked-empty");
+
+  await page.reload();
+  await openAuthorProfile(page, LONG_NAME);
+  await captureScreen(page, "people-profile-long");
+
+  await pressButton(page, /^Block Venkata/);
+  await captureScreen(page, "people-block-sheet");
+
+  await pressButton(page, "Block");
+  await captureScreen(page, "people-profile-blocked");
+
+  for (const displayName of ["Dev Varma", "रोहन मेहता"]) {
+    const { id: userId } = await createTestAccount({ collegeId, displayName });
+    await setBlock({ userId, isBlocked: true }, { user: viewer.user, now: Date.now() });
+  }
+  await page.reload();
+  await openSettingsRow(page, "Blocked people");
+  await getVisibleText(page, "रोहन मेहता").waitFor();
+  await captureScreen(page, "people-blocked");
+});

@@ -1,0 +1,42 @@
+import {
+  auditEntrySchema,
+  PENALTY_ACTIONS,
+  type AuditEntry,
+} from "@quadmate/common/moderation/auditEntry";
+import { removePost } from "../campus/removePost";
+import { drainQuery } from "../database/drainQuery";
+import { removeMessage } from "../chats/removeMessage";
+import { auth } from "../database/firebaseAdmin";
+import { findUser } from "../users/userDocuments";
+import { auditLogCollection, pendingActionsCollection } from "./moderationDocuments";
+
+async function removeContent({ targetType, targetId, conversationId }: AuditEntry): Promise<void> {
+  if (targetType === "post") await removePost(targetId);
+  if (conversationId !== null) await removeMessage({ conversationId, messageId: targetId });
+}
+
+/** Follows the current status, so that a repeated ban cannot undo a later reinstatement. */
+async function syncAuthRecord(userId: string): Promise<void> {
+  const user = await findUser(userId);
+  if (!user || user.status === "deleted") return;
+  const isBanned = user.status === "banned";
+  await auth.updateUser(userId, { disabled: isBanned });
+  if (isBanned) await auth.revokeRefreshTokens(userId);
+}
+
+/** Applies the effects of a committed action that cannot be part of its transaction. Idempotent. */
+export async function enforceAction(entry: AuditEntry): Promise<void> {
+  if (entry.action === "ban" || entry.action === "reinstate") {
+    await syncAuthRecord(entry.targetUserId);
+  }
+  if (PENALTY_ACTIONS.includes(entry.action)) await removeContent(entry);
+  await pendingActionsCollection.doc(entry.id).delete();
+}
+
+/** Completes the actions whose request was interrupted after the commit. */
+export function enforcePendingActions(now: number): Promise<void> {
+  return drainQuery(pendingActionsCollection.where("createdAt", "<=", now), async ({ id }) => {
+    const snapshot = await auditLogCollection.doc(id).get();
+    await enforceAction(auditEntrySchema.parse(snapshot.data()));
+  });
+}
