@@ -3,6 +3,7 @@ import type { EditContext, Schedule, TimetableEdit } from "@quadmate/common/time
 import type { Subject } from "@quadmate/common/timetable/timetableRecords";
 import { useTranslation } from "react-i18next";
 import { showUndoToast } from "../components/feedback/showToast";
+import type { ConfirmOptions } from "../components/sheets/ConfirmSheet";
 import { useDialogs } from "../providers/DialogProvider";
 import { useLocale } from "../providers/LocaleProvider";
 import { useServices } from "../providers/ServicesProvider";
@@ -29,19 +30,27 @@ export function useScheduleEditor() {
   }
 
   /** Resolves to true at once for an edit that clears no marks. */
-  async function confirmEdit({ clearedMarkCount: count }: TimetableEdit): Promise<boolean> {
+  async function confirmEdit(
+    { clearedMarkCount: count }: TimetableEdit,
+    wording?: Partial<ConfirmOptions>,
+  ): Promise<boolean> {
     if (count === 0) return true;
     return confirmAction({
       title: t("clearMarks.title", { count }),
       message: t("clearMarks.message", { count }),
       confirmLabel: t("clearMarks.confirm"),
       isDestructive: true,
+      ...wording,
     });
   }
 
   /** Confirms and applies `edit`, then shows `message` with Undo. Resolves to whether it applied. */
-  async function commitEdit(edit: TimetableEdit, message: string): Promise<boolean> {
-    const isConfirmed = await confirmEdit(edit);
+  async function commitEdit(
+    edit: TimetableEdit,
+    message: string,
+    wording?: Partial<ConfirmOptions>,
+  ): Promise<boolean> {
+    const isConfirmed = await confirmEdit(edit, wording);
     if (isConfirmed) showUndoToast(message, records.applyChanges(edit.changes));
     return isConfirmed;
   }

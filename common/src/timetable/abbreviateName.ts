@@ -1,18 +1,10 @@
-const MIN_WORD_LENGTH = 5;
 /** Latin, Greek and Cyrillic. Words in other scripts are left to wrap. */
 const ALPHABETIC_WORD = /^[!-\u052f]+$/;
 const PREFIX_BEFORE_VOWEL = /^.{2,}[^aeiouy](?=[aeiouy])/i;
 
 /** Shortens `name` for a column `lineLength` characters wide, so that no word breaks in two. */
 export function abbreviateName(name: string, lineLength: number): string {
-  const words = name.split(/\s+/);
-  if (lineLength >= MIN_WORD_LENGTH) {
-    return words.map((word) => abbreviateWord(word, lineLength)).join(" ");
-  }
-  if (!words.every((word) => ALPHABETIC_WORD.test(word))) return name;
-
-  const letters = words.length > 1 ? words.map((word) => word.charAt(0)).join("") : name;
-  return letters.slice(0, Math.max(1, lineLength));
+  return name.replace(/\S+/g, (word) => abbreviateWord(word, lineLength));
 }
 
 function abbreviateWord(word: string, maxLength: number): string {

@@ -42,7 +42,11 @@ export function PastTermScreen({ route, navigation }: ScreenProps<"PastTerm">) {
       terms: { removeIds: [term.id] },
       subjects: { removeIds: subjects.map(({ id }) => id) },
     });
-    if (await commitEdit(edit, t("terms.deleted", { name: term.name }))) navigation.goBack();
+    const isDeleted = await commitEdit(edit, t("terms.deleted", { name: term.name }), {
+      title: t("clearMarks.deleteTitle", { name: term.name }),
+      confirmLabel: t("terms.delete"),
+    });
+    if (isDeleted) navigation.goBack();
   });
 
   function showOptions(term: Term) {

@@ -44,6 +44,7 @@ export function ClassSheet({ occurrence, subject, term, onClose }: ClassSheetPro
   const today = useToday();
   const { slot, date } = occurrence;
   const isEditable = !term.archived;
+  const isMarkable = isEditable && date <= today;
 
   function closeAndRun(action: () => void) {
     onClose();
@@ -71,9 +72,9 @@ export function ClassSheet({ occurrence, subject, term, onClose }: ClassSheetPro
         {slot.attendanceWeight > 1 && (
           <Badge label={t("fields.weightValue", { count: slot.attendanceWeight })} />
         )}
-        {mark && <MarkBadge value={mark.value} />}
+        {mark && (!isMarkable || mark.value === "cancelled") && <MarkBadge value={mark.value} />}
       </View>
-      {isEditable && date <= today && (
+      {isMarkable && (
         <View className="flex-row gap-1">
           <MarkButtons occurrence={occurrence} subjectName={subject.name} variant="wide" />
           <IconButton

@@ -15,7 +15,7 @@ export function TimetablePane() {
   const { t } = useTranslation("timetable");
   const navigation = useNavigation();
   const { term, subjects, slots } = useTimetable();
-  const isLoading = useIsFirstPullPending("subjects");
+  const isLoading = useIsFirstPullPending(term ? "subjects" : "terms");
   const showDayMenu = useDayMenu();
   const today = useToday();
 

@@ -3,7 +3,7 @@ import {
   MAX_ROOM_LENGTH,
   type Holiday,
 } from "@quadmate/common/timetable/timetableRecords";
-import { localDateSchema } from "@quadmate/common/validation/fieldSchemas";
+import { createLengthCheck, localDateSchema } from "@quadmate/common/validation/fieldSchemas";
 import { z } from "zod";
 import { i18n } from "../../../translations/i18n";
 
@@ -12,7 +12,7 @@ export function createOptionalTextSchema(maxLength: number) {
   return z
     .string()
     .trim()
-    .max(maxLength)
+    .check(createLengthCheck(maxLength))
     .transform((text) => text || null);
 }
 

@@ -1,18 +1,15 @@
 import type { MarkValue } from "@quadmate/common/attendance/attendanceMark";
-import { abbreviateName } from "@quadmate/common/timetable/abbreviateName";
 import type { ClassOccurrence } from "@quadmate/common/timetable/expandClassSlots";
 import { useTranslation } from "react-i18next";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Icon, type IconName } from "../../../components/icons/Icon";
 import { joinDetails } from "../../../components/text/joinDetails";
-import { Text } from "../../../components/text/Text";
 import { useRecord } from "../../../hooks/useRecords";
 import { useLocale } from "../../../providers/LocaleProvider";
 import { useTheme } from "../../../providers/ThemeProvider";
-import { GRID_MAX_FONT_SCALE } from "./gridMetrics";
+import { ClassLabel } from "./ClassLabel";
+import { MARK_ICON_SIZE } from "./gridMetrics";
 
-const LABEL_STYLE = { fontSize: 11, lineHeight: 14, letterSpacing: -0.1 };
-const AVERAGE_CHARACTER_WIDTH = 5.8;
 const HORIZONTAL_PADDING = 7;
 const VERTICAL_PADDING = 8;
 
@@ -33,20 +30,12 @@ export function ClassBlock({ occurrence, frame, isPast, onPress }: ClassBlockPro
   const { t } = useTranslation("attendance");
   const { formatDate, formatTimeRange } = useLocale();
   const { getSubjectColors } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, GRID_MAX_FONT_SCALE);
   const { slot, date } = occurrence;
   const subject = useRecord("subjects", slot.subjectId);
   const mark = useRecord("attendanceMarks", occurrence.id);
   if (!subject) return null;
 
   const { soft, strong } = getSubjectColors(subject.colorIndex);
-  const lineLength = Math.floor(
-    (frame.width - HORIZONTAL_PADDING) / (AVERAGE_CHARACTER_WIDTH * fontScale),
-  );
-  const rowCount = Math.floor(
-    (frame.height - VERTICAL_PADDING) / (LABEL_STYLE.lineHeight * fontScale),
-  );
-  const showsRoom = slot.room !== null && rowCount > 1 && lineLength > 4;
 
   return (
     <Pressable
@@ -65,32 +54,21 @@ export function ClassBlock({ occurrence, frame, isPast, onPress }: ClassBlockPro
       {/* Only the fill fades, so that the text of a past class keeps its contrast. */}
       <View
         className="absolute inset-0"
-        style={{ backgroundColor: soft, opacity: isPast ? 0.5 : 1 }}
+        style={{ backgroundColor: soft, opacity: isPast ? 0.6 : 1 }}
       >
         <View className="h-full w-[3px]" style={{ backgroundColor: strong }} />
       </View>
-      <Text
-        bold
+      <ClassLabel
+        name={subject.name}
+        room={slot.room}
         tint={strong}
-        numberOfLines={Math.max(1, showsRoom ? rowCount - 1 : rowCount)}
-        maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-        style={[LABEL_STYLE, mark?.value === "cancelled" && { textDecorationLine: "line-through" }]}
-      >
-        {abbreviateName(subject.name, lineLength)}
-      </Text>
-      {showsRoom && (
-        <Text
-          tint={strong}
-          numberOfLines={1}
-          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-          style={LABEL_STYLE}
-        >
-          {slot.room}
-        </Text>
-      )}
+        markValue={mark?.value}
+        width={frame.width - HORIZONTAL_PADDING}
+        height={frame.height - VERTICAL_PADDING}
+      />
       {mark && (
         <View className="absolute bottom-0.5 right-0.5">
-          <Icon name={MARK_ICONS[mark.value]} size={14} tint={strong} />
+          <Icon name={MARK_ICONS[mark.value]} size={MARK_ICON_SIZE} tint={strong} />
         </View>
       )}
     </Pressable>

@@ -48,7 +48,10 @@ export function SubjectFormScreen({ route, navigation }: ScreenProps<"SubjectFor
     const edit = createEdit(readSchedule([subject]), EMPTY_SCHEDULE, {
       subjects: { removeIds: [subject.id] },
     });
-    const isDeleted = await commitEdit(edit, t("subjectForm.deleted", { name: subject.name }));
+    const isDeleted = await commitEdit(edit, t("subjectForm.deleted", { name: subject.name }), {
+      title: t("clearMarks.deleteTitle", { name: subject.name }),
+      confirmLabel: t("common:actions.delete"),
+    });
     if (isDeleted) leaveForm(() => navigation.popToTop());
   });
 

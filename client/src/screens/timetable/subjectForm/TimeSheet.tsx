@@ -4,6 +4,7 @@ import type { ClassDetails } from "@quadmate/common/timetable/classTime";
 import type { SubjectTime } from "@quadmate/common/timetable/subjectTimes";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { z } from "zod";
 import { Button } from "../../../components/buttons/Button";
 import { Sheet } from "../../../components/sheets/Sheet";
 import { useToday } from "../../../hooks/useNow";
@@ -33,13 +34,16 @@ export function TimeSheet({ time, term, otherClasses, onSave, onClose }: TimeShe
     weekdays: initialWeekday === null ? [] : [initialWeekday],
   });
 
-  const submitForm = form.handleSubmit(({ weekdays, ...values }) => {
+  function saveAndClose({ weekdays, ...values }: z.output<typeof weeklyTimeSchema>) {
     onSave(weekdays.map((weekday) => ({ ...values, weekday, seriesId })));
     onClose();
-  });
+  }
+
+  // Dismissing keeps a valid edit. The subject form asks before anything is discarded.
+  const dismissSheet = form.formState.isDirty ? form.handleSubmit(saveAndClose, onClose) : onClose;
 
   return (
-    <Sheet title={t("subjectForm.timeTitle")} isDraggable={false} onClose={onClose}>
+    <Sheet title={t("subjectForm.timeTitle")} isDraggable={false} onClose={dismissSheet}>
       <FormProvider {...form}>
         <WeeklyTimeFields
           term={term}
@@ -48,7 +52,7 @@ export function TimeSheet({ time, term, otherClasses, onSave, onClose }: TimeShe
           allowsMultipleDays={seriesId === null}
         />
       </FormProvider>
-      <Button label={t("common:actions.done")} onPress={submitForm} />
+      <Button label={t("common:actions.done")} onPress={form.handleSubmit(saveAndClose)} />
     </Sheet>
   );
 }
