@@ -4,6 +4,7 @@ import type { User } from "@quadmate/common/users/user";
 import { buildMessage } from "../../dev/fixtures/buildChats";
 import {
   createTestConversation,
+  createTestMessage,
   createTestPhoto,
   writeTestMessages,
 } from "../../dev/fixtures/chatFixtures";
@@ -102,6 +103,7 @@ test("chat list", async ({ openDevice }) => {
   const page = await openDevice("asha");
   await selectTab(page, "Chats");
   await getChatRow(page, "Mira Kapoor").waitFor();
+  await getChatRow(page, "Mira Kapoor").locator("img").waitFor();
   await captureScreen(page, "chats-list");
 
   await fillField(page, "Search chats and people", "al");
@@ -130,6 +132,19 @@ test("starting a chat", async ({ openDevice }) => {
   await page.getByRole("checkbox", { name: "Jon Okafor" }).first().click();
   await pressButton(page, "Create group");
   await captureScreen(page, "chats-new-group");
+});
+
+test("first message", async ({ openDevice }) => {
+  const memberIds = [await createPerson("Asha Rao"), await createPerson("Jon Okafor")];
+  const { id } = await createTestConversation({ type: "group", name: "Flat 4B", memberIds });
+  const page = await openDevice(memberIds[0]);
+  await openChat(page, "Flat 4B");
+  await captureScreen(page, "chats-no-messages");
+
+  await pressButton(page, "Back");
+  await createTestMessage(id, { senderId: memberIds[1], body: "Who finished the milk?" });
+  await getVisibleText(page, "Jon Okafor: Who finished the milk?").waitFor();
+  await captureScreen(page, "chats-banner");
 });
 
 test("direct chat", async ({ openDevice }) => {

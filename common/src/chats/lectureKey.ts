@@ -1,4 +1,3 @@
-import { DAY_MS } from "../dates/durations";
 import { deriveId } from "../records/deriveId";
 import type { Subject } from "../timetable/timetableRecords";
 

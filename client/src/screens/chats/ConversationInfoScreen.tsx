@@ -2,6 +2,7 @@ import type { Conversation } from "@quadmate/common/chats/conversation";
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Banner } from "../../components/feedback/Banner";
 import { Screen } from "../../components/layout/Screen";
 import { ListCell } from "../../components/lists/ListCard";
 import { Text } from "../../components/text/Text";
@@ -40,6 +41,13 @@ function ConversationInfo({ conversation }: { conversation: Conversation }) {
         ListHeaderComponent={
           <View className="gap-4 pb-1.5">
             <ConversationIntro conversation={conversation} />
+            {conversation.type !== "dm" && (
+              <Banner
+                tone="neutral"
+                icon="eye-outline"
+                message={t(`conversation.audience.${conversation.type}`)}
+              />
+            )}
             <ConversationSettings conversation={conversation} />
             <Text role="heading" variant="small" bold color="text-muted" className="px-1.5">
               {t("members")}

@@ -1,14 +1,10 @@
 import type { Conversation } from "@quadmate/common/chats/conversation";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Banner } from "../../components/feedback/Banner";
 import { Text } from "../../components/text/Text";
 import { ConversationAvatar } from "./ConversationAvatar";
 import { useConversationAppearance } from "./useConversationAppearances";
 
-/** Says who the conversation is with, and who can read a group or lecture. */
 export function ConversationIntro({ conversation }: { conversation: Conversation }) {
-  const { t } = useTranslation("chats");
   const appearance = useConversationAppearance(conversation);
 
   return (
@@ -22,14 +18,6 @@ export function ConversationIntro({ conversation }: { conversation: Conversation
           {appearance.subtitle}
         </Text>
       </View>
-      {conversation.type !== "dm" && (
-        <Banner
-          tone="neutral"
-          icon="eye-outline"
-          message={t(`conversation.audience.${conversation.type}`)}
-          className="self-stretch"
-        />
-      )}
     </View>
   );
 }

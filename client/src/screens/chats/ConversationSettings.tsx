@@ -6,12 +6,14 @@ import { ListCard } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
 import { SwitchRow } from "../../components/lists/SelectionRows";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useHiddenUserIds } from "../../hooks/useHiddenUsers";
 import { useRecord } from "../../hooks/useRecords";
 import { useDialogs } from "../../providers/DialogProvider";
 import { useSession } from "../../providers/SessionProvider";
 import { setConversationMuted } from "../../services/chats/conversationStates";
 import { RenameGroupSheet } from "./RenameGroupSheet";
 import { useLectureSubjects } from "./useLectureSubjects";
+import { useRemoveMembers } from "./useRemoveMembers";
 
 export function ConversationSettings({ conversation }: { conversation: Conversation }) {
   const { id: conversationId, type, name, ownerId, memberIds } = conversation;
@@ -22,6 +24,10 @@ export function ConversationSettings({ conversation }: { conversation: Conversat
   const isMuted = useRecord("conversationStates", conversationId)?.muted ?? false;
   const subject = useLectureSubjects().get(conversationId);
   const [isRenaming, setIsRenaming] = useState(false);
+  const removeMembers = useRemoveMembers(conversationId);
+  const hiddenUserIds = useHiddenUserIds();
+  // A block hides these members from the list, so the owner cannot remove them there.
+  const hiddenMemberIds = memberIds.filter((id) => hiddenUserIds.has(id));
   const isOwner = ownerId === userId;
 
   const [leaveGroup, isLeaving] = useAsyncAction(async () => {
@@ -57,6 +63,15 @@ export function ConversationSettings({ conversation }: { conversation: Conversat
             icon="account-plus-outline"
             title={t("group.addPeople")}
             onPress={() => navigation.navigate("AddChatMembers", { conversationId })}
+          />
+        )}
+        {isOwner && hiddenMemberIds.length > 0 && (
+          <ListRow
+            icon="account-remove-outline"
+            title={t("group.removeHidden")}
+            isDestructive
+            trailing={null}
+            onPress={() => removeMembers(hiddenMemberIds, t("group.removeHiddenTitle"))}
           />
         )}
         {subject && (

@@ -3,11 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/feedback/Badge";
 import { PersonRow } from "../../components/people/PersonRow";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useOpenDirectChat } from "../../hooks/useOpenDirectChat";
 import { useProfile } from "../../hooks/useProfiles";
 import { useDialogs } from "../../providers/DialogProvider";
 import { useSession } from "../../providers/SessionProvider";
+import { useRemoveMembers } from "./useRemoveMembers";
 
 export function MemberRow({
   conversation,
@@ -18,25 +18,12 @@ export function MemberRow({
 }) {
   const { t } = useTranslation("chats");
   const navigation = useNavigation();
-  const { userId, backend } = useSession();
-  const { showMenu, confirmAction } = useDialogs();
+  const { userId } = useSession();
+  const { showMenu } = useDialogs();
   const openDirectChat = useOpenDirectChat();
+  const removeMembers = useRemoveMembers(conversation.id);
   const profile = useProfile(memberId);
   const isCurrentUser = memberId === userId;
-
-  const [removeMember] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t("group.removeTitle", { name: profile.displayName }),
-      message: t("group.removeMessage"),
-      confirmLabel: t("group.remove"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await backend.callApi("removeGroupChatMember", {
-      conversationId: conversation.id,
-      userId: memberId,
-    });
-  });
 
   function showMemberMenu() {
     showMenu({
@@ -56,7 +43,8 @@ export function MemberRow({
           label: t("group.remove"),
           icon: "account-remove-outline",
           isDestructive: true,
-          onPress: removeMember,
+          onPress: () =>
+            removeMembers([memberId], t("group.removeTitle", { name: profile.displayName })),
         },
       ],
     });

@@ -47,6 +47,11 @@ function LoadedConversation({ conversation }: { conversation: Conversation }) {
 
   return (
     <Screen title={<ConversationHeader conversation={conversation} />}>
+      {conversation.type === "lecture" && (
+        <Text variant="caption" color="text-muted" className="px-3 pb-2 text-center">
+          {t("conversation.audience.lecture")}
+        </Text>
+      )}
       <StatusBanner offlineMessage={t("offlineMessage")} />
       <View className="flex-1">
         <ConversationMessages conversation={conversation} />
@@ -64,7 +69,7 @@ function ConversationMessages({ conversation }: { conversation: Conversation }) 
   );
   const messages = messageWindow?.messages ?? NO_MESSAGES;
   const hasOlder = messageWindow?.hasOlder ?? false;
-  const rows = useMessageRows(conversation, messages);
+  const rows = useMessageRows(conversation, messages, hasOlder);
   useReadTracking(conversation.id, messages);
 
   function renderEmptyState() {

@@ -16,7 +16,13 @@ export function ImageContent(props: BubbleContentProps) {
   const { t } = useTranslation("chats");
   const { displayName } = useProfile(message.senderId);
   const maxWidth = Math.min(MAX_WIDTH, Math.round(useWindowDimensions().width * 0.68));
-  const imageProps = { width: message.w ?? 1, height: message.h ?? 1, maxWidth, onLongPress };
+  const imageProps = {
+    width: message.w ?? 1,
+    height: message.h ?? 1,
+    maxWidth,
+    borderRadius: 0,
+    onLongPress,
+  };
 
   return (
     <View style={{ maxWidth }}>
@@ -26,7 +32,6 @@ export function ImageContent(props: BubbleContentProps) {
             {...imageProps}
             mediaUrl={message.mediaUrl}
             maxHeight={MAX_HEIGHT}
-            borderRadius={0}
             label={t("message.photoFrom", { name: displayName })}
           />
         ) : (

@@ -1,25 +1,20 @@
 import type { Conversation } from "@quadmate/common/chats/conversation";
-import { FlashList } from "@shopify/flash-list";
-import { useState } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
 import { showErrorToast } from "../../components/feedback/showToast";
 import { useCanReachServer } from "../../hooks/useCanReachServer";
+import type { MessageRowData } from "../../services/chats/buildMessageRows";
 import { FLOATING_SHADOW } from "../../theme/theme";
 import { ConversationIntro } from "../chats/ConversationIntro";
 import { MessageDetailsSheet } from "./MessageDetailsSheet";
 import { MessageMenuSheet } from "./MessageMenuSheet";
 import { MessageRow } from "./MessageRow";
-import { useMessageScrolling, type PagedRows } from "./useMessageScrolling";
-
-/** Starts at the newest message, follows new ones near the end, and holds still when paging back. */
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
+import { useEndAnchor } from "./useEndAnchor";
+import { useMessageHighlight, type PagedRows } from "./useMessageHighlight";
 
 interface MessageListProps extends PagedRows {
   conversation: Conversation;
@@ -30,7 +25,13 @@ export function MessageList({ conversation, isLoadingOlder, ...pagedRows }: Mess
   const { rows, hasOlder } = pagedRows;
   const { t } = useTranslation("chats");
   const canReachServer = useCanReachServer();
-  const scrolling = useMessageScrolling(pagedRows);
+  const listRef = useRef<FlashListRef<MessageRowData>>(null);
+  const endAnchor = useEndAnchor(listRef, rows.at(-1));
+  const { highlightedId, highlightMessage } = useMessageHighlight(
+    listRef,
+    pagedRows,
+    endAnchor.releaseAnchor,
+  );
   const [menuMessageId, setMenuMessageId] = useState<string | null>(null);
   const [detailsMessageId, setDetailsMessageId] = useState<string | null>(null);
   const menuRow = rows.find(({ message }) => message.id === menuMessageId);
@@ -40,43 +41,45 @@ export function MessageList({ conversation, isLoadingOlder, ...pagedRows }: Mess
   return (
     <>
       <FlashList
-        ref={scrolling.listRef}
+        ref={listRef}
         data={rows}
         keyExtractor={({ message }) => message.id}
         getItemType={({ message }) => message.kind}
-        renderItem={({ item }) => (
-          <MessageRow
-            {...item}
-            conversationId={conversation.id}
-            isDirectChat={conversation.type === "dm"}
-            isHighlighted={item.message.id === scrolling.highlightedId}
-            onShowMenu={setMenuMessageId}
-            onShowDetails={setDetailsMessageId}
-            onShowOriginal={scrolling.scrollToMessage}
-          />
+        renderItem={({ item, index }) => (
+          <>
+            {index === 0 && !hasOlder && <ConversationIntro conversation={conversation} />}
+            <MessageRow
+              {...item}
+              conversationId={conversation.id}
+              isDirectChat={conversation.type === "dm"}
+              isHighlighted={item.message.id === highlightedId}
+              onShowMenu={setMenuMessageId}
+              onShowDetails={setDetailsMessageId}
+              onShowOriginal={highlightMessage}
+            />
+          </>
         )}
+        // The list does not compensate for a header that changes height, so it is fixed.
         ListHeaderComponent={
-          <View className="px-4">
-            {hasOlder ? (
+          <View className="h-14 justify-center">
+            {hasOlder && (
               <Button
                 variant="link"
                 label={t("conversation.loadOlder")}
                 isLoading={isLoadingOlder}
                 onPress={loadOlderPage}
               />
-            ) : (
-              <ConversationIntro conversation={conversation} />
             )}
           </View>
         }
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onStartReached={canReachServer ? loadOlderPage : undefined}
         onStartReachedThreshold={0.5}
-        onScroll={scrolling.handleScroll}
+        {...endAnchor.listProps}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
-      {scrolling.isFarFromEnd && (
+      {endAnchor.isFarFromEnd && (
         <View
           className="absolute bottom-3 right-4 rounded-full bg-surface-raised"
           style={FLOATING_SHADOW}
@@ -84,7 +87,7 @@ export function MessageList({ conversation, isLoadingOlder, ...pagedRows }: Mess
           <IconButton
             icon="chevron-double-down"
             label={t("conversation.scrollToLatest")}
-            onPress={scrolling.scrollToEnd}
+            onPress={endAnchor.scrollToEnd}
           />
         </View>
       )}

@@ -1,7 +1,10 @@
 import { isPeerDeleted, type Conversation } from "@quadmate/common/chats/conversation";
 import type { ReactionEmoji } from "@quadmate/common/chats/message";
 import { useTranslation } from "react-i18next";
-import { MenuSheet, type MenuItem } from "../../components/sheets/MenuSheet";
+import { ListCard } from "../../components/lists/ListCard";
+import { ListRow } from "../../components/lists/ListRow";
+import type { MenuItem } from "../../components/sheets/MenuSheet";
+import { Sheet } from "../../components/sheets/Sheet";
 import { useIsSuspended } from "../../hooks/useIsSuspended";
 import { useProfile } from "../../hooks/useProfiles";
 import { useSafetyActions } from "../../hooks/useSafetyActions";
@@ -70,42 +73,56 @@ export function MessageMenuSheet({
     return [{ ...action, icon: "trash-can-outline", isDestructive: true }];
   }
 
+  const items: (MenuItem | false)[] = [
+    canRespond && {
+      label: t("messageMenu.reply"),
+      icon: "reply-outline",
+      onPress: () => updateDraft(session, conversation.id, { replyToId: messageId }),
+    },
+    body !== null && {
+      label: t("messageMenu.copy"),
+      icon: "content-copy",
+      onPress: () => copyText(body),
+    },
+    firstUrl !== null && {
+      label: t("messageMenu.openLink"),
+      icon: "open-in-new",
+      onPress: () => openLink(firstUrl),
+    },
+    isDelivered(row) &&
+      senderId === session.userId && {
+        label: t("messageMenu.details"),
+        icon: "check-all",
+        onPress: onShowDetails,
+      },
+    ...listDestructiveItems(),
+  ];
+
   return (
-    <MenuSheet
-      title={describeMessage(row.message)}
-      onClose={onClose}
-      header={
-        canRespond && (
-          <ReactionPicker
-            selectedEmoji={reactions.find(({ userId }) => userId === session.userId)?.emoji}
-            onChange={changeReaction}
-          />
-        )
-      }
-      items={[
-        canRespond && {
-          label: t("messageMenu.reply"),
-          icon: "reply-outline",
-          onPress: () => updateDraft(session, conversation.id, { replyToId: messageId }),
-        },
-        body !== null && {
-          label: t("messageMenu.copy"),
-          icon: "content-copy",
-          onPress: () => copyText(body),
-        },
-        firstUrl !== null && {
-          label: t("messageMenu.openLink"),
-          icon: "open-in-new",
-          onPress: () => openLink(firstUrl),
-        },
-        isDelivered(row) &&
-          senderId === session.userId && {
-            label: t("messageMenu.details"),
-            icon: "check-all",
-            onPress: onShowDetails,
-          },
-        ...listDestructiveItems(),
-      ]}
-    />
+    <Sheet title={describeMessage(row.message)} onClose={onClose}>
+      {canRespond && (
+        <ReactionPicker
+          selectedEmoji={reactions.find(({ userId }) => userId === session.userId)?.emoji}
+          onChange={changeReaction}
+        />
+      )}
+      <ListCard>
+        {items
+          .filter((item) => item !== false)
+          .map(({ label, icon, isDestructive, onPress }) => (
+            <ListRow
+              key={label}
+              title={label}
+              icon={icon}
+              isDestructive={isDestructive}
+              trailing={null}
+              onPress={() => {
+                onClose();
+                onPress();
+              }}
+            />
+          ))}
+      </ListCard>
+    </Sheet>
   );
 }

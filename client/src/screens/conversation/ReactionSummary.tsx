@@ -27,7 +27,7 @@ export function ReactionSummary({
       aria-label={t("message.reactions", { summary })}
       hitSlop={9}
       onPress={onPress}
-      className={`mx-2.5 -mt-2 flex-row items-center gap-1 rounded-full border-2 border-background px-2 py-0.5 active:opacity-70 ${includesOwn ? "bg-accent-soft" : "bg-surface"}`}
+      className={`mx-2.5 -mt-1.5 flex-row items-center gap-1 rounded-full border-2 border-background px-2 py-0.5 active:opacity-70 ${includesOwn ? "bg-accent-soft" : "bg-surface"}`}
     >
       {counts.slice(0, MAX_EMOJI_COUNT).map(({ emoji }) => (
         <Text key={emoji} variant="small">

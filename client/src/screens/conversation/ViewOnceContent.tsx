@@ -26,6 +26,7 @@ export function ViewOnceContent({
   const isOpened = isOwn ? openedBy.length > 0 : openedBy.includes(userId);
   const isExpired = useNow() >= message.createdAt + VIEW_ONCE_LIFETIME_MS;
   const isAvailable = !isOpened && !isExpired;
+  const usedIcon = isOpened ? "eye-check-outline" : "timer-off-outline";
   const receivedTextColor = isAvailable ? "text" : "text-muted";
   const receivedIconColor = isAvailable ? "accent" : "text-muted";
 
@@ -51,7 +52,7 @@ export function ViewOnceContent({
       className="min-h-11 flex-row items-center gap-2 px-3 py-2 active:opacity-70"
     >
       <Icon
-        name={isAvailable ? KIND_ICONS.viewonce : "dots-circle"}
+        name={isAvailable ? KIND_ICONS.viewonce : usedIcon}
         color={isOwn ? "on-accent" : receivedIconColor}
       />
       <Text bold={isAvailable} color={isOwn ? "on-accent" : receivedTextColor} className="shrink">

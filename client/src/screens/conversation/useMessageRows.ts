@@ -13,12 +13,14 @@ import {
   reactionHandler,
 } from "../../services/chats/chatOutboxHandlers";
 import { getConversationState } from "../../services/chats/conversationStates";
+import { findFirstUnreadId } from "../../services/chats/findFirstUnreadId";
 import { useOthersLastReadAt } from "../chats/useOthersLastReadAt";
 
 /** Combines the server's `messages` with the outbox, blocks and read receipts. */
 export function useMessageRows(
   conversation: Conversation,
   messages: readonly Message[],
+  hasOlder: boolean,
 ): MessageRowData[] {
   const { userId, records } = useSession();
   const hiddenUserIds = useHiddenUserIds();
@@ -29,25 +31,24 @@ export function useMessageRows(
   // Fixed on opening, so that the unread divider stays in place during the visit.
   const [unreadRange] = useState({
     start: getConversationState(records, conversation.id).lastReadAt,
-    end: conversation.lastMessage?.senderId === userId ? 0 : conversation.lastActivityAt,
+    end: conversation.lastActivityAt,
   });
 
   return useMemo(() => {
     const visibleMessages = listVisibleMessages(messages, hiddenUserIds).map((message) =>
       applyQueuedEdits(message, userId, { reactions, deletions }),
     );
-    const firstUnreadId = visibleMessages.find(
-      ({ senderId, createdAt }) =>
-        senderId !== userId && createdAt > unreadRange.start && createdAt <= unreadRange.end,
-    )?.id;
+    const firstUnreadId = findFirstUnreadId(visibleMessages, userId, unreadRange);
     return buildMessageRows(visibleMessages, {
       userId,
       outboxItems,
       othersLastReadAt,
       firstUnreadId,
+      hasOlder,
     });
   }, [
     deletions,
+    hasOlder,
     hiddenUserIds,
     messages,
     othersLastReadAt,

@@ -88,10 +88,10 @@ export class MessageFeed {
     this.state.setState({ isLoadingOlder: true });
     try {
       const page = await this.source.fetchPage(oldestMessage.createdAt);
-      this.updateWindow((current) => {
-        const isAdjacent = current.messages[0]?.id === oldestMessage.id;
-        return isAdjacent ? applyChanges(prependPage(current, page), this.latestChanges) : current;
-      });
+      // After a burst of changes during the request, the page may be stale or no longer adjacent.
+      if (hasMissedChanges(messageWindow, this.latestChanges)) return;
+      if (this.state.getState().messageWindow?.messages[0]?.id !== oldestMessage.id) return;
+      this.updateWindow((current) => applyChanges(prependPage(current, page), this.latestChanges));
     } finally {
       this.state.setState({ isLoadingOlder: false });
     }

@@ -29,6 +29,7 @@ export interface RowContext {
   /** The newest `lastReadAt` in the other members' receipts. */
   othersLastReadAt: number;
   firstUnreadId: string | undefined;
+  hasOlder: boolean;
 }
 
 /** False while the message exists only in the outbox. */
@@ -64,7 +65,7 @@ export function buildMessageRows(
     return createdAt <= othersLastReadAt ? "read" : "sent";
   }
 
-  return messages.map((message, index) => {
+  const rows = messages.map((message, index) => {
     const item = unsentItems[index - sentMessages.length];
     return {
       message,
@@ -76,4 +77,6 @@ export function buildMessageRows(
       endsCluster: !isSameCluster(message, messages[index + 1]),
     };
   });
+  // The oldest row's separators depend on the next page, and would shift the list when it loads.
+  return context.hasOlder && sentMessages.length > 1 ? rows.slice(1) : rows;
 }

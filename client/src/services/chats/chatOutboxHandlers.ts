@@ -12,6 +12,7 @@ import { releaseAttachment } from "../media/attachments";
 import type { OutboxHandler } from "../outbox/outboxHandler";
 import { deliverMessage } from "./deliverMessage";
 import { outgoingMessageSchema, type OutgoingMessage } from "./outgoingMessage";
+import { readReceiptHandler } from "./readReceipts";
 import { resolveDirectChatId } from "./resolveDirectChatId";
 
 export const messageHandler: OutboxHandler<OutgoingMessage> = {
@@ -58,4 +59,5 @@ export const chatOutboxHandlers: OutboxHandler[] = [
   directTextHandler,
   reactionHandler,
   deletionHandler,
+  readReceiptHandler,
 ];

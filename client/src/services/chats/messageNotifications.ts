@@ -23,13 +23,13 @@ export function allowsBanner(session: Session, conversation: Conversation): bool
 
 function hasIncomingMessage(
   session: Session,
-  { id, lastMessage }: Conversation,
+  { id, type, lastMessage }: Conversation,
   previousList: Conversation[],
 ): boolean {
   if (!lastMessage || lastMessage.removed || lastMessage.senderId === session.userId) return false;
-  // For a conversation that was not listed, such as a lecture just joined, only a message newer
-  // than the whole list counts as new.
-  const previous = previousList.find((conversation) => conversation.id === id) ?? previousList[0];
+  const previous = previousList.find((conversation) => conversation.id === id);
+  // The last message of a lecture that the user has just joined is not news.
+  if (!previous && type === "lecture") return false;
   const { lastReadAt } = getConversationState(session.records, id);
   return lastMessage.createdAt > Math.max(previous?.lastActivityAt ?? 0, lastReadAt);
 }

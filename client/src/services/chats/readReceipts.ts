@@ -1,5 +1,10 @@
 import { readReceiptSchema } from "@quadmate/common/chats/readReceipt";
+import { idSchema, instantSchema } from "@quadmate/common/validation/fieldSchemas";
 import { collection, doc, limit, query, setDoc, where } from "firebase/firestore";
+import { z } from "zod";
+import { isTransientError } from "../backend/apiErrors";
+import { awaitResponse } from "../backend/awaitResponse";
+import type { OutboxHandler } from "../outbox/outboxHandler";
 import { createListQuery, fetchItems } from "../queries/liveQuery";
 import type { Session } from "../session/Session";
 
@@ -42,16 +47,33 @@ export async function fetchReaderIds(
   return readerIds.slice(0, MAX_FETCHED_RECEIPT_COUNT);
 }
 
+const outgoingReceiptSchema = z.object({ conversationId: idSchema, lastReadAt: instantSchema });
+
+export const readReceiptHandler: OutboxHandler<z.infer<typeof outgoingReceiptSchema>> = {
+  name: "readReceipt",
+  schema: outgoingReceiptSchema,
+  async sendItem({ payload: { conversationId, lastReadAt } }, session) {
+    const { userId } = session;
+    const reference = doc(getReceiptCollection(session, conversationId), userId);
+    try {
+      await awaitResponse(setDoc(reference, { userId, lastReadAt }));
+    } catch (error) {
+      // A refused receipt is obsolete: another device sent a later one, or the user has left.
+      if (isTransientError(error)) throw error;
+    }
+  },
+};
+
 /** Does nothing while the user has read receipts off. */
 export function sendReadReceipt(
   session: Session,
   conversationId: string,
   lastReadAt: number,
 ): void {
-  const { userId } = session;
   if (!session.state.getState().user.readReceipts) return;
-  // The next receipt supersedes one that is refused or lost.
-  setDoc(doc(getReceiptCollection(session, conversationId), userId), { userId, lastReadAt }).catch(
-    () => undefined,
-  );
+  session.outbox.enqueueItem(readReceiptHandler, {
+    id: session.services.generateId(),
+    queueId: `readReceipts/${conversationId}`,
+    payload: { conversationId, lastReadAt },
+  });
 }

@@ -1,0 +1,54 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from "react";
+import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+import type { MessageRowData } from "../../services/chats/buildMessageRows";
+
+const ANCHOR_DISTANCE = 24;
+
+/**
+ * Keeps the newest message in view as messages arrive and the keyboard resizes the list. Scrolling
+ * up releases the anchor; returning to the end or sending a message restores it.
+ */
+export function useEndAnchor(
+  listRef: RefObject<FlashListRef<MessageRowData> | null>,
+  lastRow: MessageRowData | undefined,
+) {
+  const isAnchored = useRef(true);
+  const previousOffset = useRef(0);
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const lastQueuedId = lastRow?.status === "queued" ? lastRow.message.id : null;
+
+  function scrollToEnd() {
+    isAnchored.current = true;
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  function followEnd() {
+    if (isAnchored.current) scrollToEnd();
+  }
+
+  function releaseAnchor() {
+    isAnchored.current = false;
+  }
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    if (distanceToEnd <= ANCHOR_DISTANCE) isAnchored.current = true;
+    else if (contentOffset.y < previousOffset.current) isAnchored.current = false;
+    previousOffset.current = contentOffset.y;
+    setIsFarFromEnd(!isAnchored.current && distanceToEnd > layoutMeasurement.height / 2);
+  }
+
+  const handleMessageQueued = useEffectEvent(scrollToEnd);
+  useEffect(() => {
+    if (lastQueuedId !== null) handleMessageQueued();
+  }, [lastQueuedId]);
+
+  return {
+    isFarFromEnd,
+    scrollToEnd,
+    releaseAnchor,
+    listProps: { onScroll: handleScroll, onLayout: followEnd, onContentSizeChange: followEnd },
+  };
+}
