@@ -26,3 +26,11 @@ jest.mock("@shopify/flash-list", () => ({
   ...jest.requireActual("@shopify/flash-list"),
   FlashList: require("react-native").FlatList,
 }));
+
+// jest-expo has no Android native module behind these two.
+jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
