@@ -89,8 +89,8 @@ test("a classmate finds and moves to a college that a student added", async ({ o
   const [student, classmate] = [await createTestAccount(), await createTestAccount()];
   const studentPage = await openDevice(student.id);
   await pressSettingsRow(studentPage, "Change college");
+  await fillField(studentPage, "College, city or country", "Miranda House");
   await pressButton(studentPage, "My college isn’t listed");
-  await fillField(studentPage, "College name", "Miranda House");
   await fillField(studentPage, "City", "Delhi");
   await pressButton(studentPage, "Add college");
   await pressButton(studentPage, "Move");

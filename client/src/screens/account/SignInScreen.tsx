@@ -39,15 +39,12 @@ export function SignInScreen() {
   return (
     <Screen
       footer={
-        <>
-          <FieldError message={form.formState.errors.root?.message} />
-          <Button
-            label={t("signIn.submit")}
-            isLoading={isSigningIn}
-            isDisabled={isSendingCode}
-            onPress={submitPassword}
-          />
-        </>
+        <Button
+          label={t("signIn.submit")}
+          isLoading={isSigningIn}
+          isDisabled={isSendingCode}
+          onPress={submitPassword}
+        />
       }
     >
       <ScrollContent>
@@ -66,6 +63,7 @@ export function SignInScreen() {
           label={t("fields.password")}
           onSubmitEditing={() => submitPassword()}
         />
+        <FieldError message={form.formState.errors.root?.message} />
         <Button
           variant="link"
           label={t("signIn.forgotPassword")}

@@ -1,7 +1,7 @@
 import { newCollegeSchema, type NewCollege } from "@quadmate/common/colleges/addedCollege";
 import type { College } from "@quadmate/common/colleges/college";
 import { getCountryName } from "@quadmate/common/colleges/countries";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -23,16 +23,24 @@ interface AddCollegeSheetProps {
   directory: CollegeDirectory;
   /** The sheet stays mounted while closed, so that dismissing it keeps what was typed. */
   isOpen: boolean;
+  /** Fills the name until it is edited. */
+  query: string;
   onConfirm: (college: College | NewCollege) => void;
   onClose: () => void;
 }
 
-export function AddCollegeSheet({ directory, isOpen, onConfirm, onClose }: AddCollegeSheetProps) {
+export function AddCollegeSheet(props: AddCollegeSheetProps) {
+  const { directory, isOpen, query, onConfirm, onClose } = props;
   const { t } = useTranslation("account");
   const phoneCountry = usePhoneCountry() ?? "";
   const form = useSchemaForm(newCollegeSchema, { name: "", city: "", country: phoneCountry });
   const [name, country] = useWatch({ control: form.control, name: ["name", "country"] });
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
+  const isNameEdited = form.formState.dirtyFields.name;
+
+  useEffect(() => {
+    if (isOpen && !isNameEdited) form.reset({ ...form.getValues(), name: query });
+  }, [form, isNameEdited, isOpen, query]);
 
   if (!isOpen) return null;
   if (isChoosingCountry) {

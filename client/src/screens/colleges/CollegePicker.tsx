@@ -82,6 +82,7 @@ export function CollegePicker({
           <AddCollegeSheet
             directory={directory}
             isOpen={isAdding}
+            query={query}
             onConfirm={submitCollege}
             onClose={() => setIsAdding(false)}
           />
@@ -92,7 +93,12 @@ export function CollegePicker({
         </View>
       )}
       <View className="gap-1 px-4 pb-3 pt-1">
-        <Button variant="link" label={t("college.notListed")} onPress={() => setIsAdding(true)} />
+        <Button
+          variant="link"
+          label={t("college.notListed")}
+          isLoading={isSubmitting && !selection}
+          onPress={() => setIsAdding(true)}
+        />
         {selection && (
           <Button
             label={submitLabel}
