@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { getMediaId } from "@quadmate/common/media/mediaUrl";
+import { createTestConversation } from "../../../dev/fixtures/chatFixtures";
 import { createMediaStore, getDownloadStatus, uploadMedia } from "../../test/mediaClients";
 import { createSignedInClient, type TestClient } from "../../test/testClients";
-import { firestore } from "../database/firebaseAdmin";
 import { blobStore } from "./blobStore";
 import { copyMediaAsEvidence } from "./copyMediaAsEvidence";
 import { getBlobId } from "./mediaFiles";
@@ -28,7 +28,7 @@ beforeAll(async () => {
 
 async function setMembers(clients: TestClient[], conversationId: string = randomUUID()) {
   const memberIds = clients.map(({ id }) => id);
-  await firestore.collection("conversations").doc(conversationId).set({ memberIds });
+  await createTestConversation({ id: conversationId, memberIds });
   return conversationId;
 }
 

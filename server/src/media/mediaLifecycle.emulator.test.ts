@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { UNATTACHED_LIFETIME_MS, VIEW_ONCE_LIFETIME_MS } from "@quadmate/common/media/mediaLimits";
 import type { UploadAudience } from "@quadmate/common/media/mediaAudience";
 import { getMediaId, toMediaUrl } from "@quadmate/common/media/mediaUrl";
+import { createTestConversation } from "../../../dev/fixtures/chatFixtures";
 import { createJpegBytes, getDownloadStatus, uploadMedia } from "../../test/mediaClients";
 import { createSignedInClient, type TestClient } from "../../test/testClients";
 import { firestore } from "../database/firebaseAdmin";
@@ -87,7 +88,7 @@ describe("purgeExpiredMedia", () => {
   });
 
   it("deletes an unopened view-once photo after 14 days", async () => {
-    const conversation = await firestore.collection("conversations").add({ memberIds: [owner.id] });
+    const conversation = await createTestConversation({ memberIds: [owner.id] });
     const audience = { kind: "viewOnce", conversationId: conversation.id } as const;
     const file = await storeFile(VIEW_ONCE_LIFETIME_MS, audience);
     await attachMedia(file);

@@ -75,12 +75,7 @@ export function GifPicker({ onSelect, onClose }: GifPickerProps) {
               label={t("gif.recentLabel", { position: index + 1 })}
               onPress={() => selectRecentGif(gif)}
             >
-              <Image
-                alt=""
-                source={gif.uri}
-                autoplay={isAnimated}
-                style={StyleSheet.absoluteFill}
-              />
+              <Image source={gif.uri} autoplay={isAnimated} style={StyleSheet.absoluteFill} />
             </Tile>
           ))}
         </TileGrid>

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { Icon } from "../icons/Icon";
 import { Text } from "../text/Text";
@@ -19,6 +19,7 @@ interface GifViewProps {
   width: number;
   height: number;
   maxWidth: number;
+  borderRadius?: number;
   onLongPress?: () => void;
 }
 
@@ -31,7 +32,12 @@ export function GifView({ clipId, mediaUrl, ...props }: GifViewProps) {
 }
 
 /** A press pauses or resumes the clip. With reduced motion it starts paused. */
-function ClipView({ clipId, maxWidth, onLongPress }: Omit<GifViewProps, "mediaUrl">) {
+function ClipView({
+  clipId,
+  maxWidth,
+  borderRadius = 16,
+  onLongPress,
+}: Omit<GifViewProps, "mediaUrl">) {
   const { t } = useTranslation("media");
   const isFocused = useIsFocused();
   const [isPaused, setIsPaused] = useState(useReducedMotion());
@@ -44,8 +50,8 @@ function ClipView({ clipId, maxWidth, onLongPress }: Omit<GifViewProps, "mediaUr
       aria-label={clip && t("gif.clipLabel", { name: t(`gif.clips.${clip.id}`) })}
       onPress={() => setIsPaused(!isPaused)}
       onLongPress={onLongPress}
-      className="items-center justify-center overflow-hidden rounded-control bg-surface-muted active:opacity-80"
-      style={{ width: size, height: size }}
+      className="items-center justify-center overflow-hidden bg-surface-muted active:opacity-80"
+      style={{ width: size, height: size, borderRadius }}
     >
       <Icon name="file-gif-box" size={36} color="text-muted" />
       {clip ? (
@@ -54,6 +60,11 @@ function ClipView({ clipId, maxWidth, onLongPress }: Omit<GifViewProps, "mediaUr
         <Text variant="small" color="text-muted" className="px-4 pt-1 text-center">
           {t("gif.unknownClip")}
         </Text>
+      )}
+      {clip && isPaused && (
+        <View className="absolute bottom-2 left-2 rounded-full bg-black/60 p-1">
+          <Icon name="play" size={20} color="on-hero" />
+        </View>
       )}
     </Pressable>
   );

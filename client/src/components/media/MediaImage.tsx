@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useIsConnected } from "../../hooks/useIsConnected";
 import { Skeleton } from "../feedback/Skeleton";
 import { Icon } from "../icons/Icon";
@@ -34,6 +35,7 @@ export function MediaImage({ mediaUrl, width, height, label, ...props }: MediaIm
   const navigation = useNavigation();
   const { status, imageProps, retryLoad } = useMediaImage(mediaUrl);
   const uploadProgress = useUploadProgress(mediaUrl);
+  const isMotionReduced = useReducedMotion();
   const openViewer = () => navigation.navigate("PhotoViewer", { mediaUrl, width, height });
 
   return (
@@ -45,7 +47,7 @@ export function MediaImage({ mediaUrl, width, height, label, ...props }: MediaIm
       className="overflow-hidden bg-surface-muted active:opacity-80"
       style={[getFrameStyle({ width, height }, { maxWidth, maxHeight }), { borderRadius }]}
     >
-      <Image {...imageProps} alt="" style={StyleSheet.absoluteFill} />
+      <Image {...imageProps} autoplay={!isMotionReduced} style={StyleSheet.absoluteFill} />
       <View className="absolute inset-0 items-center justify-center">
         {status === "loading" && uploadProgress === null && (
           <Skeleton>

@@ -21,7 +21,7 @@ export function PhotoPreview({ photo, maxHeight = 280, onRemove }: PhotoPreviewP
     >
       <Image
         accessible
-        alt={t("photo.selected")}
+        accessibilityLabel={t("photo.selected")}
         source={photo.uri}
         cachePolicy="none"
         style={StyleSheet.absoluteFill}

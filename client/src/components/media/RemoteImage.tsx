@@ -18,5 +18,5 @@ export function RemoteImage({ mediaUrl, onLoad, onError, ...props }: RemoteImage
   });
   useEffect(() => reportStatus(), [status]);
 
-  return <Image {...imageProps} {...props} alt="" style={StyleSheet.absoluteFill} />;
+  return <Image {...imageProps} {...props} style={StyleSheet.absoluteFill} />;
 }

@@ -99,7 +99,7 @@ function UncachedPhoto({ dataUri }: { dataUri: string }) {
     <ZoomableView contentSize={size}>
       <Image
         accessible
-        alt={t("viewOnce.title")}
+        accessibilityLabel={t("viewOnce.title")}
         source={dataUri}
         cachePolicy="none"
         contentFit="contain"

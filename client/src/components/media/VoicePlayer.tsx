@@ -1,12 +1,7 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Pressable, View } from "react-native";
-import { useStore } from "zustand";
 import type { AudioStatus } from "../../interfaces/MediaServices";
-import { useSession } from "../../providers/SessionProvider";
 import { useTheme } from "../../providers/ThemeProvider";
-import { getVoicePlayback } from "../../services/media/VoicePlayback";
 import type { ColorName } from "../../theme/theme";
 import { Icon } from "../icons/Icon";
 import { Text } from "../text/Text";
@@ -14,6 +9,7 @@ import { formatClipDuration } from "./formatClipDuration";
 import { SeekBar } from "./SeekBar";
 import { UploadRing } from "./UploadRing";
 import { useUploadProgress } from "./useUploadProgress";
+import { useVoicePlayback } from "./useVoicePlayback";
 
 const COLORS_ON_SURFACE = { control: "accent", icon: "on-accent", text: "text" } as const;
 const COLORS_ON_ACCENT = { control: "on-accent", icon: "accent", text: "on-accent" } as const;
@@ -31,14 +27,7 @@ export function VoicePlayer({ mediaUrl, durationMs, waveform, ...props }: VoiceP
   const { t } = useTranslation("media");
   const { colors } = useTheme();
   const colorNames = props.isOnAccent ? COLORS_ON_ACCENT : COLORS_ON_SURFACE;
-  const playback = getVoicePlayback(useSession());
-  const status = useStore(playback.state, ({ activeNote }) =>
-    activeNote?.mediaUrl === mediaUrl ? activeNote : null,
-  );
-  const { phase = "paused", positionMs = 0 } = status ?? {};
-
-  // Playback ends when the user leaves the screen.
-  useFocusEffect(useCallback(() => () => playback.stop(), [playback]));
+  const { playback, phase, positionMs } = useVoicePlayback(mediaUrl);
 
   return (
     <View className="gap-1">
@@ -62,7 +51,7 @@ export function VoicePlayer({ mediaUrl, durationMs, waveform, ...props }: VoiceP
           onSeek={(targetMs) => playback.seekNote(mediaUrl, targetMs)}
         />
         <Text variant="small" color={colorNames.text} style={{ fontVariant: ["tabular-nums"] }}>
-          {formatClipDuration(positionMs > 0 ? positionMs : durationMs)}
+          {formatClipDuration(positionMs > 0 ? Math.min(positionMs, durationMs) : durationMs)}
         </Text>
       </View>
       {phase === "failed" && (

@@ -1,17 +1,12 @@
-import { resampleLevels } from "@quadmate/common/media/waveform";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import type { VoiceNote } from "../../interfaces/MediaServices";
 import { playImpactHaptic } from "../../platform/haptics";
-import { useTheme } from "../../providers/ThemeProvider";
 import { IconButton } from "../buttons/IconButton";
 import { showErrorToast } from "../feedback/showToast";
-import { Text } from "../text/Text";
-import { formatClipDuration } from "./formatClipDuration";
+import { DraftPlayer, LiveMeter } from "./RecordingDisplays";
 import { useVoiceRecording } from "./useVoiceRecording";
-import { BAR_GAP, BAR_WIDTH, Waveform } from "./Waveform";
 
 interface VoiceRecorderProps {
   onSend: (note: VoiceNote) => void;
@@ -25,7 +20,7 @@ export function VoiceRecorder({ onSend, onCancel }: VoiceRecorderProps) {
     showErrorToast(error);
     onCancel();
   });
-  const duration = formatClipDuration(recording.durationMs);
+  const { levels, durationMs } = recording;
 
   const [stopRecording] = useAsyncAction(recording.finishRecording);
   const [discardNote] = useAsyncAction(() => recording.discardRecording().finally(onCancel));
@@ -43,26 +38,20 @@ export function VoiceRecorder({ onSend, onCancel }: VoiceRecorderProps) {
         onPress={discardNote}
         className="-mr-1"
       />
-      <View className="min-h-12 flex-1 flex-row items-center gap-2 rounded-full bg-background px-4">
-        {!recording.isStopped && <View className="size-2.5 rounded-full bg-danger" />}
-        <Text
-          bold
-          role="timer"
-          aria-label={t(recording.isStopped ? "voice.recorded" : "voice.recording", { duration })}
-          style={{ fontVariant: ["tabular-nums"] }}
-        >
-          {duration}
-        </Text>
-        <LiveWaveform levels={recording.levels} isComplete={recording.isStopped} />
-        {!recording.isStopped && (
-          <IconButton
-            icon="stop-circle-outline"
-            color="text-muted"
-            label={t("voice.stop")}
-            isDisabled={!recording.canFinish}
-            onPress={stopRecording}
-            className="-ml-2 -mr-3.5"
-          />
+      <View className="min-h-12 flex-1 flex-row items-center rounded-full bg-background">
+        {recording.isStopped ? (
+          <DraftPlayer levels={levels} durationMs={durationMs} />
+        ) : (
+          <>
+            <LiveMeter levels={levels} durationMs={durationMs} />
+            <IconButton
+              icon="stop-circle-outline"
+              color="text-muted"
+              label={t("voice.stop")}
+              isDisabled={!recording.canFinish}
+              onPress={stopRecording}
+            />
+          </>
         )}
       </View>
       <IconButton
@@ -73,25 +62,6 @@ export function VoiceRecorder({ onSend, onCancel }: VoiceRecorderProps) {
         onPress={sendNote}
         className="bg-accent"
       />
-    </View>
-  );
-}
-
-/** Shows the latest levels entering from the right, or all of them once `isComplete`. */
-function LiveWaveform({ levels, isComplete }: { levels: number[]; isComplete: boolean }) {
-  const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
-  const barCount = Math.floor(width / (BAR_WIDTH + BAR_GAP));
-  const visibleLevels = isComplete
-    ? resampleLevels(levels, barCount)
-    : Array.from({ length: barCount }, (_, index) => levels.at(index - barCount) ?? 0);
-
-  return (
-    <View
-      className="flex-1 items-end overflow-hidden"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
-      <Waveform levels={visibleLevels} color={colors.accent} />
     </View>
   );
 }

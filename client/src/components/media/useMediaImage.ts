@@ -1,5 +1,5 @@
 import type { ImageProps } from "expo-image";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useStore } from "zustand";
 import { useIsConnected } from "../../hooks/useIsConnected";
 import type { MediaSource } from "../../interfaces/MediaStore";
@@ -23,6 +23,7 @@ export function useMediaImage(mediaUrl: string) {
   const canDownload = useIsConnected() && hasToken;
   const [attemptCount, setAttemptCount] = useState(0);
   const [state, setState] = useState<LoadState | null>(null);
+  const retriedUrl = useRef<string | null>(null);
   // A recycled list cell still holds the state of its previous URL.
   const { status, source }: LoadState =
     state?.mediaUrl === mediaUrl ? state : { mediaUrl, status: "loading", source: null };
@@ -43,6 +44,13 @@ export function useMediaImage(mediaUrl: string) {
     setAttemptCount(attemptCount + 1);
   }
 
+  // A source goes stale when its token expires or its local copy is released, so retry once.
+  function handleError() {
+    if (retriedUrl.current === mediaUrl) setState({ mediaUrl, status: "failed", source: null });
+    else retryLoad();
+    retriedUrl.current = mediaUrl;
+  }
+
   const retryFailedLoad = useEffectEvent(() => status === "failed" && retryLoad());
   useEffect(() => {
     if (canDownload) retryFailedLoad();
@@ -54,7 +62,7 @@ export function useMediaImage(mediaUrl: string) {
     cachePolicy: "memory-disk",
     transition: FADE_DURATION_MS,
     onLoad: () => setState({ mediaUrl, status: "loaded", source }),
-    onError: () => setState({ mediaUrl, status: "failed", source: null }),
+    onError: handleError,
   } satisfies ImageProps;
   return { status, imageProps, retryLoad };
 }

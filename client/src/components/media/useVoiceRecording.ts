@@ -5,29 +5,35 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { VoiceNote } from "../../interfaces/MediaServices";
 import { useSession } from "../../providers/SessionProvider";
+import { DRAFT_RECORDING_URL, getLocalUris } from "../../services/media/localAttachments";
 import { getVoicePlayback } from "../../services/media/VoicePlayback";
 
 const METER_INTERVAL_MS = 100;
 /** Android fails to finish a file that has no audio frames yet. */
 const MIN_VOICE_NOTE_MS = SECOND_MS;
 
-/** Records from mounting until `finishRecording`, the length limit, or the screen losing focus. */
+/** Records from mounting until `finishRecording`, the length limit, playback or loss of focus. */
 export function useVoiceRecording(onError: (error: unknown) => void) {
   const session = useSession();
   const { useMicrophone, mediaFileSystem } = session.services;
   const microphone = useMicrophone();
   const isFocused = useIsFocused();
-  const [phase, setPhase] = useState<"starting" | "recording" | "stopped">("starting");
+  const [phase, setPhase] = useState<"starting" | "recording" | "stopping" | "stopped">("starting");
   const [durationMs, setDurationMs] = useState(0);
   const [levels, setLevels] = useState<number[]>([]);
   const finishedNote = useRef<Promise<VoiceNote> | null>(null);
   const reportError = useEffectEvent(onError);
 
-  function finishRecording(): Promise<VoiceNote> {
+  async function stopMicrophone(): Promise<VoiceNote> {
+    setPhase("stopping");
+    const file = await microphone.stopRecording();
+    (await getLocalUris(session)).set(DRAFT_RECORDING_URL, file.uri);
     setPhase("stopped");
-    finishedNote.current ??= microphone
-      .stopRecording()
-      .then((file) => ({ file, durationMs, waveform: encodeWaveform(levels) }));
+    return { file, durationMs, waveform: encodeWaveform(levels) };
+  }
+
+  function finishRecording(): Promise<VoiceNote> {
+    finishedNote.current ??= stopMicrophone();
     return finishedNote.current;
   }
 
@@ -46,7 +52,8 @@ export function useVoiceRecording(onError: (error: unknown) => void) {
   }, [microphone, session]);
 
   const sampleMeter = useEffectEvent(() => {
-    if (!isFocused || durationMs === MAX_VOICE_NOTE_MS) {
+    const hasPlayback = getVoicePlayback(session).state.getState().activeNote !== null;
+    if (!isFocused || hasPlayback || durationMs === MAX_VOICE_NOTE_MS) {
       finishRecording().catch(onError);
       return;
     }

@@ -38,7 +38,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<"PhotoViewe
           <Image
             {...imageProps}
             accessible
-            alt={t("photo.fullScreen")}
+            accessibilityLabel={t("photo.fullScreen")}
             contentFit="contain"
             allowDownscaling={false}
             style={StyleSheet.absoluteFill}

@@ -1,6 +1,7 @@
 import { ApiError } from "@quadmate/common/api/ApiError";
 import { MAX_VOICE_NOTE_MS } from "@quadmate/common/media/mediaLimits";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { createAudioPlayer } from "expo-audio";
 import { File, Paths } from "expo-file-system";
 import { MemoryMediaStore } from "../../../../dev/fakes/MemoryMediaStore";
 import { renderApp } from "../../../test/renderApp";
@@ -179,6 +180,16 @@ describe("voice notes", () => {
 
     const expectedNote = { file: AUDIO_FILE, durationMs: 2000, waveform: "f".repeat(40) };
     expect(onSend).toHaveBeenCalledWith(expectedNote);
+  });
+
+  it("plays a stopped recording before it is sent", async () => {
+    await renderRecorder(2000);
+    await screen.findByText("0:02");
+    await pressButton("Stop recording");
+
+    await pressButton("Listen to recording");
+
+    expect(createAudioPlayer).toHaveBeenLastCalledWith({ uri: AUDIO_FILE.uri }, expect.anything());
   });
 
   it("stops recording at the length limit", async () => {

@@ -6,6 +6,9 @@ import type { MediaSource } from "../../interfaces/MediaStore";
 import { createSessionResource } from "../session/createSessionResource";
 import type { Session } from "../session/Session";
 
+/** Names the finished recording that the user can listen to before sending it. */
+export const DRAFT_RECORDING_URL = toMediaUrl("draft-recording");
+
 /** The progress, from 0 to 1, of each running upload, by media URL. */
 export const getUploadProgressStore = createSessionResource(() =>
   createStore<Partial<Record<string, number>>>(() => ({})),
