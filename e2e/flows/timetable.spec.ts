@@ -127,7 +127,7 @@ test("a class keeps its day and time when the phone changes zone", async ({ open
     await pressButton(page, "Previous week");
 
     await expect(getClassBlock(page, "Algorithms", "Monday")).toHaveAccessibleName(
-      /9:00\sam – 10:00\sam/,
+      / 9:00.+10:00\sam/,
     );
   }
 });

@@ -125,6 +125,7 @@ test("holidays", async ({ openDevice }) => {
   await pressButton(page, "Back");
   await selectHolidayArea(page, "Country", "Germany");
   await selectHolidayArea(page, "State", "Bayern");
+  await page.getByRole("button", { name: /^Country/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, "holidays-import");
   await pressButton(page, /^Add \d+ holiday/);
   await captureScreen(page, "holidays-list");
