@@ -1,6 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 import manifest from "./package.json";
-import tokens from "./src/theme/tokens.json";
+import tokens from "@quadmate/common/theme/tokens.json";
 
 const APP_ID = "app.quadmate";
 const CAMERA_PERMISSION = "Quadmate uses the camera to scan timetable codes and to take photos.";

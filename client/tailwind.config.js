@@ -1,5 +1,5 @@
 const path = require("node:path");
-const tokens = require("./src/theme/tokens.json");
+const tokens = require("@quadmate/common/theme/tokens.json");
 
 function mapEntries(object, mapEntry) {
   return Object.fromEntries(Object.entries(object).map(mapEntry));

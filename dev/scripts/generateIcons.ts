@@ -2,8 +2,8 @@
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 import { Resvg } from "@resvg/resvg-js";
-import { LOGO_SHAPES } from "../../client/src/theme/logoShapes";
-import tokens from "../../client/src/theme/tokens.json";
+import { LOGO_SHAPES } from "@quadmate/common/theme/logoShapes";
+import tokens from "@quadmate/common/theme/tokens.json";
 import { ROOT_DIRECTORY } from "../backend/profiles";
 
 const ICONS = [

@@ -1,15 +1,41 @@
+import { readdirSync } from "node:fs";
 import path from "node:path";
 import type { BuildOptions } from "esbuild";
 
-/** `common/` is bundled because it is unpublished; the externals are installed on deploy. */
+const SOURCE_DIRECTORY = path.join(__dirname, "../src");
+
+const FONT_MODULES = [
+  "@expo-google-fonts/bricolage-grotesque/700Bold/BricolageGrotesque_700Bold.ttf",
+  "@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf",
+  "@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf",
+];
+
+/** Lists the stylesheets and browser scripts in every `assets` directory under `src`. */
+function listPageAssets(): string[] {
+  return readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: "utf8" })
+    .filter((filePath) => path.basename(path.dirname(filePath)) === "assets")
+    .map((filePath) => path.join(SOURCE_DIRECTORY, filePath));
+}
+
+/**
+ * `common/` is bundled because it is unpublished; the external packages are installed on deploy.
+ * The files that pages load are written to `assets/`, beside `outputFile`.
+ */
 export function createBundleOptions(outputFile: string): BuildOptions {
   return {
-    entryPoints: [path.join(__dirname, "../src/index.ts")],
-    outfile: outputFile,
+    entryPoints: [
+      { in: path.join(SOURCE_DIRECTORY, "index.ts"), out: path.parse(outputFile).name },
+      ...[...FONT_MODULES, ...listPageAssets()].map((source) => ({
+        in: source,
+        out: `assets/${path.parse(source).name}`,
+      })),
+    ],
+    outdir: path.dirname(outputFile),
     bundle: true,
     platform: "node",
     target: "node20",
-    external: ["firebase-admin", "firebase-functions", "nodemailer"],
+    loader: { ".ttf": "copy" },
+    external: ["firebase-admin", "firebase-functions", "nodemailer", "?asset=*"],
     logLevel: "warning",
   };
 }

@@ -1,5 +1,5 @@
 import Svg, { Path } from "react-native-svg";
-import { LOGO_SHAPES } from "../../theme/logoShapes";
+import { LOGO_SHAPES } from "@quadmate/common/theme/logoShapes";
 
 export function Logo({ size }: { size: number }) {
   return (
