@@ -1,3 +1,4 @@
 import type { ScheduledJob } from "../api/handlerTypes";
+import { purgeExpiredBugReports } from "./bugReports";
 
-export const supportJobs: ScheduledJob[] = [];
+export const supportJobs: ScheduledJob[] = [purgeExpiredBugReports];

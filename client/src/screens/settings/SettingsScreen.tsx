@@ -51,6 +51,11 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
             onPress={() => navigation.navigate("NotificationSettings")}
           />
           <AppearanceRow />
+          <ListRow
+            icon="laptop"
+            title={t("app.pairComputer")}
+            onPress={() => navigation.navigate("PairComputer")}
+          />
         </ListCard>
 
         <ListCard title={t("account.title")}>
@@ -65,6 +70,20 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
             onPress={() => navigation.navigate("ChangePassword")}
           />
           <ListRow icon="logout" title={t("account.signOut")} trailing={null} onPress={signOut} />
+        </ListCard>
+
+        <ListCard title={t("data.title")}>
+          <ListRow
+            icon="tray-arrow-down"
+            title={t("data.export")}
+            onPress={() => navigation.navigate("ExportData")}
+          />
+          <ListRow
+            isDestructive
+            icon="trash-can-outline"
+            title={t("data.delete")}
+            onPress={() => navigation.navigate("DeleteData")}
+          />
         </ListCard>
 
         <View className="flex-row items-center justify-center gap-2 py-2">

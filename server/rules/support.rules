@@ -1,0 +1,3 @@
+match /bugReports/{bugReportId} {
+  allow read: if isModerator();
+}
