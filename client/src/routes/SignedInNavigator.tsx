@@ -1,4 +1,5 @@
 import { ChatEffects } from "../screens/chats/ChatEffects";
+import { DataRightsEffects } from "../screens/dataRights/DataRightsEffects";
 import { MediaEffects } from "../screens/media/MediaEffects";
 import { NotificationEffects } from "../screens/notifications/NotificationEffects";
 import { PeopleEffects } from "../screens/people/PeopleEffects";
@@ -41,6 +42,7 @@ export function SignedInNavigator() {
       <ChatEffects />
       <MediaEffects />
       <PeopleEffects />
+      <DataRightsEffects />
     </>
   );
 }
