@@ -24,6 +24,7 @@ async function openAuthorProfile(page: Page, name: string) {
 test("profile and report", async ({ openDevice }) => {
   const page = await openDevice("asha");
   await openAuthorProfile(page, "Mira Kapoor");
+  await page.locator("img").filter({ visible: true }).first().waitFor();
   await captureScreen(page, "people-profile");
 
   await pressButton(page, "Report profile");

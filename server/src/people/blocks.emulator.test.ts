@@ -1,6 +1,8 @@
 import { buildUser } from "../../../dev/fixtures/buildUser";
 import { createTestAccount } from "../../../dev/fixtures/createTestAccount";
+import { createMessageTarget } from "../../../dev/fixtures/reportFixtures";
 import { createSignedInClient, type TestClient } from "../../test/testClients";
+import { listMediaFiles, mediaCollection } from "../media/mediaFiles";
 import { findUser, getUserReference } from "../users/userDocuments";
 import { getBlocksCollection, removeUserFromBlocks } from "./blocks";
 import { requireInvitableUsers } from "./requireInvitableUsers";
@@ -64,6 +66,17 @@ describe("setBlock", () => {
 
     expect(await readHiddenUserIds(asha)).toEqual([dev.id]);
     expect(await readHiddenUserIds(dev)).toEqual([asha.id]);
+  });
+
+  it("deletes the unopened view-once photos of both directions", async () => {
+    await createMessageTarget(asha.id, dev.id, "viewonce");
+    await createMessageTarget(dev.id, asha.id, "viewonce");
+
+    await requestBlock(asha, dev);
+
+    expect(await listMediaFiles(mediaCollection.where("ownerId", "in", [asha.id, dev.id]))).toEqual(
+      [],
+    );
   });
 
   it("accepts a suspended caller", async () => {

@@ -1,14 +1,14 @@
-import { randomUUID } from "node:crypto";
 import type { MediaAudience } from "@quadmate/common/media/mediaAudience";
-import { getMediaId, toMediaUrl } from "@quadmate/common/media/mediaUrl";
+import { getMediaId } from "@quadmate/common/media/mediaUrl";
 import type { User } from "@quadmate/common/users/user";
 import { createTestConversation } from "../../../dev/fixtures/chatFixtures";
 import { createTestAccount } from "../../../dev/fixtures/createTestAccount";
+import { seedScene } from "../../../dev/seed/seedMedia";
 import { waitUntil } from "../../test/waitUntil";
 import { findConversation } from "../chats/chatDocuments";
 import { getLectureMembershipCollection } from "../chats/reconcileLectureMemberships";
 import { firestore } from "../database/firebaseAdmin";
-import { createMediaFile, findMediaFile } from "../media/mediaFiles";
+import { findMediaFile, mediaCollection } from "../media/mediaFiles";
 import { getUserReference } from "../users/userDocuments";
 import { profilesCollection } from "./mirrorProfile";
 import { propagateUserChange } from "./propagateUserChange";
@@ -34,21 +34,9 @@ function deliverEvent(before: Partial<User>, after: Partial<User>) {
 }
 
 async function storeUnattachedFile(audience: MediaAudience = { kind: "profile" }): Promise<string> {
-  const mediaId = randomUUID();
-  const record = {
-    ownerId: user.id,
-    audience,
-    mimeType: "image/png" as const,
-    byteCount: 1,
-    recipientIds: [],
-    isAttached: false,
-    createdAt: Date.now(),
-    expiresAt: null,
-  };
-  await firestore.runTransaction(async (transaction) =>
-    createMediaFile(transaction, mediaId, record, Buffer.alloc(1)),
-  );
-  return toMediaUrl(mediaId);
+  const { mediaUrl } = await seedScene("quad", { ownerId: user.id, audience: { kind: "profile" } });
+  await mediaCollection.doc(getMediaId(mediaUrl)).update({ audience, isAttached: false });
+  return mediaUrl;
 }
 
 function findFile(mediaUrl: string) {
