@@ -1,9 +1,8 @@
+import type { PolicyName } from "@quadmate/common/support/policyName";
 import { openBrowserAsync } from "expo-web-browser";
 import { useServices } from "../providers/ServicesProvider";
 import { useTheme } from "../providers/ThemeProvider";
 import { useAsyncAction } from "./useAsyncAction";
-
-export type PolicyName = "terms" | "privacy" | "community";
 
 /** Returns a function that opens a policy page in the in-app browser. */
 export function useOpenPolicy(): (policyName: PolicyName) => Promise<void> {

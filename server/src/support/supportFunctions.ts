@@ -1,1 +1,1 @@
-export {};
+export { handlePolicyRequest } from "./handlePolicyRequest";

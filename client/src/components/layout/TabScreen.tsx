@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import type { PropsWithChildren, ReactNode } from "react";
+import { useRef, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useCurrentUser } from "../../providers/SessionProvider";
+import { useCurrentUser, useSession } from "../../providers/SessionProvider";
+import { captureTab } from "../../services/support/tabCapture";
 import { Avatar } from "../avatars/Avatar";
 import { StatusBanner } from "../feedback/StatusBanner";
 import { Text } from "../text/Text";
@@ -22,10 +23,22 @@ export function TabScreen({ title, caption, ...props }: PropsWithChildren<TabScr
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const session = useSession();
   const user = useCurrentUser();
+  const frameRef = useRef<View>(null);
+
+  function openSettings() {
+    if (frameRef.current) void captureTab(session, frameRef.current);
+    navigation.navigate("Settings");
+  }
 
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+    <View
+      ref={frameRef}
+      collapsable={false}
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top }}
+    >
       <View className="min-h-[72px] flex-row items-center py-2 pl-4 pr-3.5">
         <View className="flex-1">
           {caption !== undefined && (
@@ -41,7 +54,7 @@ export function TabScreen({ title, caption, ...props }: PropsWithChildren<TabScr
         <Pressable
           role="button"
           aria-label={t("actions.openSettings")}
-          onPress={() => navigation.navigate("Settings")}
+          onPress={openSettings}
           className="ml-1 size-11 items-center justify-center active:opacity-70"
         >
           <Avatar name={user.displayName} photoUrl={user.photoUrl} />

@@ -1,4 +1,4 @@
-import Constants from "expo-constants";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Avatar } from "../../components/avatars/Avatar";
@@ -11,15 +11,20 @@ import { ListRow } from "../../components/lists/ListRow";
 import { joinDetails } from "../../components/text/joinDetails";
 import { Text } from "../../components/text/Text";
 import { useSignOut } from "../../hooks/useSignOut";
-import { useCurrentUser } from "../../providers/SessionProvider";
+import { useCurrentUser, useSession } from "../../providers/SessionProvider";
 import type { ScreenProps } from "../../routes/routeParams";
+import { discardTabCapture } from "../../services/support/tabCapture";
 import { AppearanceRow } from "./AppearanceRow";
+import { HelpCard } from "./HelpCard";
 import { PrivacyCard } from "./PrivacyCard";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const { t } = useTranslation("settings");
+  const session = useSession();
   const user = useCurrentUser();
   const signOut = useSignOut();
+
+  useEffect(() => () => discardTabCapture(session), [session]);
 
   return (
     <Screen title={t("title")}>
@@ -58,6 +63,8 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
           />
         </ListCard>
 
+        <HelpCard />
+
         <ListCard title={t("account.title")}>
           <ListRow
             icon="bank-outline"
@@ -89,7 +96,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
         <View className="flex-row items-center justify-center gap-2 py-2">
           <Logo size={16} />
           <Text variant="small" color="text-muted">
-            {t("version", { version: Constants.expoConfig?.version })}
+            {t("version", { version: session.services.appVersion })}
           </Text>
         </View>
       </ScrollContent>

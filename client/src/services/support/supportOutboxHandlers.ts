@@ -1,3 +1,4 @@
 import type { OutboxHandler } from "../outbox/outboxHandler";
+import { bugReportHandler } from "./bugReports";
 
-export const supportOutboxHandlers: OutboxHandler[] = [];
+export const supportOutboxHandlers: OutboxHandler[] = [bugReportHandler];
