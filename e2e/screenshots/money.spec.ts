@@ -2,6 +2,7 @@ import { DAY_MS } from "@quadmate/common/dates/durations";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import { createTestSplitGroup } from "../../dev/fixtures/createTestSplitGroup";
 import { anonymizeSplitMember } from "../../server/src/splits/anonymizeSplitMember";
+import { deleteSplitEntry } from "../../server/src/splits/manageEntries";
 import { removeSplitParticipant } from "../../server/src/splits/manageGroups";
 import { getUserReference } from "../../server/src/users/userDocuments";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
@@ -209,4 +210,22 @@ test("splits while suspended or never loaded", async ({ openDevice }) => {
   await setAirplaneMode(page, false);
   await getVisibleText(page, "Split bills without the maths").waitFor();
   await captureScreen(page, "splits-suspended");
+});
+
+test("a bill and a group that disappear", async ({ openDevice }) => {
+  const [owner, member] = await Promise.all([createTestAccount(), createTestAccount()]);
+  const { groupId, addBill, getParticipantId } = await createTestSplitGroup(owner.user, {
+    members: [member.user],
+  });
+  const bill = await addBill(owner.user, { title: "Rent" });
+  const context = { user: owner.user, now: Date.now() };
+  const page = await openDevice(member.id);
+  await openSplitGroup(page);
+  await pressButton(page, /^Rent/);
+  await deleteSplitEntry({ groupId, entryId: bill.id }, context);
+  await getVisibleText(page, "This was deleted").waitFor();
+  await captureScreen(page, "splits-bill-missing");
+  await removeSplitParticipant({ groupId, participantId: getParticipantId(member.id) }, context);
+  await getVisibleText(page, "You’re not in this group").waitFor();
+  await captureScreen(page, "splits-group-missing");
 });

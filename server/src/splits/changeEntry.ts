@@ -3,6 +3,7 @@ import { applyEntryChange } from "@quadmate/common/splits/applyEntryChange";
 import { splitEntrySchema, type SplitEntry } from "@quadmate/common/splits/splitEntry";
 import type { UserContext } from "../api/handlerTypes";
 import { firestore } from "../database/firebaseAdmin";
+import { runSerially } from "../database/runSerially";
 import { stageSyncedWrites } from "../records/stageSyncedWrites";
 import { enforceRateLimit } from "../security/rateLimits";
 import { listShareExpenseWrites } from "./shareExpenses";
@@ -20,9 +21,13 @@ const TOMBSTONE = { deleted: true };
 /** Returns the entry to store, null to delete it, or `storedEntry` itself to change nothing. */
 type EntryUpdate = (storedEntry: SplitEntry | null, membership: Membership) => SplitEntry | null;
 
-/** Writes an entry, the group's balances and the members' budget shares in one transaction. */
-export async function changeEntry(
-  { groupId, entryId }: { groupId: string; entryId: string },
+interface EntryPath {
+  groupId: string;
+  entryId: string;
+}
+
+async function commitEntryChange(
+  { groupId, entryId }: EntryPath,
   { user, now }: UserContext,
   getNextEntry: EntryUpdate,
 ): Promise<void> {
@@ -51,4 +56,15 @@ export async function changeEntry(
     transaction.set(entryReference, nextEntry ?? TOMBSTONE);
     transaction.set(groupReference, { ...group, updatedAt: now });
   });
+}
+
+/** Writes an entry, the group's balances and the members' budget shares in one transaction. */
+export function changeEntry(
+  path: EntryPath,
+  context: UserContext,
+  getNextEntry: EntryUpdate,
+): Promise<void> {
+  return runSerially(splitGroups.doc(path.groupId).path, () =>
+    commitEntryChange(path, context, getNextEntry),
+  );
 }

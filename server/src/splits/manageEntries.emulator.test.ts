@@ -3,12 +3,9 @@ import { splitEntrySchema } from "@quadmate/common/splits/splitEntry";
 import { buildEqualSplit, buildSettlement } from "../../../dev/fixtures/buildMoney";
 import { setUpSplitGroup } from "../../test/setUpSplitGroup";
 import { createSignedInClient } from "../../test/testClients";
-import { waitUntil } from "../../test/waitUntil";
 import { getUserReference } from "../users/userDocuments";
 import { recordSettlement, saveBill } from "./manageEntries";
 import { getEntriesCollection } from "./splitDocuments";
-
-const CONCURRENCY_TIMEOUT_MS = 180_000;
 
 describe("bills", () => {
   it("applies a repeated bill once", async () => {
@@ -147,9 +144,8 @@ describe("settlements", () => {
   });
 });
 
-it(
-  "stores balances equal to a recomputation after 50 concurrent and repeated submissions",
-  async () => {
+describe("concurrency", () => {
+  it("stores balances equal to a recomputation after 50 concurrent and repeated submissions", async () => {
     const { asha, mira, groupId, createBillInput, getParticipantId, readGroup } =
       await setUpSplitGroup();
     // Called directly, because the Functions emulator starts a process for each concurrent request.
@@ -164,15 +160,40 @@ it(
         : () => saveBill({ groupId, bill: createBillInput(user, fields) }, context);
     });
 
-    // A submission that fails under contention is repeated, as the outbox would repeat it.
-    await Promise.all(
-      [...submissions, ...submissions].map((submit) => waitUntil(submit, CONCURRENCY_TIMEOUT_MS)),
-    );
+    await Promise.all([...submissions, ...submissions].map((submit) => submit()));
 
     const { docs } = await getEntriesCollection(groupId).get();
     const entries = docs.map((snapshot) => splitEntrySchema.parse(snapshot.data()));
     expect(entries).toHaveLength(submissions.length);
     expect((await readGroup()).balances).toEqual(calculateBalances(entries));
-  },
-  CONCURRENCY_TIMEOUT_MS,
-);
+  });
+
+  it("applies a bill once when two server instances receive it together", async () => {
+    const { asha, groupId, createBillInput, readBalance } = await setUpSplitGroup();
+    const billCount = 3;
+
+    for (let count = 0; count < billCount; count++) {
+      const request = { groupId, bill: createBillInput(asha.user) };
+      await Promise.all([
+        asha.callApi("saveBill", request),
+        saveBill(request, { user: asha.user, now: Date.now() }),
+      ]);
+    }
+
+    expect(await readBalance(asha.id)).toBe(billCount * 7500);
+  });
+
+  it("loses no bill when two server instances write to one group", async () => {
+    const { asha, mira, groupId, createBillInput, addBill, readBalance } = await setUpSplitGroup();
+    const billCount = 3;
+
+    for (let count = 0; count < billCount; count++) {
+      await Promise.all([
+        asha.callApi("saveBill", { groupId, bill: createBillInput(asha.user) }),
+        addBill(mira.user),
+      ]);
+    }
+
+    expect(await readBalance("Ravi")).toBe(2 * billCount * -2500);
+  });
+});

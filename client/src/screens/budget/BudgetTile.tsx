@@ -54,7 +54,12 @@ export function BudgetTile({ isFullWidth = false }: { isFullWidth?: boolean }) {
             )}
             <View className="flex-1">
               {status ? (
-                <RemainingAmount status={status} currency={currency} isNarrow={isNarrow} />
+                <RemainingAmount
+                  status={status}
+                  currency={currency}
+                  isNarrow={isNarrow}
+                  isFullWidth={isFullWidth}
+                />
               ) : (
                 <BudgetPrompt isNarrow={isNarrow} />
               )}
@@ -88,9 +93,10 @@ interface RemainingAmountProps {
   status: BudgetStatus;
   currency: string;
   isNarrow: boolean;
+  isFullWidth: boolean;
 }
 
-function RemainingAmount({ status, currency, isNarrow }: RemainingAmountProps) {
+function RemainingAmount({ status, currency, isNarrow, isFullWidth }: RemainingAmountProps) {
   const { t } = useTranslation("budget");
   const formatAmount = useAmountFormatter(currency);
   const amountText = formatAmount(Math.abs(status.remainingAmount));
@@ -108,7 +114,7 @@ function RemainingAmount({ status, currency, isNarrow }: RemainingAmountProps) {
         {t(`tile.${status.level}`)}
       </Text>
       <Text
-        variant={getAmountVariant(amountText, isNarrow)}
+        variant={isFullWidth ? "heading" : getAmountVariant(amountText, isNarrow)}
         color={alertColor}
         numberOfLines={1}
         adjustsFontSizeToFit

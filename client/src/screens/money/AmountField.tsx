@@ -70,14 +70,14 @@ export function AmountField<Values extends FieldValues, Output>(
         <Text aria-hidden color="text-muted" allowFontScaling={false} style={textStyle}>
           {symbol}
         </Text>
-        <View style={{ paddingRight: spareWidth }}>
+        <View>
           {/* Invisible: it gives the input the width of its text. */}
           <Text
             aria-hidden
             numberOfLines={1}
             allowFontScaling={false}
             className="opacity-0"
-            style={textStyle}
+            style={[textStyle, { marginRight: spareWidth }]}
           >
             {text || "0"}
           </Text>

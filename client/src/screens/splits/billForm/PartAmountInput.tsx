@@ -31,7 +31,7 @@ export function PartAmountInput({ label, value, hasError, onChangeText }: PartAm
 
   return (
     <View
-      className={`w-36 flex-row items-center rounded-xl border-2 bg-background pl-2.5 ${hasError ? "border-danger" : validBorderClassName}`}
+      className={`my-2 w-36 flex-row items-center rounded-xl border-2 bg-background pl-2.5 ${hasError ? "border-danger" : validBorderClassName}`}
     >
       <Text aria-hidden bold color="text-muted">
         {getCurrencySymbol(group.currency, languageTag)}
