@@ -35,6 +35,7 @@ describe("licenses.json", () => {
     ["College directory", "Copyright (c) 2014-2025 Hipo"],
     ["College directory", "GeoNames (https://www.geonames.org)"],
     ["Public holidays", "CC BY-SA 4.0"],
+    ["Unicode CLDR", "Copyright (c) Unicode, Inc."],
     ["Figtree", "SIL OPEN FONT LICENSE"],
     ["Bricolage Grotesque", "SIL OPEN FONT LICENSE"],
   ])("gives %s the notice %s", (name, expectedText) => {

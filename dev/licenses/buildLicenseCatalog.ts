@@ -23,7 +23,11 @@ function readPackageFile(filePath: string): string {
 function listDataNotices(): Notice[] {
   return [
     { name: "College directory", license: "MIT AND CC-BY-4.0", text: readDataNotice("Colleges") },
-    { name: "Country names", license: "Unicode-3.0", text: readDataNotice("Countries") },
+    {
+      name: "Unicode CLDR",
+      license: "Unicode-3.0",
+      text: readDataNotice("Countries and currencies"),
+    },
     {
       name: "Public holidays",
       license: "CC-BY-SA-4.0",

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCurrentUser, useSession } from "../../providers/SessionProvider";
-import { captureTab } from "../../services/support/tabCapture";
+import { storeTabCapture } from "../../services/support/tabCapture";
 import { Avatar } from "../avatars/Avatar";
 import { StatusBanner } from "../feedback/StatusBanner";
 import { Text } from "../text/Text";
@@ -28,7 +28,8 @@ export function TabScreen({ title, caption, ...props }: PropsWithChildren<TabScr
   const frameRef = useRef<View>(null);
 
   function openSettings() {
-    if (frameRef.current) void captureTab(session, frameRef.current);
+    const frame = frameRef.current;
+    if (frame) void storeTabCapture(session, session.services.captureView(frame));
     navigation.navigate("Settings");
   }
 

@@ -14,11 +14,12 @@ import {
   createOpenReportsQuery,
   createResolvedReportsQuery,
 } from "../../services/moderation/moderationQueries";
+import { BugReportList } from "../support/BugReportList";
 import { AuditLog } from "./AuditLog";
 import { ReportList } from "./ReportList";
 import { useConsoleList } from "./useConsoleList";
 
-type PaneName = "open" | "resolved" | "audit";
+type PaneName = "open" | "resolved" | "audit" | "bugs";
 
 export function ModerationScreen() {
   const { t } = useTranslation("moderation");
@@ -44,7 +45,7 @@ export function ModerationScreen() {
 }
 
 function ConsolePanes() {
-  const { t } = useTranslation("moderation");
+  const { t } = useTranslation(["moderation", "settings"]);
   const [pane, setPane] = useState<PaneName>("open");
   const openReports = useConsoleList(createOpenReportsQuery);
   const openCount = groupReports(openReports.items ?? []).length;
@@ -63,12 +64,14 @@ function ConsolePanes() {
             },
             { value: "resolved", label: t("resolved.tab") },
             { value: "audit", label: t("audit.tab") },
+            { value: "bugs", label: t("settings:console.tab") },
           ]}
         />
       </View>
       {pane === "open" && <ReportList name="open" list={openReports} />}
       {pane === "resolved" && <ResolvedReports />}
       {pane === "audit" && <AuditLog />}
+      {pane === "bugs" && <BugReportList />}
     </>
   );
 }

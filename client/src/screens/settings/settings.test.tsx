@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { MemoryStorage } from "../../../../dev/fakes/MemoryStorage";
 import { buildCrashRecord } from "../../../../dev/fixtures/buildBugReport";
@@ -61,7 +61,7 @@ describe("ReportBug", () => {
     });
     await pressControl("button", "Profile and settings");
     await pressControl("button", "Report a bug");
-    expect(screen.getByText("The screen you were on")).toBeOnTheScreen();
+    expect(screen.getByText("The tab you were on")).toBeOnTheScreen();
 
     await submitReport(" It froze ");
 

@@ -22,12 +22,18 @@ interface ScreenshotFieldProps {
 
 export function ScreenshotField({ screenshot, onChange }: ScreenshotFieldProps) {
   const { t } = useTranslation("settings");
+  const { mediaFileSystem } = useSession().services;
   if (!screenshot) return <ScreenshotSources onPick={onChange} />;
+
+  const removeScreenshot = () => {
+    onChange(null);
+    mediaFileSystem.discardTemporaryFile(screenshot.uri);
+  };
 
   return (
     <ListCard title={t("bugReport.screenshot.title")}>
       <View className="gap-3 p-4">
-        <PhotoPreview photo={screenshot} maxHeight={340} onRemove={() => onChange(null)} />
+        <PhotoPreview photo={screenshot} maxHeight={340} onRemove={removeScreenshot} />
         <Text variant="small" color="text-muted" className="text-center">
           {t("bugReport.screenshot.reminder")}
         </Text>

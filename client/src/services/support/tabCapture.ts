@@ -1,4 +1,3 @@
-import type { View } from "react-native";
 import { createStore } from "zustand/vanilla";
 import { createSessionResource } from "../session/createSessionResource";
 import type { Session } from "../session/Session";
@@ -16,11 +15,11 @@ export function discardTabCapture(session: Session): void {
   getTabCaptureStore(session).setState({ dataUri: null });
 }
 
-/** If the capture fails, a bug report offers only the photo library. */
-export async function captureTab(session: Session, view: View): Promise<void> {
+/** If `capture` rejects, a bug report offers only the photo library. */
+export async function storeTabCapture(session: Session, capture: Promise<string>): Promise<void> {
   const store = getTabCaptureStore(session);
   const initialState = store.getState();
-  const dataUri = await session.services.captureView(view).catch(() => null);
+  const dataUri = await capture.catch(() => null);
   const isDiscarded = store.getState() !== initialState;
   if (!isDiscarded) store.setState({ dataUri });
 }

@@ -2,6 +2,7 @@ import { CODE_LIFETIME_MINUTES } from "@quadmate/common/account/credentials";
 import { LECTURE_GRACE_DAYS } from "@quadmate/common/chats/lectureMemberships";
 import { EXPORT_LIFETIME_MS } from "@quadmate/common/dataRights/exportJob";
 import { VIEW_ONCE_LIFETIME_MS } from "@quadmate/common/media/mediaLimits";
+import { PAIRING_LIFETIME_DAYS } from "@quadmate/common/pairing/pairedDevice";
 import { SHARE_LIFETIME_DAYS } from "@quadmate/common/sharing/sharedTimetable";
 import { BUG_REPORT_RETENTION_MS } from "@quadmate/common/support/bugReport";
 import { MAX_CRASH_RECORD_COUNT } from "@quadmate/common/support/crashRecord";
@@ -113,8 +114,11 @@ const RETENTION_PERIODS: [subject: string, period: string][] = [
   ["Timetable codes", `${SHARE_LIFETIME_DAYS} days`],
   ["Data downloads", formatDays(EXPORT_LIFETIME_MS)],
   ["View-once photos", `Once all have opened them, or ${formatDays(VIEW_ONCE_LIFETIME_MS)}`],
-  ["Paired computers", "30 days"],
-  ["Chats that everyone has left", formatDays(EMPTY_CONVERSATION_RETENTION_MS)],
+  ["Paired computers", `${PAIRING_LIFETIME_DAYS} days`],
+  [
+    "Chats that everyone has left",
+    `${formatDays(EMPTY_CONVERSATION_RETENTION_MS)} after the last message`,
+  ],
   [
     "Copies of reported items, and report notes",
     `${formatDays(EVIDENCE_RETENTION_MS)} after the decision`,
@@ -152,8 +156,8 @@ const DELETION_SECTION = html`<section>
   </p>
   <ul>
     <li>
-      The text of messages you sent, shown as from “Deleted user”, and the names you gave groups. To
-      remove a message, delete it first.
+      The text of messages you sent, shown as from “Deleted user”, and the names you gave groups.
+      Names typed into a message stay too, so delete any you don’t want to leave behind.
     </li>
     <li>Bills and payments in shared groups, so that other people’s balances still add up.</li>
     <li>Reports and moderators’ decisions, without your name, notes or content.</li>
@@ -169,7 +173,8 @@ const DEVICE_SECTION = html`<section>
   <h2>On your phone</h2>
   <p>
     So that it works offline, the app keeps your records, drafts, unsent items, and recent chats,
-    posts and photos on your phone. Signing out erases them.
+    posts and photos on your phone. Signing out erases them. So does a ban or deleting your account,
+    once that phone next connects.
   </p>
   <p>
     It also keeps a record of the last ${MAX_CRASH_RECORD_COUNT} crashes: the time, the app version,
