@@ -1,5 +1,6 @@
 import type { DataRightsServices } from "../interfaces/DataRightsServices";
+import { archiveFiles } from "./archiveFiles";
 
 export function createDataRightsServices(): DataRightsServices {
-  return {};
+  return { archiveFiles };
 }

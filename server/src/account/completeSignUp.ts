@@ -4,6 +4,7 @@ import { createUser } from "@quadmate/common/users/user";
 import type { AuthenticatedContext } from "../api/handlerTypes";
 import { resolveCollege } from "../colleges/resolveCollege";
 import { firestore } from "../database/firebaseAdmin";
+import { enforceAddressSuspension } from "../dataRights/suspendedAddresses";
 import { findUser, getUserReference } from "../users/userDocuments";
 import { findAuthUser } from "./authUsers";
 import { enforceMinimumAge } from "./enforceMinimumAge";
@@ -20,7 +21,10 @@ export async function completeSignUp(
   // An ID token outlives its Auth record by up to an hour, so the record decides.
   const authUser = await findAuthUser(id);
   if (!authUser) throw new ApiError("accountMissing", "the caller has no Auth record");
-  if (!authUser.emailVerified) throw new ApiError("emailUnverified", "emailVerified is false");
+  if (!authUser.email || !authUser.emailVerified) {
+    throw new ApiError("emailUnverified", "the Auth record has no verified email");
+  }
+  await enforceAddressSuspension(authUser.email, context.now);
   await enforceMinimumAge(request, context);
 
   const { displayName, course, birthDate } = request;

@@ -1,0 +1,74 @@
+import { MAX_ARCHIVE_BYTES } from "@quadmate/common/dataRights/exportJob";
+import { DAY_MS } from "@quadmate/common/dates/durations";
+import { buildExportJob } from "../../dev/fixtures/buildExportJob";
+import { createTestAccount } from "../../dev/fixtures/createTestAccount";
+import { createTestSplitGroup } from "../../dev/fixtures/createTestSplitGroup";
+import { getExportJobs } from "../../server/src/dataRights/exportJobs";
+import { pressSettingsRow } from "../support/accountActions";
+import { fillField, getVisibleText, pressButton } from "../support/actions";
+import { setAirplaneMode } from "../support/airplaneMode";
+import { captureScreen } from "../support/captureScreen";
+import { test } from "../support/fixtures";
+
+test("download my data", async ({ openDevice }) => {
+  const { id: userId } = await createTestAccount();
+  const job = buildExportJob({ userId, state: "queued" });
+  const jobReference = getExportJobs(userId).doc(job.id);
+  const page = await openDevice(userId);
+  await pressSettingsRow(page, "Download my data");
+  await getVisibleText(page, "Your data, in one file").waitFor();
+  await captureScreen(page, "export-start");
+
+  // A claimed job is ignored by the trigger, so it stays in each state.
+  await jobReference.set({ ...job, functionsUrl: "", isClaimed: true });
+  await getVisibleText(page, "Preparing your copy").waitFor();
+  await captureScreen(page, "export-queued");
+
+  await jobReference.update({ state: "failed" });
+  await getVisibleText(page, "That didn’t work").waitFor();
+  await captureScreen(page, "export-failed");
+
+  await jobReference.update({ byteCount: MAX_ARCHIVE_BYTES + 1 });
+  await getVisibleText(page, "too large").waitFor();
+  await captureScreen(page, "export-too-large");
+
+  await jobReference.update({ state: "ready", byteCount: job.byteCount });
+  await getVisibleText(page, "Your copy is ready").waitFor();
+  await captureScreen(page, "export-ready");
+
+  await setAirplaneMode(page, true);
+  await getVisibleText(page, "Connect to download your data.").waitFor();
+  await captureScreen(page, "export-offline");
+});
+
+test("delete my data", async ({ openDevice }) => {
+  const page = await openDevice("asha");
+  await pressSettingsRow(page, "Delete my data");
+  await getVisibleText(page, "This can’t be undone").waitFor();
+  await captureScreen(page, "deletion-start");
+
+  await setAirplaneMode(page, true);
+  await getVisibleText(page, "Connect to delete your data.").waitFor();
+  await getVisibleText(page, "Removal usually takes").scrollIntoViewIfNeeded();
+  await captureScreen(page, "deletion-offline");
+});
+
+test("delete my data while suspended and owed money", async ({ openDevice }) => {
+  const { user } = await createTestAccount({
+    status: "suspended",
+    statusReason: "spam",
+    suspendedUntil: Date.now() + 5 * DAY_MS,
+  });
+  await (await createTestSplitGroup(user, { guestNames: ["Ravi"] })).addBill(user);
+  const page = await openDevice(user.id);
+  await pressSettingsRow(page, "Delete my data");
+  await getVisibleText(page, "open balances").waitFor();
+  await fillField(page, "Type DELETE to confirm", "DELET");
+  await pressButton(page, "Delete my account and data");
+  await captureScreen(page, "deletion-warnings");
+
+  await fillField(page, "Type DELETE to confirm", "DELETE");
+  await pressButton(page, "Delete my account and data");
+  await getVisibleText(page, "Your account has been deleted.").waitFor();
+  await captureScreen(page, "deletion-done");
+});

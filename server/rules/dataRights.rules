@@ -1,0 +1,3 @@
+match /users/{userId}/exportJobs/{jobId} {
+  allow read: if isOwner(userId);
+}

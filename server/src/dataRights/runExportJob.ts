@@ -1,0 +1,67 @@
+import {
+  EXPORT_LIFETIME_MS,
+  MAX_ARCHIVE_BYTES,
+  type ExportJob,
+} from "@quadmate/common/dataRights/exportJob";
+import type { DocumentReference } from "firebase-admin/firestore";
+import { firestore } from "../database/firebaseAdmin";
+import { blobStore } from "../media/blobStore";
+import { findUser } from "../users/userDocuments";
+import { buildArchive } from "./buildArchive";
+import {
+  getArchiveBlobId,
+  getExportJobs,
+  parseExportJob,
+  removeExports,
+  type StoredExportJob,
+} from "./exportJobs";
+import { ARCHIVE_RESOURCE, formatExportLink } from "./exportLinks";
+
+/** A trigger can be delivered twice, and two builds would mix their chunks in one blob. */
+function claimJob(reference: DocumentReference): Promise<StoredExportJob | null> {
+  return firestore.runTransaction(async (transaction) => {
+    const job = parseExportJob(await transaction.get(reference));
+    if (!job || job.isClaimed) return null;
+    transaction.update(reference, { isClaimed: true });
+    return job;
+  });
+}
+
+async function storeArchive(job: StoredExportJob, now: number): Promise<Partial<ExportJob>> {
+  const user = await findUser(job.userId);
+  if (!user || user.status === "deleted") return { state: "failed" };
+
+  const archive = await buildArchive(user, job, now);
+  const byteCount = archive.length;
+  if (byteCount > MAX_ARCHIVE_BYTES) return { state: "failed", byteCount };
+
+  await blobStore.write(getArchiveBlobId(job.id), archive);
+  const fileUrl = formatExportLink({ jobId: job.id, resource: ARCHIVE_RESOURCE });
+  return { state: "ready", fileUrl, byteCount, expiresAt: now + EXPORT_LIFETIME_MS };
+}
+
+/** If an account deletion removed the job during the build, the archive is removed too. */
+async function finishJob(reference: DocumentReference, result: Partial<ExportJob>): Promise<void> {
+  const wasRemoved = await firestore.runTransaction(async (transaction) => {
+    const { exists } = await transaction.get(reference);
+    if (exists) transaction.update(reference, result);
+    return !exists;
+  });
+  if (wasRemoved) await blobStore.remove(getArchiveBlobId(reference.id));
+}
+
+/** Builds the archive of a queued job, which replaces the user's earlier exports. */
+export async function runExportJob(userId: string, jobId: string, now: number): Promise<void> {
+  const jobs = getExportJobs(userId);
+  const reference = jobs.doc(jobId);
+  const job = await claimJob(reference);
+  if (!job) return;
+
+  try {
+    await removeExports(jobs.where("createdAt", "<", job.createdAt));
+    await finishJob(reference, await storeArchive(job, now));
+  } catch (error) {
+    await finishJob(reference, { state: "failed" });
+    throw error;
+  }
+}
