@@ -130,8 +130,11 @@ test("starting a chat", async ({ openDevice }) => {
 
   await pressButton(page, /^New group/);
   await page.getByRole("checkbox", { name: "Jon Okafor" }).first().click();
-  await pressButton(page, "Create group");
   await captureScreen(page, "chats-new-group");
+
+  await pressButton(page, "Continue");
+  await pressButton(page, "Create group");
+  await captureScreen(page, "chats-group-name");
 });
 
 test("first message", async ({ openDevice }) => {

@@ -1,11 +1,14 @@
 import { getMediaId } from "@quadmate/common/media/mediaUrl";
+import { WriteBatch } from "firebase-admin/firestore";
 import { buildMessage } from "../../../dev/fixtures/buildChats";
 import {
+  createTestConversation,
   createTestMessage,
   createTestPhoto,
   writeTestMessages,
 } from "../../../dev/fixtures/chatFixtures";
 import { createDirectChatClients, sendTestText } from "../../test/chatClients";
+import { uploadMedia } from "../../test/mediaClients";
 import { createSignedInClient } from "../../test/testClients";
 import { waitUntil } from "../../test/waitUntil";
 import { findMediaFile } from "../media/mediaFiles";
@@ -29,6 +32,25 @@ describe("handleMessageCreated", () => {
         lastMessage: { senderId: sender.id, body: "Hello" },
       });
     });
+  });
+
+  it("adds at most two writes to a photo sent to 100 members", async () => {
+    const sender = await createSignedInClient();
+    const memberIds = [sender.id, ...Array.from({ length: 99 }, (_, index) => `member-${index}`)];
+    const { id: conversationId } = await createTestConversation({ type: "group", memberIds });
+    const message = await createTestMessage(conversationId, { senderId: sender.id });
+    await conversations.doc(conversationId).update({ lastMessage: null });
+    const mediaUrl = await uploadMedia(sender, { kind: "conversation", conversationId });
+    // Every write of the Admin SDK, in a transaction or not, goes through a WriteBatch.
+    const writeSpies = (["create", "set", "update", "delete"] as const).map((method) =>
+      jest.spyOn(WriteBatch.prototype, method),
+    );
+
+    await processNewMessage(conversationId, { ...message, kind: "photo", mediaUrl }, Date.now());
+
+    const writeCount = writeSpies.reduce((total, spy) => total + spy.mock.calls.length, 0);
+    // The emulator's own trigger may already have written the preview.
+    expect([1, 2]).toContain(writeCount);
   });
 
   it("writes nothing when the trigger of an older message runs last", async () => {

@@ -11,13 +11,13 @@ import { useRecord } from "../../hooks/useRecords";
 import { useDialogs } from "../../providers/DialogProvider";
 import { useSession } from "../../providers/SessionProvider";
 import { setConversationMuted } from "../../services/chats/conversationStates";
-import { RenameGroupSheet } from "./RenameGroupSheet";
+import { GroupNameSheet } from "./GroupNameSheet";
 import { useLectureSubjects } from "./useLectureSubjects";
 import { useRemoveMembers } from "./useRemoveMembers";
 
 export function ConversationSettings({ conversation }: { conversation: Conversation }) {
   const { id: conversationId, type, name, ownerId, memberIds } = conversation;
-  const { t } = useTranslation("chats");
+  const { t } = useTranslation(["chats", "common"]);
   const navigation = useNavigation();
   const { userId, records, backend } = useSession();
   const { confirmAction } = useDialogs();
@@ -93,7 +93,17 @@ export function ConversationSettings({ conversation }: { conversation: Conversat
           />
         )}
       </ListCard>
-      {isRenaming && <RenameGroupSheet group={conversation} onClose={() => setIsRenaming(false)} />}
+      {isRenaming && (
+        <GroupNameSheet
+          title={t("group.rename")}
+          submitLabel={t("common:actions.save")}
+          initialName={name ?? ""}
+          onSubmit={(newName) =>
+            backend.callApi("renameGroupChat", { conversationId, name: newName })
+          }
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
     </>
   );
 }

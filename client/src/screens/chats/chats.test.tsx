@@ -8,6 +8,7 @@ import { FakePushService } from "../../../../dev/fakes/FakePushService";
 import { buildConversation, buildMessage } from "../../../../dev/fixtures/buildChats";
 import { buildSubject, buildTerm } from "../../../../dev/fixtures/buildRecords";
 import { buildUser } from "../../../../dev/fixtures/buildUser";
+import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 import { getChatStore } from "../../services/chats/chatStore";
 import { createWindow } from "../../services/chats/messageWindow";
@@ -259,7 +260,7 @@ describe("a conversation that appears in the list", () => {
 
 it.each([
   ["NewChat", "New group"],
-  ["NewGroupChat", "Create group"],
+  ["NewGroupChat", "Continue"],
   ["AddChatMembers", "Add people"],
   ["ConversationInfo", "Rename group"],
 ] as const)("renders %s", async (name, expectedText) => {
@@ -277,4 +278,13 @@ it("explains how to join the lecture chat of a subject without a code", async ()
   fireEvent.press(screen.getByText("Lecture chat"));
 
   expect(await screen.findByText("Add the course code to join")).toBeOnTheScreen();
+});
+
+it("asks before a conversation with an unsent voice note is left", async () => {
+  await renderConversation(DIRECT_CHAT, [{ body: "Lunch?" }]);
+  await pressControl("button", "Record a voice note");
+
+  await pressControl("button", "Back");
+
+  expect(await screen.findByText("Discard this voice note?")).toBeOnTheScreen();
 });

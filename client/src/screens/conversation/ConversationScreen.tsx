@@ -3,11 +3,10 @@ import type { Message } from "@quadmate/common/chats/message";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { ErrorState } from "../../components/feedback/ErrorState";
 import { StatusBanner } from "../../components/feedback/StatusBanner";
 import { Screen } from "../../components/layout/Screen";
-import { ScrollContent } from "../../components/layout/ScrollContent";
 import { Text } from "../../components/text/Text";
 import { useIsConnected } from "../../hooks/useIsConnected";
 import { useSession } from "../../providers/SessionProvider";
@@ -77,7 +76,7 @@ function ConversationMessages({ conversation }: { conversation: Conversation }) 
       return (
         <>
           <ConversationIntro conversation={conversation} />
-          <Text color="text-muted" className="pt-4 text-center">
+          <Text color="text-muted" className="text-center">
             {t("conversation.noMessages")}
           </Text>
         </>
@@ -87,7 +86,16 @@ function ConversationMessages({ conversation }: { conversation: Conversation }) 
     return error ? <ErrorState error={error} onRetry={retry} /> : <MessageSkeleton />;
   }
 
-  if (rows.length === 0 && !hasOlder) return <ScrollContent>{renderEmptyState()}</ScrollContent>;
+  if (rows.length === 0 && !hasOlder) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow justify-center gap-6 p-4"
+      >
+        {renderEmptyState()}
+      </ScrollView>
+    );
+  }
   return (
     <MessageList
       conversation={conversation}

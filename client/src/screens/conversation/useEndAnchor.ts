@@ -14,7 +14,7 @@ export function useEndAnchor(
   lastRow: MessageRowData | undefined,
 ) {
   const isAnchored = useRef(true);
-  const previousOffset = useRef(0);
+  const previousScroll = useRef({ offset: 0, maxOffset: 0 });
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const lastQueuedId = lastRow?.status === "queued" ? lastRow.message.id : null;
 
@@ -33,11 +33,16 @@ export function useEndAnchor(
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    if (distanceToEnd <= ANCHOR_DISTANCE) isAnchored.current = true;
-    else if (contentOffset.y < previousOffset.current) isAnchored.current = false;
-    previousOffset.current = contentOffset.y;
-    setIsFarFromEnd(!isAnchored.current && distanceToEnd > layoutMeasurement.height / 2);
+    const offset = contentOffset.y;
+    const maxOffset = contentSize.height - layoutMeasurement.height;
+    const previous = previousScroll.current;
+    previousScroll.current = { offset, maxOffset };
+
+    // A change of layout also moves the offset, and must not count as scrolling up.
+    const hasScrolledUp = offset < previous.offset && maxOffset === previous.maxOffset;
+    if (maxOffset - offset <= ANCHOR_DISTANCE) isAnchored.current = true;
+    else if (hasScrolledUp) releaseAnchor();
+    setIsFarFromEnd(!isAnchored.current && maxOffset - offset > layoutMeasurement.height / 2);
   }
 
   const handleMessageQueued = useEffectEvent(scrollToEnd);
