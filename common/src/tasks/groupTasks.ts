@@ -1,4 +1,5 @@
-import { addDaysToDate, toInstant, toLocalDate } from "../dates/localDate";
+import { DEVICE_CLOCK } from "../dates/localClock";
+import { addDaysToDate } from "../dates/localDate";
 import type { Task } from "./task";
 
 const UPCOMING_DAY_COUNT = 7;
@@ -19,11 +20,15 @@ function compareByDueTime(left: Task, right: Task): number {
   return left.dueAt - right.dueAt || (left.id < right.id ? -1 : 1);
 }
 
-/** Groups the open tasks by due date in the device's time zone, earliest first. */
-export function groupOpenTasks(tasks: readonly Task[], now: number): Record<OpenGroupName, Task[]> {
-  const today = toLocalDate(now);
-  const tomorrowStart = toInstant(addDaysToDate(today, 1)).getTime();
-  const laterStart = toInstant(addDaysToDate(today, UPCOMING_DAY_COUNT + 1)).getTime();
+/** Groups the open tasks by their due date on `clock`, earliest first. */
+export function groupOpenTasks(
+  tasks: readonly Task[],
+  now: number,
+  clock = DEVICE_CLOCK,
+): Record<OpenGroupName, Task[]> {
+  const today = clock.toLocalDate(now);
+  const tomorrowStart = clock.toInstant(addDaysToDate(today, 1)).getTime();
+  const laterStart = clock.toInstant(addDaysToDate(today, UPCOMING_DAY_COUNT + 1)).getTime();
   const openTasks = tasks.filter((task) => !task.done).sort(compareByDueTime);
 
   return {
@@ -39,6 +44,7 @@ export function listTaskGroups(
   tasks: readonly Task[],
   filter: TaskFilter,
   now: number,
+  clock = DEVICE_CLOCK,
 ): TaskGroup[] {
   if (filter === "done") {
     const doneTasks = tasks.filter((task) => task.done).sort(compareByDueTime);
@@ -46,7 +52,7 @@ export function listTaskGroups(
   }
 
   const matchingTasks = tasks.filter((task) => filter === "all" || task.type === filter);
-  const tasksByGroup = groupOpenTasks(matchingTasks, now);
+  const tasksByGroup = groupOpenTasks(matchingTasks, now, clock);
   const groups = OPEN_GROUP_NAMES.map((name) => ({ name, tasks: tasksByGroup[name] }));
   return groups.filter((group) => group.tasks.length > 0);
 }

@@ -1,10 +1,12 @@
 import { z } from "zod";
 import { createTextSchema, idSchema, instantSchema } from "../validation/fieldSchemas";
 
+export const MAX_TASK_TITLE_LENGTH = 120;
+
 export const taskSchema = z.object({
   id: idSchema,
   subjectId: idSchema.nullable(),
-  title: createTextSchema(120),
+  title: createTextSchema(MAX_TASK_TITLE_LENGTH),
   type: z.enum(["assignment", "exam"]),
   dueAt: instantSchema,
   remindAt: instantSchema.nullable(),

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { DAY_MS, HOUR_MS } from "../dates/durations";
-import { addDaysToDate, toInstant, toLocalDate, toLocalTime } from "../dates/localDate";
+import { DEVICE_CLOCK, type LocalClock } from "../dates/localClock";
+import { addDaysToDate, toLocalDate, toLocalTime } from "../dates/localDate";
 import type { LocalDate, LocalTime } from "../dates/localDate";
 import { localDateSchema, localTimeSchema } from "../validation/fieldSchemas";
 import { taskSchema, type Task } from "./task";
@@ -26,8 +27,8 @@ export type TaskDraft = z.infer<typeof taskDraftSchema>;
 
 type TaskTimes = Pick<Task, "dueAt" | "remindAt">;
 
-export function createTaskDraft(now: number): TaskDraft {
-  const tomorrow = addDaysToDate(toLocalDate(now), 1);
+export function createTaskDraft(now: number, clock = DEVICE_CLOCK): TaskDraft {
+  const tomorrow = addDaysToDate(clock.toLocalDate(now), 1);
   return {
     title: "",
     type: "assignment",
@@ -62,23 +63,37 @@ export function toTaskDraft(task: Task): TaskDraft {
 }
 
 /** Keeps an unedited `savedInstant`, whose seconds and UTC offset a draft does not hold. */
-function resolveInstant(date: LocalDate, time: LocalTime, savedInstant: number | null): number {
+function resolveInstant(
+  date: LocalDate,
+  time: LocalTime,
+  savedInstant: number | null,
+  clock: LocalClock,
+): number {
   const isUnedited =
     savedInstant !== null &&
-    toLocalDate(savedInstant) === date &&
-    toLocalTime(savedInstant) === time;
-  return isUnedited ? savedInstant : toInstant(date, time).getTime();
+    clock.toLocalDate(savedInstant) === date &&
+    clock.toLocalTime(savedInstant) === time;
+  return isUnedited ? savedInstant : clock.toInstant(date, time).getTime();
 }
 
-export function resolveTaskTimes(draft: TaskDraft, savedTask?: TaskTimes): TaskTimes {
-  const dueAt = resolveInstant(draft.dueDate, draft.dueTime, savedTask?.dueAt ?? null);
+export function resolveTaskTimes(
+  draft: TaskDraft,
+  savedTask?: TaskTimes,
+  clock = DEVICE_CLOCK,
+): TaskTimes {
+  const dueAt = resolveInstant(draft.dueDate, draft.dueTime, savedTask?.dueAt ?? null, clock);
   switch (draft.reminder) {
     case "none":
       return { dueAt, remindAt: null };
     case "custom":
       return {
         dueAt,
-        remindAt: resolveInstant(draft.remindDate, draft.remindTime, savedTask?.remindAt ?? null),
+        remindAt: resolveInstant(
+          draft.remindDate,
+          draft.remindTime,
+          savedTask?.remindAt ?? null,
+          clock,
+        ),
       };
     default:
       return { dueAt, remindAt: dueAt - REMINDER_OFFSETS_MS[draft.reminder] };

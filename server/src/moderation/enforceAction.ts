@@ -7,6 +7,7 @@ import { removePost } from "../campus/removePost";
 import { drainQuery } from "../database/drainQuery";
 import { removeMessage } from "../chats/removeMessage";
 import { auth } from "../database/firebaseAdmin";
+import { deleteUserPairings } from "../pairing/removePairings";
 import { findUser } from "../users/userDocuments";
 import { auditLogCollection, pendingActionsCollection } from "./moderationDocuments";
 
@@ -16,18 +17,18 @@ async function removeContent({ targetType, targetId, conversationId }: AuditEntr
 }
 
 /** Follows the current status, so that a repeated ban cannot undo a later reinstatement. */
-async function syncAuthRecord(userId: string): Promise<void> {
+async function syncAccountAccess(userId: string): Promise<void> {
   const user = await findUser(userId);
   if (!user || user.status === "deleted") return;
   const isBanned = user.status === "banned";
   await auth.updateUser(userId, { disabled: isBanned });
-  if (isBanned) await auth.revokeRefreshTokens(userId);
+  if (isBanned) await Promise.all([auth.revokeRefreshTokens(userId), deleteUserPairings(userId)]);
 }
 
 /** Applies the effects of a committed action that cannot be part of its transaction. Idempotent. */
 export async function enforceAction(entry: AuditEntry): Promise<void> {
   if (entry.action === "ban" || entry.action === "reinstate") {
-    await syncAuthRecord(entry.targetUserId);
+    await syncAccountAccess(entry.targetUserId);
   }
   if (PENALTY_ACTIONS.includes(entry.action)) await removeContent(entry);
   await pendingActionsCollection.doc(entry.id).delete();

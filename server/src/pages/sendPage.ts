@@ -24,10 +24,13 @@ const SECURITY_HEADERS = {
   "X-Content-Type-Options": "nosniff",
 };
 
-function createContentSecurityPolicy(inlineCss: string): string {
+function createContentSecurityPolicy(inlineStyles: string[]): string {
+  const styleHashes = inlineStyles.map(
+    (css) => `'sha256-${createHash("sha256").update(css).digest("base64")}'`,
+  );
   return [
     "default-src 'none'",
-    `style-src 'self' 'sha256-${createHash("sha256").update(inlineCss).digest("base64")}'`,
+    `style-src 'self' ${styleHashes.join(" ")}`,
     "script-src 'self'",
     "font-src 'self'",
     "img-src data:",
@@ -38,8 +41,11 @@ function createContentSecurityPolicy(inlineCss: string): string {
   ].join("; ");
 }
 
-function renderDocument({ title, body, stylesheets = [], scripts = [] }: Page, inlineCss: string) {
-  const styleElement = new Html(`<style>${inlineCss}</style>`);
+function renderDocument(
+  { title, body, stylesheets = [], scripts = [] }: Page,
+  inlineStyles: string[],
+) {
+  const styleElements = inlineStyles.map((css) => new Html(`<style>${css}</style>`));
 
   return html`<!doctype html>
     <html lang="en">
@@ -48,7 +54,7 @@ function renderDocument({ title, body, stylesheets = [], scripts = [] }: Page, i
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title} · Quadmate</title>
         <link rel="icon" href="data:image/svg+xml,${encodeURIComponent(LOGO.markup)}" />
-        ${styleElement}
+        ${styleElements}
         ${["page.css", ...stylesheets].map(
           (fileName) => html`<link rel="stylesheet" href="${getAssetUrl(fileName)}" />`,
         )}
@@ -63,9 +69,12 @@ function renderDocument({ title, body, stylesheets = [], scripts = [] }: Page, i
 }
 
 export function sendPage(response: Response, page: Page): void {
-  const inlineCss = THEME_CSS + (page.css ?? "");
+  const inlineStyles = page.css ? [THEME_CSS, page.css] : [THEME_CSS];
   response
-    .set({ ...SECURITY_HEADERS, "Content-Security-Policy": createContentSecurityPolicy(inlineCss) })
+    .set({
+      ...SECURITY_HEADERS,
+      "Content-Security-Policy": createContentSecurityPolicy(inlineStyles),
+    })
     .type("html")
-    .send(renderDocument(page, inlineCss).markup);
+    .send(renderDocument(page, inlineStyles).markup);
 }

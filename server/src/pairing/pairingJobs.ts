@@ -1,3 +1,4 @@
 import type { ScheduledJob } from "../api/handlerTypes";
+import { purgeExpiredPairings } from "./removePairings";
 
-export const pairingJobs: ScheduledJob[] = [];
+export const pairingJobs: ScheduledJob[] = [purgeExpiredPairings];

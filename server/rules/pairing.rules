@@ -1,0 +1,3 @@
+match /users/{userId}/pairedDevices/{deviceId} {
+  allow read: if isOwner(userId);
+}
