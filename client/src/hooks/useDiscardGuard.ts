@@ -1,13 +1,14 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { ConfirmOptions } from "../components/sheets/ConfirmSheet";
 import { useDialogs } from "../providers/DialogProvider";
 
 /**
  * Asks before an edited form is left. Returns `leaveForm`, which leaves without asking: call it
  * after saving, optionally with the navigation to perform in place of going back.
  */
-export function useDiscardGuard(isDirty: boolean) {
+export function useDiscardGuard(isDirty: boolean, confirmOptions?: Partial<ConfirmOptions>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
@@ -21,6 +22,7 @@ export function useDiscardGuard(isDirty: boolean) {
       confirmLabel: t("actions.discard"),
       cancelLabel: t("discard.keepEditing"),
       isDestructive: true,
+      ...confirmOptions,
     });
   }
 

@@ -2,7 +2,14 @@ import { useEvent } from "expo";
 import { useVideoPlayer, VideoView, type VideoPlayer } from "expo-video";
 import { useEffect } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
+import { audioSessionState } from "../../platform/media/configureAudioSession";
 import { useIsForeground } from "../../providers/ServicesProvider";
+
+interface LoopingClipProps {
+  asset: number;
+  isPlaying: boolean;
+}
 
 function configurePlayer(player: VideoPlayer): void {
   player.loop = true;
@@ -13,7 +20,13 @@ function configurePlayer(player: VideoPlayer): void {
 }
 
 /** Fills its parent, which carries the label. */
-export function LoopingClip({ asset, isPlaying }: { asset: number; isPlaying: boolean }) {
+export function LoopingClip(props: LoopingClipProps) {
+  // On iOS a video player that starts or loops resets the audio session, which ends a recording.
+  const isRecording = useStore(audioSessionState, (state) => state.isRecording);
+  return isRecording ? null : <ClipPlayer {...props} />;
+}
+
+function ClipPlayer({ asset, isPlaying }: LoopingClipProps) {
   const player = useVideoPlayer(asset, configurePlayer);
   const { status } = useEvent(player, "statusChange", { status: player.status });
   const shouldPlay = useIsForeground() && isPlaying;

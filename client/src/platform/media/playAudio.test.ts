@@ -49,3 +49,11 @@ it("frees the native player", async () => {
 
   expect(player.release).toHaveBeenCalled();
 });
+
+it("releases without pausing, which would deactivate the audio session on iOS", async () => {
+  const { playback, player } = await startPlayback();
+
+  playback.release();
+
+  expect(player.pause).not.toHaveBeenCalled();
+});

@@ -33,9 +33,10 @@ export const playAudio: MediaServices["playAudio"] = async (source, { startMs, o
     resume: () => player.play(),
     pause: () => player.pause(),
     seekTo,
+    // Releasing stops the player. On iOS `pause` would also deactivate the audio session 100 ms
+    // later, which ends a recording or the next note that has started by then.
     release() {
       subscription.remove();
-      player.pause();
       player.remove();
       player.release();
     },

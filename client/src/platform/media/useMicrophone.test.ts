@@ -26,6 +26,16 @@ it("allows recording in the audio session only until it stops", async () => {
   expect(listRecordingModes()).toEqual([true, false]);
 });
 
+it("returns the audio session to playback when stopping fails", async () => {
+  const { microphone, recorder } = renderMicrophone();
+  await microphone.startRecording();
+  recorder.stop.mockRejectedValueOnce(new Error("stop failed"));
+
+  await expect(microphone.stopRecording()).rejects.toThrow("stop failed");
+
+  expect(listRecordingModes()).toEqual([true, false]);
+});
+
 it("keeps a finished recording after unmounting", async () => {
   const { microphone, unmount } = renderMicrophone();
   await microphone.startRecording();

@@ -40,8 +40,7 @@ function createMicrophone(recorder: AudioRecorder): Microphone & { discardRecord
     async stopRecording() {
       if (!uri) throw new Error("recorder.uri is null; expected a started recording");
       isActive = false;
-      await recorder.stop();
-      await configureAudioSession("playback");
+      await recorder.stop().finally(() => configureAudioSession("playback"));
       return { uri, mimeType: "audio/mp4", width: null, height: null };
     },
 

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { GifPicker } from "../../components/media/GifPicker";
 import { usePhotoPicker } from "../../components/media/usePhotoPicker";
+import { useRecordingGuard } from "../../components/media/useRecordingGuard";
 import { VoiceRecordButton } from "../../components/media/VoiceRecordButton";
 import { VoiceRecorder } from "../../components/media/VoiceRecorder";
 import { Text } from "../../components/text/Text";
@@ -22,6 +23,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
   const { replyToId, hasText, excessLength } = composer;
   const [mode, setMode] = useState<"text" | "voice" | "gif">("text");
   const [pickedPhoto, setPickedPhoto] = useState<PickedPhoto | null>(null);
+  useRecordingGuard(mode === "voice");
 
   async function attachPhoto(source: "camera" | "library", isViewOnce = false) {
     const photo = await pickPhoto(source);
