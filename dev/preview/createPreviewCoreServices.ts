@@ -44,6 +44,8 @@ export function createPreviewCoreServices(): CoreServices {
     keyValueStorage: AsyncStorage,
     deviceState: createPreviewDeviceState(),
     generateId,
+    // react-native-web always reports a screen reader.
+    useIsScreenReaderEnabled: () => false,
     applyColorScheme: (_preference, resolvedScheme) =>
       document.documentElement.classList.toggle("dark", resolvedScheme === "dark"),
     DateTimeDialog: PreviewDateTimeDialog,

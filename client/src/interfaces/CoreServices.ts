@@ -29,6 +29,7 @@ export interface CoreServices {
   /** Returns a random UUID. */
   generateId: () => string;
   applyColorScheme: (preference: ThemePreference, resolvedScheme: ColorSchemeName) => void;
+  useIsScreenReaderEnabled: () => boolean;
   /** The platform's date or time picker. It is open while mounted. */
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
   /** A text input that keeps its bottom sheet above the keyboard. */

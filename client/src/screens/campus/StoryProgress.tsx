@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { useIsDialogOpen } from "../../providers/DialogProvider";
-import { useIsForeground } from "../../providers/ServicesProvider";
+import { useIsForeground, useServices } from "../../providers/ServicesProvider";
 
 const STORY_DURATION_MS = 7000;
 
@@ -57,10 +57,12 @@ export function StoryProgress({ count, index, isPaused, onComplete }: StoryProgr
   );
 }
 
-/** Stories wait while they are covered. */
+/** Stories wait while they are covered, and for a screen reader, which needs longer than the timer. */
 function useCanAutoAdvance(): boolean {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isDialogOpen = useIsDialogOpen();
-  return isFocused && isForeground && !isDialogOpen;
+  const { useIsScreenReaderEnabled } = useServices();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  return isFocused && isForeground && !isDialogOpen && !isScreenReaderEnabled;
 }

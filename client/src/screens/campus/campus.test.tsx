@@ -61,8 +61,8 @@ it("drops a person from Free now when their status expires", async () => {
 });
 
 describe("the story viewer", () => {
-  async function openStories() {
-    const session = await renderApp({ route: CAMPUS_ROUTE });
+  async function openStories(services = {}) {
+    const session = await renderApp({ route: CAMPUS_ROUTE, services });
     for (const text of ["First story", "Second story"]) {
       await act(() => publishPost(session, { scope: "campus", kind: "story", text, photo: null }));
     }
@@ -82,6 +82,14 @@ describe("the story viewer", () => {
     await openStories();
 
     fireEvent(screen.getByRole("button", { name: "Next story" }), "longPress");
+    await advanceTime(8000);
+
+    expect(screen.getByText("First story")).toBeOnTheScreen();
+  });
+
+  it("waits for the user of a screen reader", async () => {
+    await openStories({ useIsScreenReaderEnabled: () => true });
+
     await advanceTime(8000);
 
     expect(screen.getByText("First story")).toBeOnTheScreen();
