@@ -29,6 +29,16 @@ export function listMail(profile: BackendProfile, recipient: string): Mail[] {
     .filter((mail) => mail.recipient === recipient);
 }
 
+function getOutagePath(profile: BackendProfile, recipient: string): string {
+  return path.join(profile.runDirectory, `mail-outage-${encodeURIComponent(recipient)}`);
+}
+
+/** Takes the server out of service for one recipient, so that concurrent tests are unaffected. */
+export function setMailOutage(profile: BackendProfile, recipient: string, isDown: boolean): void {
+  if (isDown) appendFileSync(getOutagePath(profile, recipient), "");
+  else rmSync(getOutagePath(profile, recipient));
+}
+
 /** Starts a loopback SMTP server that stores every message and forwards none. */
 export async function startMailServer(
   profile: BackendProfile,
@@ -48,6 +58,10 @@ export async function startMailServer(
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, respond) {
+      if (!existsSync(getOutagePath(profile, address))) return respond();
+      respond(Object.assign(new Error("Service not available"), { responseCode: 421 }));
+    },
     onData(stream, session, respond) {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
       storeMail(stream, recipients).then(() => respond(), respond);

@@ -23,6 +23,10 @@ export function getBubbles(page: Page, text = ""): Locator {
   return page.getByTestId("message-bubble").filter({ hasText: text, visible: true });
 }
 
+export function getStatusIcon(page: Page, text: string, status: string): Locator {
+  return getBubbles(page, text).getByRole("img", { name: status, exact: true });
+}
+
 export function openMessageMenu(page: Page, text: string): Promise<void> {
   return getBubbles(page).getByText(text).first().click({ delay: LONG_PRESS_MS });
 }

@@ -5,6 +5,8 @@ import { doc, setDoc, setLogLevel, type DocumentData } from "firebase/firestore"
 import { buildUser } from "../../dev/fixtures/buildUser";
 import { readRules } from "../scripts/readRules";
 
+export const RULES_PROJECT_ID = "demo-quadmate-rules";
+
 /** Registers the hooks of a rules test file. It uses its own project, where no trigger runs. */
 export function setUpRulesEnvironment() {
   let environment: RulesTestEnvironment;
@@ -12,7 +14,7 @@ export function setUpRulesEnvironment() {
   beforeAll(async () => {
     setLogLevel("silent");
     environment = await initializeTestEnvironment({
-      projectId: "demo-quadmate-rules",
+      projectId: RULES_PROJECT_ID,
       firestore: { rules: readRules() },
     });
     await environment.clearFirestore();

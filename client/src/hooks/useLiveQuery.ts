@@ -1,6 +1,7 @@
 import type { ApiError } from "@quadmate/common/api/ApiError";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "zustand";
+import { useIsForeground } from "../providers/ServicesProvider";
 import { useSession } from "../providers/SessionProvider";
 import type { LiveQuery } from "../services/queries/liveQuery";
 import { watchCachedQuery } from "../services/queries/watchCachedQuery";
@@ -20,7 +21,7 @@ const INITIAL_STATE = { data: undefined, isFromCache: false, error: null };
 
 /**
  * Follows `query`, which may be a new object on every render: only its `key` is compared.
- * While `isEnabled` is false, as on an unfocused screen, the listener stops and the data stays.
+ * In the background, and while `isEnabled` is false, the listener stops and the data stays.
  */
 export function useLiveQuery<Data>(
   query: LiveQuery<Data> | null,
@@ -28,6 +29,7 @@ export function useLiveQuery<Data>(
 ): LiveQueryResult<Data> {
   const session = useSession();
   const isAuthenticated = useStore(session.state, (state) => state.authStatus === "valid");
+  const isListening = useIsForeground() && isEnabled;
   const [state, setState] = useState<QueryState<Data> & { resultKey?: string }>(INITIAL_STATE);
   const [attemptCount, setAttemptCount] = useState(0);
   const resultKey = query?.cacheKey ?? query?.key;
@@ -49,8 +51,8 @@ export function useLiveQuery<Data>(
   });
 
   useEffect(() => {
-    if (isEnabled) return startWatching();
-  }, [query?.key, isEnabled, isAuthenticated, attemptCount]);
+    if (isListening) return startWatching();
+  }, [query?.key, isListening, isAuthenticated, attemptCount]);
 
   function retry() {
     setState((previous) => ({ ...previous, error: null }));

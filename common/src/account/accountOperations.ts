@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { OperationTable } from "../api/operationTypes";
 import { collegeChoiceSchema } from "../colleges/addedCollege";
-import { courseSchema, displayNameSchema } from "../users/user";
+import { courseSchema, displayNameSchema, userSchema } from "../users/user";
 import { ageClaimSchema } from "./age";
 import { codePurposeSchema, emailSchema, passwordSchema, signInCodeSchema } from "./credentials";
 
@@ -28,4 +28,9 @@ export const accountOperations = {
     response: z.void(),
   },
   changeCollege: { request: z.object({ college: collegeChoiceSchema }), response: z.void() },
+  findAccountClosure: {
+    request: userSchema.pick({ createdAt: true }).extend({ userId: userSchema.shape.id }),
+    response: z.enum(["banned", "deleted"]).nullable(),
+  },
+  assertNotThrottled: { request: z.object({}), response: z.void() },
 } satisfies OperationTable;

@@ -15,6 +15,7 @@ export function parseDecimal(text: string, maxDecimalCount: number): DecimalResu
   if (!DECIMAL_PATTERN.test(normalized)) return { ok: false, errorCode: "notANumber" };
 
   const value = Number(normalized);
+  if (value === Infinity) return { ok: false, errorCode: "notANumber" };
   const isExact = Number(value.toFixed(maxDecimalCount)) === value;
   return isExact ? { ok: true, value } : { ok: false, errorCode: "tooManyDecimals" };
 }

@@ -5,11 +5,17 @@ import {
   type OperationName,
   type ParsedRequests,
 } from "@quadmate/common/api/operations";
-import { HttpsError, onCall } from "firebase-functions/https";
+import { HttpsError, onCall, type FunctionsErrorCode } from "firebase-functions/https";
 import { z } from "zod";
 import { getClientAddress } from "./getClientAddress";
 import { HANDLERS } from "./handlers";
 import type { Handler, RequestContext } from "./handlerTypes";
+import { toReportedError } from "./toReportedError";
+
+const CODES_BY_REASON: Record<string, FunctionsErrorCode> = {
+  invalidRequest: "invalid-argument",
+  serverError: "internal",
+};
 
 const envelopeSchema = z.object({ operation: z.enum(OPERATION_NAMES), request: z.unknown() });
 
@@ -40,9 +46,8 @@ export const handleApiRequest = onCall(async ({ data, auth, rawRequest }) => {
       token: auth?.token ?? null,
     });
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    const { reason, message, params } = error;
-    const code = reason === "invalidRequest" ? "invalid-argument" : "failed-precondition";
+    const { reason, message, params } = toReportedError(error);
+    const code = CODES_BY_REASON[reason] ?? "failed-precondition";
     throw new HttpsError(code, message, { reason, params });
   }
 });

@@ -4,6 +4,7 @@ import type { Response } from "express";
 import { onRequest, type Request } from "firebase-functions/https";
 import { authorizeUser, type AccessLevel } from "../api/accessGuards";
 import type { UserContext } from "../api/handlerTypes";
+import { toReportedError } from "../api/toReportedError";
 import { canDownload } from "./mediaAccess";
 import { findMediaFile } from "./mediaFiles";
 import { parseMediaId, parseUpload, verifyCallerId } from "./parseMediaRequest";
@@ -22,6 +23,7 @@ const STATUSES_BY_REASON: Record<string, number> = {
   mediaTooLarge: 413,
   mediaUnsupported: 415,
   uploadQuotaExceeded: 429,
+  serverError: 500,
 };
 
 async function authorizeCaller(request: Request, accessLevel: AccessLevel): Promise<UserContext> {
@@ -69,8 +71,7 @@ export const handleMediaRequest = onRequest(
     try {
       await routeRequest(request, response);
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      const { reason, message, params } = error;
+      const { reason, message, params } = toReportedError(error);
       response
         .status(STATUSES_BY_REASON[reason] ?? FORBIDDEN_STATUS)
         .set("Cache-Control", "no-store")

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useIsConnected } from "../../hooks/useIsConnected";
-import { useRecordSelector } from "../../hooks/useRecords";
 import { useSession } from "../../providers/SessionProvider";
 import { Banner, type BannerProps } from "./Banner";
+import { useRefusedChanges } from "./useRefusedChanges";
 
-/** Shows the most urgent of: storage full, sign-in expired, offline, refused changes. */
+/** Shows the most urgent of: storage full, damaged data, sign-in expired, offline, refused changes. */
 export function StatusBanner({ offlineMessage }: { offlineMessage?: string }) {
   const banner = useStatusBanner(offlineMessage);
   return banner && <Banner {...banner} className="mx-4 mb-3" />;
@@ -15,14 +15,13 @@ export function StatusBanner({ offlineMessage }: { offlineMessage?: string }) {
 function useStatusBanner(offlineMessage: string | undefined): BannerProps | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { state, records, outbox, sync } = useSession();
+  const { state, records, outbox } = useSession();
   const isConnected = useIsConnected();
   const isExpired = useStore(state, ({ authStatus }) => authStatus === "expired");
+  const hasCorruptionNotice = useStore(state, (session) => session.hasCorruptionNotice);
   const hasRecordStorageError = useStore(records.state, ({ hasStorageError }) => hasStorageError);
   const hasOutboxStorageError = useStore(outbox.state, ({ hasStorageError }) => hasStorageError);
-  const failedCount = useRecordSelector(
-    (store) => store.listUnsyncedEntries().filter(({ status }) => status === "failed").length,
-  );
+  const { refusedCount, reviewRefusals } = useRefusedChanges();
 
   if (hasRecordStorageError || hasOutboxStorageError) {
     return {
@@ -30,6 +29,18 @@ function useStatusBanner(offlineMessage: string | undefined): BannerProps | null
       icon: "database-alert-outline",
       title: t("status.storageFull"),
       message: t("status.storageFullMessage"),
+    };
+  }
+  if (hasCorruptionNotice) {
+    return {
+      tone: "warning",
+      icon: "database-alert-outline",
+      title: t("status.corrupt"),
+      message: t("status.corruptMessage"),
+      action: {
+        label: t("status.dismiss"),
+        onPress: () => state.setState({ hasCorruptionNotice: false }),
+      },
     };
   }
   if (isExpired) {
@@ -49,12 +60,12 @@ function useStatusBanner(offlineMessage: string | undefined): BannerProps | null
       message: offlineMessage ?? t("status.offlineMessage"),
     };
   }
-  if (failedCount > 0) {
+  if (refusedCount > 0) {
     return {
       tone: "danger",
       icon: "sync-alert",
-      title: t("status.syncFailed", { count: failedCount }),
-      action: { label: t("status.retry"), onPress: () => sync.retryFailedEntries() },
+      title: t("status.syncFailed", { count: refusedCount }),
+      action: { label: t("status.review"), onPress: reviewRefusals },
     };
   }
   return null;

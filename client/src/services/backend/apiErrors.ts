@@ -15,7 +15,7 @@ const REASONS_BY_FIREBASE_CODE: Record<string, string> = {
   "auth/network-request-failed": "unreachable",
   "auth/user-disabled": "banned",
   "auth/user-token-expired": "unauthenticated",
-  // The Functions SDK reports a failed connection as `internal`.
+  // The Functions SDK reports a failed connection as `internal`. Our own errors carry a reason.
   "functions/internal": "unreachable",
   "functions/not-found": "unreachable",
   "functions/unavailable": "unreachable",
@@ -23,6 +23,10 @@ const REASONS_BY_FIREBASE_CODE: Record<string, string> = {
   "functions/resource-exhausted": "unreachable",
   "functions/deadline-exceeded": "timeout",
   "functions/unauthenticated": "unauthenticated",
+  aborted: "unreachable",
+  cancelled: "unreachable",
+  internal: "unreachable",
+  unknown: "unreachable",
   unavailable: "unreachable",
   "resource-exhausted": "unreachable",
   "deadline-exceeded": "timeout",

@@ -2,43 +2,46 @@ import { createStore } from "zustand/vanilla";
 import { isTransientError, toApiError } from "../backend/apiErrors";
 import { RetryingTask } from "../retry/RetryingTask";
 import type { AccountStorage } from "../storage/AccountStorage";
-import {
-  outboxItemSchema,
-  type OutboxItem,
-  type OutboxKind,
-  type OutboxTransport,
-} from "./outboxItem";
+import type { OutboxItem, OutboxKind, OutboxTransport } from "./outboxItem";
+import { OutboxPersistence } from "./OutboxPersistence";
 
-const ITEM_PREFIX = "outbox/";
+/** A server error can be brief contention. One that repeats is a bug, and must not hold a queue. */
+const MAX_SERVER_ERROR_COUNT = 3;
 
 interface OutboxState {
   /** Oldest first. */
   items: readonly OutboxItem[];
   hasStorageError: boolean;
+  /** Whether loading removed an unreadable item. */
+  hadCorruptValues: boolean;
 }
 
 /** A durable queue of what the user sends to other people. */
 export class Outbox {
-  readonly state = createStore<OutboxState>(() => ({ items: [], hasStorageError: false }));
+  readonly state = createStore<OutboxState>(() => ({
+    items: [],
+    hasStorageError: false,
+    hadCorruptValues: false,
+  }));
+  private readonly persistence: OutboxPersistence;
   private readonly sendTasks = new Map<string, RetryingTask>();
-  private readonly storeTask = new RetryingTask(() => this.storeChanges());
-  /** Changes that are not stored yet, by item id. Null is a removal. */
-  private readonly unstoredChanges = new Map<string, OutboxItem | null>();
+  private readonly serverErrorCounts = new WeakMap<OutboxItem, number>();
   private isRunning = false;
 
   private constructor(
-    private readonly storage: AccountStorage,
+    storage: AccountStorage,
     private readonly transport: OutboxTransport,
-  ) {}
+  ) {
+    this.persistence = new OutboxPersistence(storage, transport, (hasStorageError) => {
+      if (hasStorageError !== this.state.getState().hasStorageError) {
+        this.state.setState({ hasStorageError });
+      }
+    });
+  }
 
   static async load(storage: AccountStorage, transport: OutboxTransport): Promise<Outbox> {
-    const items: OutboxItem[] = [];
-    await storage.readValues(ITEM_PREFIX, (value) => {
-      const item = outboxItemSchema.safeParse(value).data;
-      if (item) items.push(item);
-    });
     const outbox = new Outbox(storage, transport);
-    outbox.state.setState({ items: items.sort((left, right) => left.createdAt - right.createdAt) });
+    outbox.state.setState(await outbox.persistence.loadItems());
     return outbox;
   }
 
@@ -47,9 +50,9 @@ export class Outbox {
     kind: OutboxKind<Payload>,
     { id, queueId, payload }: { id: string; queueId: string; payload: Payload },
   ): void {
-    const { items } = this.state.getState();
-    if (items.some((item) => item.id === id)) return;
+    if (this.findItem(id)) return;
 
+    const { items } = this.state.getState();
     const item = {
       id,
       queueId,
@@ -59,7 +62,7 @@ export class Outbox {
       failure: null,
     };
     this.state.setState({ items: [...items, item] });
-    this.recordChange(id, item);
+    this.persistence.storeItem(item);
     void this.requestSend(queueId);
   }
 
@@ -72,7 +75,9 @@ export class Outbox {
 
   async discardItem(id: string): Promise<void> {
     const item = this.findItem(id);
-    if (item) await this.removeItem(item);
+    if (!item) return;
+    this.state.setState(({ items }) => ({ items: items.filter((other) => other !== item) }));
+    await this.persistence.removeItem(item);
   }
 
   /** Attempts every queue now. Resolves to the number of items that remain. */
@@ -82,8 +87,8 @@ export class Outbox {
     return this.state.getState().items.length;
   }
 
+  /** Also ends the backoff of every queue. */
   resume(): void {
-    if (this.isRunning) return;
     this.isRunning = true;
     void this.sendNow();
   }
@@ -94,7 +99,7 @@ export class Outbox {
 
   stop(): void {
     this.pause();
-    this.storeTask.stop();
+    this.persistence.stop();
     for (const task of this.sendTasks.values()) task.stop();
   }
 
@@ -109,7 +114,7 @@ export class Outbox {
   }
 
   private async sendQueue(queueId: string): Promise<void> {
-    await this.storeTask.requestRun();
+    await this.persistence.flushWrites();
     while (this.isRunning) {
       const { items } = this.state.getState();
       const item = items.find((candidate) => candidate.queueId === queueId && !candidate.failure);
@@ -122,46 +127,25 @@ export class Outbox {
     try {
       await this.transport.sendItem(item);
     } catch (error) {
-      if (isTransientError(error)) throw error;
+      if (!this.findItem(item.id)) return;
+      if (this.shouldRetry(item, error)) throw error;
       const { reason, params } = toApiError(error);
-      if (this.findItem(item.id)) this.replaceItem({ ...item, failure: { reason, params } });
-      return;
+      return this.replaceItem({ ...item, failure: { reason, params } });
     }
-    await this.removeItem(item);
+    await this.discardItem(item.id);
+  }
+
+  private shouldRetry(item: OutboxItem, error: unknown): boolean {
+    if (toApiError(error).reason !== "serverError") return isTransientError(error);
+    const errorCount = (this.serverErrorCounts.get(item) ?? 0) + 1;
+    this.serverErrorCounts.set(item, errorCount);
+    return errorCount < MAX_SERVER_ERROR_COUNT;
   }
 
   private replaceItem(replacement: OutboxItem): void {
     this.state.setState(({ items }) => ({
       items: items.map((item) => (item.id === replacement.id ? replacement : item)),
     }));
-    this.recordChange(replacement.id, replacement);
-  }
-
-  private async removeItem(item: OutboxItem): Promise<void> {
-    this.state.setState(({ items }) => ({ items: items.filter(({ id }) => id !== item.id) }));
-    this.recordChange(item.id, null);
-    await this.storeTask.requestRun();
-    // An item that is still stored is sent again after a restart, and needs its file then.
-    if (!this.unstoredChanges.has(item.id)) await this.transport.releaseItem(item);
-  }
-
-  private recordChange(id: string, item: OutboxItem | null): void {
-    this.unstoredChanges.set(id, item);
-    void this.storeTask.requestRun();
-  }
-
-  /** Writes in order of change, so that a restart never finds an item without its predecessors. */
-  private async storeChanges(): Promise<void> {
-    try {
-      for (const [id, item] of [...this.unstoredChanges]) {
-        if (item) await this.storage.writeValue(ITEM_PREFIX + id, item);
-        else await this.storage.removeValues([ITEM_PREFIX + id]);
-        if (this.unstoredChanges.get(id) === item) this.unstoredChanges.delete(id);
-      }
-    } catch (error) {
-      this.state.setState({ hasStorageError: true });
-      throw error;
-    }
-    if (this.state.getState().hasStorageError) this.state.setState({ hasStorageError: false });
+    this.persistence.storeItem(replacement);
   }
 }

@@ -26,6 +26,8 @@ export interface OutboxKind<Payload> {
 }
 
 export interface OutboxTransport {
+  /** Whether a stored item has a known kind and a payload of that kind. */
+  isValidItem(item: OutboxItem): boolean;
   /** Must be idempotent by `item.id`. */
   sendItem(item: OutboxItem): Promise<void>;
   /** Frees what the item holds, such as a copied file, after it is sent or discarded. */

@@ -27,25 +27,31 @@ function isRecordEntry(value: unknown): value is RecordEntry {
 export class RecordPersistence {
   private readonly dirtyEntries = new Map<string, RecordEntry>();
   private dirtyCursors: Cursors | null = null;
-  private readonly flushTask = new RetryingTask(() => this.flushAndReport());
+  private readonly flushTask: RetryingTask;
 
   constructor(
     private readonly storage: AccountStorage,
-    private readonly onFlush: (hasFailed: boolean) => void,
-  ) {}
+    onFlush: (hasFailed: boolean) => void,
+  ) {
+    this.flushTask = new RetryingTask(() => this.writeDirtyValues(), onFlush);
+  }
 
   /** Rejects if storage cannot be read. A corrupt entry is dropped, and everything pulled again. */
-  async loadEntries(visitEntry: (entry: RecordEntry) => void): Promise<Cursors> {
+  async loadEntries(
+    visitEntry: (entry: RecordEntry) => void,
+  ): Promise<{ cursors: Cursors; hadCorruptValues: boolean }> {
     const corruptKeys: string[] = [];
     await this.storage.readValues(ENTRY_PREFIX, (value, key) => {
       if (isRecordEntry(value)) visitEntry(value);
       else corruptKeys.push(key);
     });
-    if (corruptKeys.length > 0) {
+    const hadCorruptValues = corruptKeys.length > 0;
+    if (hadCorruptValues) {
       await this.storage.removeValues([CURSORS_KEY]);
       await this.storage.removeValues(corruptKeys);
     }
-    return (await this.storage.readValue(CURSORS_KEY, cursorsSchema)) ?? {};
+    const cursors = (await this.storage.readValue(CURSORS_KEY, cursorsSchema)) ?? {};
+    return { cursors, hadCorruptValues };
   }
 
   storeEntry(entry: RecordEntry): void {
@@ -64,16 +70,6 @@ export class RecordPersistence {
 
   stop(): void {
     this.flushTask.stop();
-  }
-
-  private async flushAndReport(): Promise<void> {
-    try {
-      await this.writeDirtyValues();
-    } catch (error) {
-      this.onFlush(true);
-      throw error;
-    }
-    this.onFlush(false);
   }
 
   private async writeDirtyValues(): Promise<void> {

@@ -58,6 +58,17 @@ it("keeps a newer edit pending when an older one is acknowledged", async () => {
   expect(store.listUnsyncedEntries()).toMatchObject([{ record: { name: "Edited" } }]);
 });
 
+it("keeps an edit pending when a version with its updatedAt precedes the acknowledgement", async () => {
+  const store = await loadRecordStore();
+  store.saveRecord("terms", { ...term, name: "Edited" });
+  const sentEntries = store.listUnsyncedEntries();
+  store.mergePage("terms", buildPage(sentEntries[0].updatedAt));
+
+  store.setSyncStatus(sentEntries, "synced");
+
+  expect(store.listUnsyncedEntries()).toMatchObject([{ record: { name: "Edited" } }]);
+});
+
 it("does not recreate a deleted record by default", async () => {
   const store = await loadRecordStore();
   store.removeRecord("terms", term.id);

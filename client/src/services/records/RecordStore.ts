@@ -22,7 +22,12 @@ type RecordTables = { [Name in CollectionName]?: RecordTable<Name> };
 /** An account's synced records. Edits apply in memory at once and are stored in the background. */
 export class RecordStore {
   /** `revision` changes with any entry; `editCount` only with an edit made on this device. */
-  readonly state = createStore(() => ({ revision: 0, editCount: 0, hasStorageError: false }));
+  readonly state = createStore(() => ({
+    revision: 0,
+    editCount: 0,
+    hasStorageError: false,
+    hadCorruptValues: false,
+  }));
   private readonly tables: RecordTables = {};
   private readonly persistence: RecordPersistence;
   private cursors: Cursors = {};
@@ -40,9 +45,11 @@ export class RecordStore {
 
   static async load(storage: AccountStorage, getNow = () => Date.now()): Promise<RecordStore> {
     const store = new RecordStore(storage, getNow);
-    store.cursors = await store.persistence.loadEntries((entry) =>
+    const { cursors, hadCorruptValues } = await store.persistence.loadEntries((entry) =>
       store.getTable(entry.collectionName).setEntry(entry),
     );
+    store.cursors = cursors;
+    store.state.setState({ hadCorruptValues });
     return store;
   }
 
@@ -104,12 +111,24 @@ export class RecordStore {
     return COLLECTION_NAMES.flatMap((name) => this.getTable(name).listUnsyncedEntries());
   }
 
-  /** Ignores an entry that has been replaced since it was read. */
+  /** False once an edit or a pull has replaced `entry`. */
+  isCurrentEntry(entry: RecordEntry): boolean {
+    return this.getTable(entry.collectionName).getEntry(entry.id) === entry;
+  }
+
+  /** Ignores an entry that is no longer current. */
   setSyncStatus(entries: RecordEntry[], status: SyncStatus): void {
     for (const entry of entries) {
-      const isCurrent = this.getTable(entry.collectionName).getEntry(entry.id) === entry;
-      if (isCurrent) this.setEntry({ ...entry, status });
+      if (this.isCurrentEntry(entry)) this.setEntry({ ...entry, status });
     }
+    this.publishRevision();
+  }
+
+  /** Gives up the edit `entry` for `serverVersion`. Ignores an entry that is no longer current. */
+  revertEntry(entry: RecordEntry, serverVersion: RecordVersion | null): void {
+    if (!this.isCurrentEntry(entry)) return;
+    const version = serverVersion ?? { updatedAt: 0, record: null };
+    this.setEntry({ ...entry, ...version, status: "synced" });
     this.publishRevision();
   }
 
@@ -117,20 +136,16 @@ export class RecordStore {
     return this.cursors[name] ?? null;
   }
 
-  mergeVersions(collectionName: CollectionName, versions: RecordVersion[]): void {
+  mergePage(collectionName: CollectionName, { versions, cursor }: RecordPage): void {
+    if (versions.length === 0 && this.cursors[collectionName] === cursor) return;
     for (const version of versions) {
       const local = this.getTable(collectionName).getEntry(version.id);
       const merged = mergeVersion(local, { ...version, collectionName, status: "synced" });
       if (merged !== local) this.setEntry(merged);
     }
-    this.publishRevision();
-  }
-
-  mergePage(name: CollectionName, page: RecordPage): void {
-    if (this.cursors[name] === page.cursor) return;
-    this.cursors = { ...this.cursors, [name]: page.cursor };
-    this.mergeVersions(name, page.versions);
+    this.cursors = { ...this.cursors, [collectionName]: cursor };
     this.persistence.storeCursors(this.cursors);
+    this.publishRevision();
   }
 
   /** Resolves once the edits so far have been written to storage, or the write has failed. */

@@ -2,17 +2,19 @@ import type { CollectionName } from "@quadmate/common/records/syncedCollections"
 import { dequal } from "dequal/lite";
 import type { RecordEntry } from "./RecordTable";
 
-/** Returns the entry to keep when the server holds `remote`. The highest `updatedAt` wins. */
+/**
+ * Returns the entry to keep when a pull delivers `remote`. The highest `updatedAt` wins. Returning
+ * a copy of `local` voids the response to a request in flight, which may predate `remote`.
+ */
 export function mergeVersion<Name extends CollectionName>(
   local: RecordEntry<Name> | undefined,
   remote: RecordEntry<Name>,
 ): RecordEntry<Name> {
   if (!local || remote.updatedAt > local.updatedAt) return remote;
-  if (remote.updatedAt < local.updatedAt) return local;
+  if (remote.updatedAt < local.updatedAt) return local.status === "failed" ? { ...local } : local;
 
   const isSynced = local.status === "synced";
   if (dequal(local.record, remote.record)) return isSynced ? local : { ...local, status: "synced" };
-  // Two devices used the same updatedAt, and the later push wins. Copying an unsynced entry voids
-  // the acknowledgement of a push in flight, which `remote` may already have overwritten.
+  // Two devices used the same updatedAt, and the later push wins.
   return isSynced ? remote : { ...local };
 }

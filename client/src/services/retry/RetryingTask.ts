@@ -16,7 +16,10 @@ export class RetryingTask {
   private isRequested = false;
   private isStopped = false;
 
-  constructor(private readonly work: () => Promise<void>) {}
+  constructor(
+    private readonly work: () => Promise<void>,
+    private readonly onRunEnd?: (hasFailed: boolean) => void,
+  ) {}
 
   /** Resolves when the requested run has ended, whether or not it succeeded. */
   requestRun(): Promise<void> {
@@ -41,7 +44,9 @@ export class RetryingTask {
         this.failureCount = 0;
       } catch {
         this.scheduleRetry();
+        this.failureCount += 1;
       }
+      this.onRunEnd?.(this.failureCount > 0);
     }
     this.activeRun = null;
   }
@@ -49,6 +54,5 @@ export class RetryingTask {
   private scheduleRetry(): void {
     if (this.isStopped) return;
     this.retryTimer = setTimeout(() => void this.requestRun(), getBackoffDelay(this.failureCount));
-    this.failureCount += 1;
   }
 }

@@ -220,3 +220,19 @@ describe("closing an account", () => {
     expect(controller.state.getState()).toEqual({ status: "signedOut", notice: "deleted" });
   });
 });
+
+describe("a device whose token was revoked first", () => {
+  it.each([
+    ["banned", (reference) => reference.update({ status: "banned" })],
+    ["deleted", (reference) => reference.delete()],
+  ])("erases a %s account when it comes online", async (notice, closeAccount) => {
+    const { account, device, controller } = await launchExpiredApp();
+    await closeAccount(getUserReference(account.id));
+
+    device.deviceState.setState({ isOnline: true });
+
+    await waitUntil(() => expect(controller.state.getState().status).toBe("signedOut"));
+    expect(controller.state.getState()).toEqual({ status: "signedOut", notice });
+    expect(await device.keyValueStorage.getAllKeys()).toEqual([]);
+  });
+});

@@ -15,6 +15,7 @@ import {
 import { openSession } from "./openSession";
 import type { Session } from "./Session";
 import { watchUser } from "./userDocument";
+import { watchAccountClosure } from "./watchAccountClosure";
 
 const SIGN_OUT_TASK_TIMEOUT_MS = 3000;
 
@@ -126,13 +127,22 @@ export class AccountController {
     });
   }
 
-  /** An open account stays open, so that its data is readable and its changes are kept. */
   private handleMissingToken(): void {
     this.stopUserListener?.();
-    if (this.session) this.session.state.setState({ authStatus: "expired" });
+    if (this.session) this.expireSession(this.session);
     else if (this.state.getState().status !== "signedOut") {
       this.setState({ status: "signedOut", notice: null });
     }
+  }
+
+  /** Its data stays readable and its changes are kept, unless the account has been closed. */
+  private expireSession(session: Session): void {
+    session.state.setState({ authStatus: "expired" });
+    this.stopUserListener = watchAccountClosure(session, (closure) => {
+      void this.enqueueTransition(async () => {
+        if (this.session === session) await this.closeAccount(closure);
+      });
+    });
   }
 
   private handleUnreachable(): void {

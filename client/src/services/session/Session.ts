@@ -13,6 +13,8 @@ export interface SessionState {
   authStatus: "unknown" | "valid" | "expired";
   /** False while Firestore has not answered for several seconds. */
   isServerReachable: boolean;
+  /** Set if loading removed an unreadable record or outbox item, until the user dismisses it. */
+  hasCorruptionNotice: boolean;
 }
 
 /** Everything that belongs to the signed-in account. */

@@ -12,21 +12,15 @@ import type { Session, SessionState } from "./Session";
 
 /** Runs sync and the outbox only while they can reach the server. Returns the unsubscriber. */
 function followConnectivity({ state, services, sync, outbox }: Session): () => void {
-  let throttleTimer: ReturnType<typeof setTimeout> | undefined;
-
   function applyConnectivity() {
-    const { user, authStatus } = state.getState();
-    const canConnect = services.deviceState.getState().isOnline && authStatus === "valid";
-    const throttleDelayMs = user.throttledUntil - Date.now();
-
-    if (canConnect) sync.resume();
-    else sync.pause();
-
-    if (canConnect && throttleDelayMs <= 0) outbox.resume();
-    else outbox.pause();
-
-    clearTimeout(throttleTimer);
-    if (throttleDelayMs > 0) throttleTimer = setTimeout(applyConnectivity, throttleDelayMs);
+    const { isOnline, isForeground } = services.deviceState.getState();
+    if (isOnline && state.getState().authStatus === "valid") {
+      sync.resume({ shouldPull: isForeground });
+      outbox.resume();
+    } else {
+      sync.pause();
+      outbox.pause();
+    }
   }
 
   const unsubscribeFromSession = state.subscribe(applyConnectivity);
@@ -34,7 +28,6 @@ function followConnectivity({ state, services, sync, outbox }: Session): () => v
   return () => {
     unsubscribeFromSession();
     unsubscribeFromDevice();
-    clearTimeout(throttleTimer);
   };
 }
 
@@ -53,6 +46,8 @@ export async function openSession(services: AppServices, user: User): Promise<Se
       user,
       authStatus: "unknown",
       isServerReachable: true,
+      hasCorruptionNotice:
+        records.state.getState().hadCorruptValues || outbox.state.getState().hadCorruptValues,
     })),
     services,
     backend: services.backend,

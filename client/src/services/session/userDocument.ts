@@ -1,7 +1,6 @@
 import { userSchema, type User, type UserEdit } from "@quadmate/common/users/user";
 import {
   doc,
-  getDocFromServer,
   onSnapshot,
   updateDoc,
   type DocumentSnapshot,
@@ -61,11 +60,6 @@ export function watchUser(
     clearTimeout(unreachableTimer);
     stopListener();
   };
-}
-
-export async function fetchUser(firestore: Firestore, userId: string): Promise<User | null> {
-  const snapshot = await awaitResponse(getDocFromServer(doc(firestore, "users", userId)));
-  return decodeDocument(snapshot, userSchema);
 }
 
 export function updateUser(firestore: Firestore, userId: string, edit: UserEdit): Promise<void> {

@@ -1,15 +1,11 @@
 import { COLLECTION_NAMES, type CollectionName } from "@quadmate/common/records/syncedCollections";
 import type { RemoteRecords } from "../../interfaces/RemoteRecords";
-import { toApiError } from "../backend/apiErrors";
+import { isTransientError } from "../backend/apiErrors";
 import type { RecordStore } from "../records/RecordStore";
 import type { RecordEntry, SyncStatus } from "../records/RecordTable";
 import { getBackoffDelay, RetryingTask } from "../retry/RetryingTask";
 
 const PUSH_BATCH_SIZE = 100;
-
-function isRefusal(error: unknown): boolean {
-  return toApiError(error).reason === "forbidden";
-}
 
 /** Pushes a store's pending edits and pulls other devices' edits, for every collection. */
 export class SyncEngine {
@@ -27,17 +23,17 @@ export class SyncEngine {
     });
   }
 
-  resume(): void {
-    if (this.isRunning) return;
+  /** Also ends the backoff of a failed push. Without `shouldPull`, no listener stays open. */
+  resume({ shouldPull } = { shouldPull: true }): void {
     this.isRunning = true;
-    for (const name of COLLECTION_NAMES) this.watchCollection(name);
+    if (shouldPull) this.startPulling();
+    else this.stopPulling();
     void this.pushTask.requestRun();
   }
 
   pause(): void {
     this.isRunning = false;
-    for (const stopWatcher of this.stopWatchers.values()) stopWatcher();
-    this.stopWatchers.clear();
+    this.stopPulling();
   }
 
   stop(): void {
@@ -57,14 +53,36 @@ export class SyncEngine {
     return this.pushNow();
   }
 
+  /** Replaces each refused edit with the server's version. Rejects if that cannot be read. */
+  async discardFailedEntries(): Promise<void> {
+    let [entry] = this.listEntries("failed");
+    while (entry) {
+      this.store.revertEntry(entry, await this.remote.fetchVersion(entry.collectionName, entry.id));
+      [entry] = this.listEntries("failed");
+    }
+  }
+
   private listEntries(status: SyncStatus): RecordEntry[] {
     return this.store.listUnsyncedEntries().filter((entry) => entry.status === status);
   }
 
-  private watchCollection(name: CollectionName, failureCount = 0): void {
+  private startPulling(): void {
+    for (const name of COLLECTION_NAMES) {
+      if (!this.stopWatchers.has(name)) this.watchCollection(name);
+    }
+  }
+
+  private stopPulling(): void {
+    for (const stopWatcher of this.stopWatchers.values()) stopWatcher();
+    this.stopWatchers.clear();
+  }
+
+  private watchCollection(name: CollectionName, initialFailureCount = 0): void {
+    let failureCount = initialFailureCount;
     this.stopWatchers.get(name)?.();
     const stopWatcher = this.remote.watchPage(name, this.store.getCursor(name), {
       onPage: (page) => {
+        failureCount = 0;
         this.store.mergePage(name, page);
         if (page.isFull) this.watchCollection(name);
       },
@@ -85,6 +103,7 @@ export class SyncEngine {
 
       // One refused write fails its whole batch, so each is tried alone.
       for (const entry of batch) {
+        if (!this.isRunning || !this.store.isCurrentEntry(entry)) continue;
         const isAccepted = batch.length > 1 && (await this.pushEntries([entry]));
         if (!isAccepted) await this.resolveRefusal(entry);
       }
@@ -98,29 +117,21 @@ export class SyncEngine {
         entries.map((entry) => ({ collectionName: entry.collectionName, version: entry })),
       );
     } catch (error) {
-      if (isRefusal(error)) return false;
-      throw error;
+      if (isTransientError(error)) throw error;
+      return false;
     }
     this.store.setSyncStatus(entries, "synced");
     return true;
   }
 
-  /** The rules refuse stale and invalid writes alike; only a stale one is replaced by merging. */
+  /**
+   * The rules refuse stale and invalid writes alike, and the server's version tells them apart.
+   * If that read is refused too, the token is at fault, and the entry stays pending.
+   */
   private async resolveRefusal(entry: RecordEntry): Promise<void> {
-    try {
-      const version = await this.remote.fetchVersion(entry.collectionName, entry.id);
-      if (version) this.store.mergeVersions(entry.collectionName, [version]);
-      // Merging an equal version with other content has replaced `entry` with a copy.
-      const refusedEntries = this.listEntries("pending").filter(
-        ({ collectionName, id, updatedAt }) =>
-          collectionName === entry.collectionName &&
-          id === entry.id &&
-          updatedAt === entry.updatedAt,
-      );
-      this.store.setSyncStatus(refusedEntries, "failed");
-    } catch (error) {
-      if (!isRefusal(error)) throw error;
-      this.store.setSyncStatus([entry], "failed");
-    }
+    const version = await this.remote.fetchVersion(entry.collectionName, entry.id);
+    const isStale = version !== null && version.updatedAt > entry.updatedAt;
+    if (isStale) this.store.revertEntry(entry, version);
+    else this.store.setSyncStatus([entry], "failed");
   }
 }

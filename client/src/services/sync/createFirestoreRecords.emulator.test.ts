@@ -17,9 +17,18 @@ afterEach(() => {
   for (const engine of engines.splice(0)) engine.stop();
 });
 
-async function createDevice(client, now = 1000) {
+/**
+ * Pulls only `pulledName`. With several listeners on one gRPC stream, which only Node uses, the
+ * emulator sometimes corrupts the stream.
+ */
+async function createDevice(client, pulledName = "attendanceMarks", now = 1000) {
   const store = await loadRecordStore(undefined, now);
-  const engine = new SyncEngine(store, createFirestoreRecords(client.firestore, client.id));
+  const remote = createFirestoreRecords(client.firestore, client.id);
+  const engine = new SyncEngine(store, {
+    ...remote,
+    watchPage: (name, cursor, observer) =>
+      name === pulledName ? remote.watchPage(name, cursor, observer) : () => undefined,
+  });
   engines.push(engine);
   return { store, engine };
 }
@@ -48,8 +57,8 @@ it("delivers more than a batch of edits to a device that is already open", async
 
 it("does not let a stale device's older edit undo a deletion", async () => {
   const client = await createSignedInClient();
-  const stale = await createDevice(client, 1000);
-  const current = await createDevice(await signInClient(client), 2000);
+  const stale = await createDevice(client, "terms", 1000);
+  const current = await createDevice(await signInClient(client), "terms", 2000);
   stale.store.saveRecord("terms", buildTerm());
   current.store.removeRecord("terms", "term-1");
   current.engine.resume();

@@ -24,7 +24,7 @@ const PAGE_SIZE = 500;
 const syncFieldsSchema = z.object({ updatedAt: z.number(), deleted: z.boolean() });
 const timestampSchema = z.object({ seconds: z.number(), nanoseconds: z.number() });
 
-/** A batch shares one `syncedAt`, so the id breaks ties. Cursors compare as strings. */
+/** A batch shares one `syncedAt`, so the id breaks ties. */
 function encodeCursor(snapshot: DocumentSnapshot): string {
   const { seconds, nanoseconds } = timestampSchema.parse(snapshot.get("syncedAt"));
   return `${seconds}/${String(nanoseconds).padStart(9, "0")}/${snapshot.id}`;
@@ -79,12 +79,14 @@ export function createFirestoreRecords(firestore: Firestore, userId: string): Re
     },
 
     watchPage(collectionName, initialCursor, { onPage, onError }) {
-      let cursor = initialCursor;
+      // An unacknowledged write hides its document. If the write is refused, the server's version
+      // appears behind the cursor, so a comparison with the cursor would miss it.
+      let deliveredCursors = new Set<string>();
       const pageQuery = query(
         getCollection(collectionName),
         orderBy("syncedAt"),
         orderBy(documentId()),
-        ...(cursor ? [createCursorConstraint(cursor)] : []),
+        ...(initialCursor ? [createCursorConstraint(initialCursor)] : []),
         limit(PAGE_SIZE),
       );
 
@@ -95,12 +97,14 @@ export function createFirestoreRecords(firestore: Firestore, userId: string): Re
           // Only a snapshot confirmed by the server is free of gaps.
           if (snapshot.metadata.fromCache) return;
           const committed = snapshot.docs.filter((entry) => !entry.metadata.hasPendingWrites);
-          const unseen = committed.filter((entry) => encodeCursor(entry) > (cursor ?? ""));
-          const lastUnseen = unseen.at(-1);
-          if (lastUnseen) cursor = encodeCursor(lastUnseen);
+          const cursors = committed.map(encodeCursor);
+          const unseen = committed.filter(
+            (_, index) => !deliveredCursors.has(cursors[index] ?? ""),
+          );
+          deliveredCursors = new Set(cursors);
           onPage({
             versions: unseen.flatMap((entry) => decodeVersion(collectionName, entry) ?? []),
-            cursor,
+            cursor: cursors.at(-1) ?? initialCursor,
             isFull: committed.length === PAGE_SIZE,
           });
         },
