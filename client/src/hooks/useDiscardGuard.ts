@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 import type { ConfirmOptions } from "../components/sheets/ConfirmSheet";
+import { getDiscardOptions } from "../components/sheets/getDiscardOptions";
 import { useDialogs } from "../providers/DialogProvider";
 
 /**
@@ -9,21 +9,13 @@ import { useDialogs } from "../providers/DialogProvider";
  * after saving, optionally with the navigation to perform in place of going back.
  */
 export function useDiscardGuard(isDirty: boolean, confirmOptions?: Partial<ConfirmOptions>) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
   const isSaved = useRef(false);
 
   function confirmDiscard(): Promise<boolean> {
     if (isSaved.current) return Promise.resolve(true);
-    return confirmAction({
-      title: t("discard.title"),
-      message: t("discard.message"),
-      confirmLabel: t("actions.discard"),
-      cancelLabel: t("discard.keepEditing"),
-      isDestructive: true,
-      ...confirmOptions,
-    });
+    return confirmAction({ ...getDiscardOptions(), ...confirmOptions });
   }
 
   usePreventRemove(isDirty, ({ data }) => {

@@ -5,7 +5,7 @@ import { Button } from "../buttons/Button";
 import { Chip } from "../buttons/Chip";
 import { SliderField } from "../inputs/SliderField";
 import { Card } from "../layout/Card";
-import { Sheet } from "../sheets/Sheet";
+import { FormSheet } from "../sheets/FormSheet";
 
 const COMMON_TARGETS = [50, 75, 80, 85];
 
@@ -25,7 +25,8 @@ export function TargetSheet({ targetPct, onSave, onClose }: TargetSheetProps) {
   }
 
   return (
-    <Sheet
+    <FormSheet
+      isDirty={value !== targetPct}
       title={t("target.title")}
       message={t("target.message")}
       isDraggable={false}
@@ -51,6 +52,6 @@ export function TargetSheet({ targetPct, onSave, onClose }: TargetSheetProps) {
         ))}
       </View>
       <Button label={t("common:actions.save")} onPress={saveTarget} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { z } from "zod";
 import { Button } from "../../components/buttons/Button";
 import { TextField } from "../../components/inputs/TextField";
-import { Sheet } from "../../components/sheets/Sheet";
+import { FormSheet } from "../../components/sheets/FormSheet";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { i18n } from "../../translations/i18n";
 
@@ -34,7 +34,7 @@ interface InitialCountsSheetProps {
 
 export function InitialCountsSheet({ counts, onSave, onClose }: InitialCountsSheetProps) {
   const { t } = useTranslation(["attendance", "common"]);
-  const { control, handleSubmit } = useSchemaForm(formSchema, {
+  const { control, formState, handleSubmit } = useSchemaForm(formSchema, {
     attendedCount: String(counts.initialAttendedCount),
     totalCount: String(counts.initialAttendedCount + counts.initialSkippedCount),
   });
@@ -54,12 +54,17 @@ export function InitialCountsSheet({ counts, onSave, onClose }: InitialCountsShe
   });
 
   return (
-    <Sheet title={t("initialCounts.title")} message={t("initialCounts.message")} onClose={onClose}>
+    <FormSheet
+      isDirty={formState.isDirty}
+      title={t("initialCounts.title")}
+      message={t("initialCounts.message")}
+      onClose={onClose}
+    >
       <View className="flex-row gap-3">
         <TextField {...fieldProps} name="attendedCount" label={t("initialCounts.attended")} />
         <TextField {...fieldProps} name="totalCount" label={t("initialCounts.total")} />
       </View>
       <Button label={t("common:actions.save")} onPress={saveCounts} />
-    </Sheet>
+    </FormSheet>
   );
 }

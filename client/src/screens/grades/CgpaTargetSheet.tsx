@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Banner } from "../../components/feedback/Banner";
 import { TextField } from "../../components/inputs/TextField";
-import { Sheet } from "../../components/sheets/Sheet";
+import { FormSheet } from "../../components/sheets/FormSheet";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { createTargetFormSchema } from "./gradeFormSchemas";
 import { useCgpaTarget } from "./useCgpaTarget";
@@ -24,7 +24,7 @@ export function CgpaTargetSheet({ summary, onClose }: CgpaTargetSheetProps) {
   const latestTerm = summary.terms.findLast((term) => term.gpa !== null);
   const defaultCredits = latestTerm && sumGradedCredits(latestTerm.grades);
   const schema = createTargetFormSchema(scaleMax);
-  const { control, handleSubmit } = useSchemaForm(schema, {
+  const { control, formState, handleSubmit } = useSchemaForm(schema, {
     targetCgpa: String(target?.targetCgpa ?? ""),
     upcomingCredits: String(target?.upcomingCredits ?? defaultCredits ?? ""),
   });
@@ -36,7 +36,8 @@ export function CgpaTargetSheet({ summary, onClose }: CgpaTargetSheetProps) {
   }
 
   return (
-    <Sheet
+    <FormSheet
+      isDirty={formState.isDirty}
       title={t("target.question")}
       message={t("target.current", {
         cgpa: formatGpa(summary.cgpa),
@@ -65,6 +66,6 @@ export function CgpaTargetSheet({ summary, onClose }: CgpaTargetSheetProps) {
       {target && (
         <Button variant="link" label={t("target.remove")} onPress={() => saveAndClose(null)} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

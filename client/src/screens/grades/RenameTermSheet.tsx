@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Button } from "../../components/buttons/Button";
 import { TextField } from "../../components/inputs/TextField";
-import { Sheet } from "../../components/sheets/Sheet";
+import { FormSheet } from "../../components/sheets/FormSheet";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useSession } from "../../providers/SessionProvider";
 
@@ -22,7 +22,7 @@ export function RenameTermSheet({ term, terms, onClose }: RenameTermSheetProps) 
     (name) => !terms.some((other) => other !== term && isSameName(other.name, name)),
     t("term.nameTaken"),
   );
-  const { control, handleSubmit } = useSchemaForm(z.object({ name: nameSchema }), {
+  const { control, formState, handleSubmit } = useSchemaForm(z.object({ name: nameSchema }), {
     name: term.name,
   });
 
@@ -32,7 +32,7 @@ export function RenameTermSheet({ term, terms, onClose }: RenameTermSheetProps) 
   });
 
   return (
-    <Sheet title={t("term.rename")} onClose={onClose}>
+    <FormSheet isDirty={formState.isDirty} title={t("term.rename")} onClose={onClose}>
       <TextField
         control={control}
         name="name"
@@ -42,6 +42,6 @@ export function RenameTermSheet({ term, terms, onClose }: RenameTermSheetProps) 
         onSubmitEditing={submitForm}
       />
       <Button label={t("common:actions.save")} onPress={submitForm} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -9,7 +9,7 @@ import { SubjectIcon } from "../../components/icons/SubjectIcon";
 import { TextField } from "../../components/inputs/TextField";
 import { ListCard } from "../../components/lists/ListCard";
 import { CheckRow } from "../../components/lists/SelectionRows";
-import { Sheet } from "../../components/sheets/Sheet";
+import { FormSheet } from "../../components/sheets/FormSheet";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 
 const INITIAL_CANDIDATE_COUNT = 3;
@@ -57,7 +57,11 @@ export function SubjectDraftSheet({ draft, drafts, onSave, onClose }: SubjectDra
   }
 
   return (
-    <Sheet title={t("edit.open")} onClose={onClose}>
+    <FormSheet
+      isDirty={form.formState.isDirty || mergedNames.length > 0}
+      title={t("edit.open")}
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="name"
@@ -94,6 +98,6 @@ export function SubjectDraftSheet({ draft, drafts, onSave, onClose }: SubjectDra
           onPress={separateGroups}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

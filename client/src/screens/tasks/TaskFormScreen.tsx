@@ -5,7 +5,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
-import { EmptyState } from "../../components/feedback/EmptyState";
+import { MissingRecordScreen } from "../../components/feedback/MissingRecordScreen";
 import { SegmentedControl } from "../../components/inputs/SegmentedControl";
 import { TextField } from "../../components/inputs/TextField";
 import { Screen } from "../../components/layout/Screen";
@@ -20,8 +20,8 @@ import { SubjectField } from "./SubjectField";
 import { useTaskActions } from "./useTaskActions";
 import { useTaskForm } from "./useTaskForm";
 
-export function TaskFormScreen({ route, navigation }: ScreenProps<"TaskForm">) {
-  const { t } = useTranslation(["tasks", "common"]);
+export function TaskFormScreen({ route }: ScreenProps<"TaskForm">) {
+  const { t } = useTranslation("tasks");
   const { records } = useSession();
   const { taskId, subjectId = null, type = "assignment" } = route.params ?? {};
   // A snapshot, so that a sync or a deletion does not replace the form while it is open.
@@ -31,21 +31,12 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<"TaskForm">) {
   if (!taskId)
     return <TaskForm initialDraft={{ ...createTaskDraft(Date.now()), subjectId, type }} />;
   return (
-    <Screen isModal>
-      <ScrollContent>
-        <EmptyState
-          icon="flag-off-outline"
-          title={t("missing.title")}
-          message={t("missing.message")}
-        >
-          <Button
-            variant="secondary"
-            label={t("common:actions.back")}
-            onPress={() => navigation.goBack()}
-          />
-        </EmptyState>
-      </ScrollContent>
-    </Screen>
+    <MissingRecordScreen
+      isModal
+      icon="flag-off-outline"
+      title={t("missing.title")}
+      message={t("missing.message")}
+    />
   );
 }
 

@@ -5,10 +5,9 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { FloatingButton } from "../../components/buttons/FloatingButton";
 import { IconButton } from "../../components/buttons/IconButton";
-import { EmptyState } from "../../components/feedback/EmptyState";
+import { MissingRecordScreen } from "../../components/feedback/MissingRecordScreen";
 import { showUndoToast } from "../../components/feedback/showToast";
 import { Screen } from "../../components/layout/Screen";
-import { ScrollContent } from "../../components/layout/ScrollContent";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useRecord, useRecordGroup, useRecords } from "../../hooks/useRecords";
 import { useScheduleEditor } from "../../hooks/useScheduleEditor";
@@ -72,15 +71,11 @@ export function PastTermScreen({ route, navigation }: ScreenProps<"PastTerm">) {
 
   if (!pastTerm) {
     return (
-      <Screen>
-        <ScrollContent>
-          <EmptyState
-            icon="archive-remove-outline"
-            title={t("terms.missingTitle")}
-            message={t("terms.missingMessage")}
-          />
-        </ScrollContent>
-      </Screen>
+      <MissingRecordScreen
+        icon="archive-remove-outline"
+        title={t("terms.missingTitle")}
+        message={t("terms.missingMessage")}
+      />
     );
   }
 

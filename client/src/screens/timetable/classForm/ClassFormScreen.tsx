@@ -1,9 +1,7 @@
 import { createOccurrence } from "@quadmate/common/timetable/expandClassSlots";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "../../../components/feedback/EmptyState";
-import { Screen } from "../../../components/layout/Screen";
-import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { MissingRecordScreen } from "../../../components/feedback/MissingRecordScreen";
 import { useRecord } from "../../../hooks/useRecords";
 import { useSession } from "../../../providers/SessionProvider";
 import type { ScreenProps } from "../../../routes/routeParams";
@@ -20,15 +18,12 @@ export function ClassFormScreen({ route }: ScreenProps<"ClassForm">) {
 
   if (!slot || !subject) {
     return (
-      <Screen isModal title={t("classForm.title")}>
-        <ScrollContent>
-          <EmptyState
-            icon="calendar-remove-outline"
-            title={t("classForm.missingTitle")}
-            message={t("classForm.missingMessage")}
-          />
-        </ScrollContent>
-      </Screen>
+      <MissingRecordScreen
+        isModal
+        icon="calendar-remove-outline"
+        title={t("classForm.missingTitle")}
+        message={t("classForm.missingMessage")}
+      />
     );
   }
 

@@ -6,7 +6,7 @@ import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { Button } from "../../../components/buttons/Button";
-import { Sheet } from "../../../components/sheets/Sheet";
+import { FormSheet } from "../../../components/sheets/FormSheet";
 import { useToday } from "../../../hooks/useNow";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { weeklyTimeSchema } from "../fields/classFormSchemas";
@@ -39,11 +39,13 @@ export function TimeSheet({ time, term, otherClasses, onSave, onClose }: TimeShe
     onClose();
   }
 
-  // Dismissing keeps a valid edit. The subject form asks before anything is discarded.
-  const dismissSheet = form.formState.isDirty ? form.handleSubmit(saveAndClose, onClose) : onClose;
-
   return (
-    <Sheet title={t("subjectForm.timeTitle")} isDraggable={false} onClose={dismissSheet}>
+    <FormSheet
+      isDirty={form.formState.isDirty}
+      title={t("subjectForm.timeTitle")}
+      isDraggable={false}
+      onClose={onClose}
+    >
       <FormProvider {...form}>
         <WeeklyTimeFields
           term={term}
@@ -53,6 +55,6 @@ export function TimeSheet({ time, term, otherClasses, onSave, onClose }: TimeShe
         />
       </FormProvider>
       <Button label={t("common:actions.done")} onPress={form.handleSubmit(saveAndClose)} />
-    </Sheet>
+    </FormSheet>
   );
 }
