@@ -7,6 +7,11 @@ declare module "*.png" {
   export default assetId;
 }
 
+declare module "*.ttf" {
+  const assetId: number;
+  export default assetId;
+}
+
 declare module "*.mp4" {
   const assetId: number;
   export default assetId;

@@ -1,4 +1,3 @@
-import { PortalProvider } from "@gorhom/portal";
 import {
   createContext,
   useContext,
@@ -10,6 +9,7 @@ import {
 } from "react";
 import { ConfirmSheet, type ConfirmOptions } from "../components/sheets/ConfirmSheet";
 import { MenuSheet, type MenuOptions } from "../components/sheets/MenuSheet";
+import { SheetHost } from "../components/sheets/SheetHost";
 import { createRequiredContext } from "./createRequiredContext";
 
 interface Dialogs {
@@ -51,10 +51,10 @@ export function DialogProvider({ children }: PropsWithChildren) {
 
   return (
     <DialogContextProvider value={dialogs}>
-      <PortalProvider>
+      <SheetHost>
         <IsDialogOpenContext value={dialog !== null}>{children}</IsDialogOpenContext>
         {dialog}
-      </PortalProvider>
+      </SheetHost>
     </DialogContextProvider>
   );
 }

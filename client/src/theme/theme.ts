@@ -2,6 +2,7 @@ import { BricolageGrotesque_700Bold } from "@expo-google-fonts/bricolage-grotesq
 import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
 import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
 import tokens from "@quadmate/common/theme/tokens.json";
+import MaterialDesignIcons from "@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf";
 
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
@@ -16,7 +17,13 @@ export interface ColorPair {
 
 export type Tone = "accent" | "success" | "warning" | "danger" | "neutral";
 
-export const FONT_ASSETS = { BricolageGrotesque_700Bold, Figtree_400Regular, Figtree_600SemiBold };
+/** Loaded behind the splash screen. The icon font would otherwise load after the first frame. */
+export const FONT_ASSETS = {
+  BricolageGrotesque_700Bold,
+  Figtree_400Regular,
+  Figtree_600SemiBold,
+  MaterialDesignIcons,
+};
 
 /** Each weight is its own family, because Android does not select custom fonts by `fontWeight`. */
 export const FONT_FAMILIES = {

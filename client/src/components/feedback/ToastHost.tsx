@@ -1,4 +1,5 @@
 import { Pressable, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { FLOATING_SHADOW } from "../../theme/theme";
@@ -8,6 +9,8 @@ import type { ToastContent } from "./showToast";
 
 /** Clears the tab bar and a floating button. */
 const BOTTOM_OFFSET = 148;
+/** Clears the footer or the composer above the keyboard. */
+const KEYBOARD_OFFSET = 84;
 
 function ToastCard({ props: content, hide, isVisible }: ToastConfigParams<ToastContent>) {
   if (!isVisible) return null;
@@ -60,11 +63,16 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
     <Toast
       config={TOAST_CONFIG}
       topOffset={insets.top + 8}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      // The library avoids the keyboard only on iOS, and an edge-to-edge window does not resize.
+      avoidKeyboard={false}
+      bottomOffset={
+        keyboardHeight > 0 ? keyboardHeight + KEYBOARD_OFFSET : insets.bottom + BOTTOM_OFFSET
+      }
     />
   );
 }

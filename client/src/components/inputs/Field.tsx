@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from "react";
-import { View } from "react-native";
+import { useEffect, type PropsWithChildren } from "react";
+import { AccessibilityInfo, Platform, View } from "react-native";
 import { Icon } from "../icons/Icon";
 import { Text } from "../text/Text";
 
@@ -29,6 +29,11 @@ export function Field({ className = "", ...props }: PropsWithChildren<FieldProps
 }
 
 export function FieldError({ message }: { message: string | null | undefined }) {
+  // `aria-live` has an effect only on Android.
+  useEffect(() => {
+    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5 px-1.5">

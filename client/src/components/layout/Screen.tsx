@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import type { PropsWithChildren, ReactNode } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../buttons/IconButton";
 import { Text } from "../text/Text";
+import { FooterHeightContext } from "./FooterHeightContext";
 
 export interface ScreenProps {
   /** A string, or custom content that fills the header. */
@@ -24,6 +25,7 @@ export function Screen({ title, footer, children, ...props }: PropsWithChildren<
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <View
@@ -46,8 +48,17 @@ export function Screen({ title, footer, children, ...props }: PropsWithChildren<
         {props.actions}
       </View>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1">{children}</View>
-        {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
+        <View className="flex-1">
+          <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+        </View>
+        {footer ? (
+          <View
+            className="gap-2 px-4 py-3"
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -11,6 +11,7 @@ import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { Text } from "../text/Text";
+import { useSheetRegistration } from "./SheetHost";
 
 export const IsInSheetContext = createContext(false);
 
@@ -28,6 +29,7 @@ interface SheetProps {
  * parent: keep the state of a text input inside the sheet, as `TextField` does.
  */
 export function Sheet({ title, message, onClose, ...props }: PropsWithChildren<SheetProps>) {
+  useSheetRegistration();
   const insets = useSafeAreaInsets();
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -46,6 +48,8 @@ export function Sheet({ title, message, onClose, ...props }: PropsWithChildren<S
       <View
         role="dialog"
         aria-modal
+        // A native `View` ignores `aria-modal`.
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={onClose}
         className="absolute inset-0"

@@ -84,7 +84,7 @@ export function TasksPane() {
           renderItem={(task) => <TaskRow task={task} now={now} />}
         />
       ) : (
-        <ScrollContent hasFloatingButton className="mt-2">
+        <ScrollContent hasFloatingButton style={{ marginTop: 8 }}>
           <EmptyState
             icon={EMPTY_ICONS[filter]}
             title={t(`empty.${filter}.title`)}
