@@ -1,17 +1,9 @@
+import { normalizeNumerals } from "../text/normalizeNumerals";
 import { CODE_LENGTH } from "./credentials";
-
-/** Arabic-Indic, Persian, Devanagari, Bengali and full-width zeros. Each precedes its 1 to 9. */
-const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0xff10];
-
-function toAsciiDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
-  return zero === undefined ? character : String(codePoint - zero);
-}
 
 /** Returns the digits typed so far, or the code within pasted text such as "Code: 481 907". */
 function extractSignInCode(text: string): string {
-  const asciiText = Array.from(text, toAsciiDigit).join("");
+  const asciiText = normalizeNumerals(text);
   const code = /\b\d{3}[\s-]?\d{3}\b/.exec(asciiText)?.[0] ?? asciiText;
   return code.replace(/\D/g, "").slice(0, CODE_LENGTH);
 }

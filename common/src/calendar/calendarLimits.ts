@@ -2,7 +2,7 @@ import { ApiError } from "../api/ApiError";
 
 const MAX_CALENDAR_MEGABYTES = 10;
 export const MAX_CALENDAR_BYTES = MAX_CALENDAR_MEGABYTES * 1024 * 1024;
-export const MAX_OCCURRENCE_COUNT = 50_000;
+const MAX_OCCURRENCE_COUNT = 50_000;
 
 export function enforceSizeLimit(byteCount: number): void {
   if (byteCount <= MAX_CALENDAR_BYTES) return;

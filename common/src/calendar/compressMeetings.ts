@@ -1,5 +1,6 @@
 import { addDaysToDate, countDaysBetween, getWeekday } from "../dates/localDate";
-import type { Meeting, SlotPattern } from "../imports/slotPattern";
+import type { Meeting } from "../imports/slotPattern";
+import type { SlotPattern } from "../timetable/timetableRecords";
 
 const MAX_GAP_WEEKS = 8;
 /** Keeps `excludedDates` within the limit of its schema. */

@@ -1,7 +1,7 @@
 import { groupBy } from "../collections/groupBy";
+import type { TimeZone, WallTime } from "../dates/timeZones";
 import type { CalendarOccurrence } from "./calendarOccurrence";
 import type { EventInstance } from "./expandEvents";
-import type { TimeZone, WallTime } from "./timeZones";
 
 /** Returns `YYYY-MM-DDTHH:mm`. */
 function formatWallTime(wallTime: WallTime): string {

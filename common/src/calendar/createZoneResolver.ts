@@ -1,8 +1,8 @@
 import ICAL from "ical.js";
 import { findIana } from "windows-iana";
 import { SECOND_MS } from "../dates/durations";
+import { createIanaZone, createZone, UTC_ZONE, type TimeZone } from "../dates/timeZones";
 import { toIcalTime } from "./icalTime";
-import { createIanaZone, createZone, UTC_ZONE, type TimeZone } from "./timeZones";
 
 /** Returns undefined for a zone that is neither known nor defined by the calendar. */
 export type ResolveZone = (timeZoneId: string | undefined) => TimeZone | undefined;

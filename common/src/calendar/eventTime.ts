@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from "../dates/durations";
-import { createFixedZone, UTC_ZONE, type TimeZone, type WallTime } from "./timeZones";
+import { createFixedZone, UTC_ZONE, type TimeZone, type WallTime } from "../dates/timeZones";
 
 export interface EventTime {
   wallTime: WallTime;

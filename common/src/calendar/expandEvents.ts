@@ -1,11 +1,11 @@
 import { groupBy } from "../collections/groupBy";
 import { DAY_MS } from "../dates/durations";
+import type { WallTime } from "../dates/timeZones";
 import { attributeErrors } from "./attributeErrors";
 import { enforceOccurrenceLimit } from "./calendarLimits";
 import { convertTime, type EventTime } from "./eventTime";
 import { expandRule } from "./expandRule";
 import type { CalendarEvent } from "./readEvent";
-import type { WallTime } from "./timeZones";
 
 export interface EventInstance {
   event: CalendarEvent;

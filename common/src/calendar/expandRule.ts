@@ -1,9 +1,9 @@
 import ICAL from "ical.js";
 import { DAY_MS } from "../dates/durations";
+import type { WallTime } from "../dates/timeZones";
 import { enforceOccurrenceLimit } from "./calendarLimits";
 import { fromIcalTime, toIcalTime } from "./icalTime";
 import { convertTime, parseEventTime, type EventTime } from "./eventTime";
-import type { WallTime } from "./timeZones";
 
 const UNBOUNDED_RULE_SPAN_MS = 365 * DAY_MS;
 const UNTIL_PATTERN = /UNTIL=([^;]*)/;

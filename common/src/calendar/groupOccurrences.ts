@@ -6,8 +6,9 @@ import {
   type LocalDate,
   type LocalTime,
 } from "../dates/localDate";
-import type { Meeting, SlotPattern } from "../imports/slotPattern";
+import type { Meeting } from "../imports/slotPattern";
 import { deriveId } from "../records/deriveId";
+import type { SlotPattern } from "../timetable/timetableRecords";
 import type { CalendarOccurrence } from "./calendarOccurrence";
 import { createClassifier, type EntryKind } from "./classifyOccurrence";
 import { compressMeetings } from "./compressMeetings";

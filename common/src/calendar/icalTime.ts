@@ -1,5 +1,5 @@
 import ICAL from "ical.js";
-import type { WallTime } from "./timeZones";
+import type { WallTime } from "../dates/timeZones";
 
 export function toIcalTime(wallTime: WallTime): ICAL.Time {
   return ICAL.Time.fromJSDate(new Date(wallTime), true);

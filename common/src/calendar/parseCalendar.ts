@@ -1,3 +1,4 @@
+import { createIanaZone } from "../dates/timeZones";
 import { attributeErrors } from "./attributeErrors";
 import { enforceSizeLimit } from "./calendarLimits";
 import type { CalendarOccurrence } from "./calendarOccurrence";
@@ -6,7 +7,6 @@ import { createZoneResolver } from "./createZoneResolver";
 import { expandEvents } from "./expandEvents";
 import { readComponents } from "./readComponents";
 import { readEvent } from "./readEvent";
-import { createIanaZone } from "./timeZones";
 
 /**
  * Lists the occurrences of the iCalendar `text` in chronological order, in the local time of the

@@ -10,8 +10,8 @@ import {
 } from "../../../dev/fixtures/buildCalendar";
 import { buildMark, buildSlot, buildSubject, buildTerm } from "../../../dev/fixtures/buildRecords";
 import { addDaysToDate, toInstant } from "../dates/localDate";
-import { hasChanges } from "../imports/importChanges";
 import { createImportedTerm, resolveImportTarget } from "../imports/importTarget";
+import { hasChanges } from "../records/diffRecords";
 import { expandClassSlots } from "../timetable/expandClassSlots";
 import { findActiveTerm } from "../timetable/findActiveTerm";
 import type { CalendarSelection, CalendarTarget } from "./calendarSelection";

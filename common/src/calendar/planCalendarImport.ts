@@ -1,9 +1,9 @@
 import type { DateRange } from "../dates/localDate";
-import { omitUnchanged } from "../imports/importChanges";
 import { createImportedSubject } from "../imports/importedSubject";
 import { planTerms } from "../imports/importTarget";
 import { getPatternRange } from "../imports/slotPattern";
 import { deriveId } from "../records/deriveId";
+import { omitUnchanged } from "../records/diffRecords";
 import type { RecordChanges } from "../records/syncedCollections";
 import type { Subject, Term } from "../timetable/timetableRecords";
 import { applyEntryKinds, type CalendarSelection, type CalendarTarget } from "./calendarSelection";

@@ -1,7 +1,6 @@
 import { groupBy } from "../collections/groupBy";
 import { getEarlierDate } from "../dates/dateRanges";
 import type { LocalDate } from "../dates/localDate";
-import { planReplacement } from "../imports/importChanges";
 import {
   createOverlapCheck,
   createSlots,
@@ -9,6 +8,7 @@ import {
   listMeetings,
   type Meeting,
 } from "../imports/slotPattern";
+import { diffRecords } from "../records/diffRecords";
 import type { RecordChanges } from "../records/syncedCollections";
 import type { ClassSlot, Subject } from "../timetable/timetableRecords";
 import { getExclusionSettingId, type CalendarTarget } from "./calendarSelection";
@@ -57,7 +57,7 @@ function planExclusions(
 ) {
   const seriesIds = importedGroups.flatMap(({ group }) => group.series.map(({ id }) => id));
   const settingIds = new Set(seriesIds.map(getExclusionSettingId));
-  return planReplacement(
+  return diffRecords(
     settings.filter(({ id }) => settingIds.has(id)),
     seriesIds
       .filter((id) => !selectedIds.has(id))
@@ -97,11 +97,11 @@ export function planClasses(
   });
 
   return {
-    classSlots: planReplacement(
+    classSlots: diffRecords(
       updates.flatMap((update) => update.storedSlots),
       updates.flatMap((update) => update.slots),
     ),
-    attendanceMarks: planReplacement(
+    attendanceMarks: diffRecords(
       updates.flatMap((update) => update.storedMarks),
       updates.flatMap((update) => update.marks),
     ),

@@ -4,10 +4,10 @@ import type { Holiday } from "../timetable/timetableRecords";
 import type { CalendarTarget } from "./calendarSelection";
 import type { CalendarEntry } from "./groupOccurrences";
 
-const MAX_HOLIDAY_DAY_COUNT = 366;
+const MAX_ENTRY_DAY_COUNT = 366;
 
 export function listEntryDates({ startDate, endDate }: CalendarEntry): LocalDate[] {
-  const maxEndDate = addDaysToDate(startDate, MAX_HOLIDAY_DAY_COUNT - 1);
+  const maxEndDate = addDaysToDate(startDate, MAX_ENTRY_DAY_COUNT - 1);
   return listRangeDates({ startDate, endDate: getEarlierDate(endDate, maxEndDate) });
 }
 

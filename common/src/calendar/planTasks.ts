@@ -1,7 +1,7 @@
 import { groupBy } from "../collections/groupBy";
 import { toInstant } from "../dates/localDate";
-import { omitUnchanged } from "../imports/importChanges";
 import { getMatchKey } from "../imports/importedSubject";
+import { omitUnchanged } from "../records/diffRecords";
 import type { Task } from "../tasks/task";
 import type { Subject } from "../timetable/timetableRecords";
 import { END_OF_DAY, type CalendarEntry } from "./groupOccurrences";

@@ -1,9 +1,9 @@
 import ICAL from "ical.js";
 import { SECOND_MS } from "../dates/durations";
+import { UTC_ZONE, type TimeZone } from "../dates/timeZones";
 import type { ResolveZone } from "./createZoneResolver";
 import { convertTime, parseEventTime, type EventTime } from "./eventTime";
 import type { CalendarProperty, EventProperties } from "./readComponents";
-import { UTC_ZONE, type TimeZone } from "./timeZones";
 
 export interface CalendarEvent {
   uid: string | undefined;

@@ -28,11 +28,17 @@ export function getCountrySearchText(countryCode: string): string {
   return countryCode in OTHER_NAMES ? `${name} ${OTHER_NAMES[countryCode]}` : name;
 }
 
-/** Returns the codes of the countries in which every word of `query` starts a word. */
+/** Whether every word of `query` starts a word of `name`. */
+export function matchesAreaName(name: string, query: string): boolean {
+  const words = toSearchWords(name);
+  return toSearchWords(query).every((queryWord) =>
+    words.some((word) => word.startsWith(queryWord)),
+  );
+}
+
+/** Returns the codes of the countries that have a name that matches `query`. */
 export function searchCountries(query: string): string[] {
-  const queryWords = toSearchWords(query);
-  return COUNTRY_CODES.filter((countryCode) => {
-    const words = toSearchWords(getCountrySearchText(countryCode));
-    return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
-  });
+  return COUNTRY_CODES.filter((countryCode) =>
+    matchesAreaName(getCountrySearchText(countryCode), query),
+  );
 }

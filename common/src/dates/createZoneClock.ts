@@ -1,5 +1,5 @@
-import { createIanaZone } from "../calendar/timeZones";
 import type { LocalClock } from "./localClock";
+import { createIanaZone } from "./timeZones";
 
 /** Throws a RangeError if `timeZone` is unknown. */
 export function createZoneClock(timeZone: string): LocalClock {

@@ -1,11 +1,7 @@
 import type { RecordChanges } from "../records/syncedCollections";
+import { isSameName } from "../text/normalizeName";
 import type { CourseGrade } from "./courseGrade";
-import {
-  findTermInsertionIndex,
-  groupGradesByTerm,
-  isSameName,
-  type GradeTerm,
-} from "./gradeTerms";
+import { findTermInsertionIndex, groupGradesByTerm, type GradeTerm } from "./gradeTerms";
 
 /** Lists the grades that must change for each to carry the name and index of its term. */
 function listReassignedGrades(terms: GradeTerm[]): CourseGrade[] {

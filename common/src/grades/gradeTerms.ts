@@ -1,17 +1,10 @@
+import { groupBy } from "../collections/groupBy";
+import { isSameName, normalizeName } from "../text/normalizeName";
 import type { CourseGrade } from "./courseGrade";
 
 export interface GradeTerm {
   name: string;
   grades: CourseGrade[];
-}
-
-function normalizeName(name: string): string {
-  return name.normalize("NFKC").toLowerCase().replace(/\s/g, "");
-}
-
-/** Compares term or course names, ignoring case and spacing. */
-export function isSameName(left: string, right: string): boolean {
-  return normalizeName(left) === normalizeName(right);
 }
 
 function compareGrades(left: CourseGrade, right: CourseGrade): number {
@@ -20,14 +13,11 @@ function compareGrades(left: CourseGrade, right: CourseGrade): number {
 
 /** Terms are ordered earliest first, and the grades of a term by course name. */
 export function groupGradesByTerm(grades: readonly CourseGrade[]): GradeTerm[] {
-  const termsByKey = new Map<string, GradeTerm>();
-  for (const grade of [...grades].sort(compareGrades)) {
-    const key = normalizeName(grade.term);
-    const term = termsByKey.get(key) ?? { name: grade.term, grades: [] };
-    term.grades.push(grade);
-    termsByKey.set(key, term);
-  }
-  return [...termsByKey.values()];
+  const gradesByTerm = groupBy([...grades].sort(compareGrades), ({ term }) => normalizeName(term));
+  return [...gradesByTerm.values()].map((termGrades) => ({
+    name: termGrades[0].term,
+    grades: termGrades,
+  }));
 }
 
 /** True for names that differ only in their numbers, such as "Semester 4" after "Semester 2". */

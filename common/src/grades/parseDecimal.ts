@@ -1,4 +1,4 @@
-import { normalizeNumerals } from "../money/normalizeNumerals";
+import { normalizeNumerals } from "../text/normalizeNumerals";
 
 const DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
 

@@ -1,8 +1,8 @@
 import { getEarlierDate, getLaterDate } from "../dates/dateRanges";
 import type { DateRange, LocalDate } from "../dates/localDate";
 import { deriveId } from "../records/deriveId";
-import type { ClassSlot, Subject, Term } from "../timetable/timetableRecords";
-import { getPatternRange, type SlotPattern } from "./slotPattern";
+import type { ClassSlot, SlotPattern, Subject, Term } from "../timetable/timetableRecords";
+import { getPatternRange } from "./slotPattern";
 
 /** The part of the student's timetable that an import merges into. */
 export interface ImportTarget {

@@ -1,17 +1,8 @@
-import type { z } from "zod";
 import { groupBy } from "../collections/groupBy";
 import type { DateRange, LocalDate } from "../dates/localDate";
 import { hasTimeOverlap } from "../timetable/classTime";
-import { listSlotDates } from "../timetable/expandClassSlots";
-import { classSlotSchema, type ClassSlot } from "../timetable/timetableRecords";
-
-/** A slot that does not belong to a timetable yet. */
-export const slotPatternSchema = classSlotSchema.omit({
-  id: true,
-  seriesId: true,
-  subjectId: true,
-});
-export type SlotPattern = z.infer<typeof slotPatternSchema>;
+import { listAllSlotDates } from "../timetable/recurrence";
+import type { ClassSlot, SlotPattern } from "../timetable/timetableRecords";
 
 export interface Meeting extends Pick<SlotPattern, "start" | "end" | "room"> {
   date: LocalDate;
@@ -32,9 +23,8 @@ export function createSlots(
 
 export function listMeetings(patterns: readonly SlotPattern[]): Meeting[] {
   return patterns.flatMap((pattern) => {
-    const { start, end, room, termStart, termEnd } = pattern;
-    const dates = listSlotDates(pattern, { startDate: termStart, endDate: termEnd });
-    return dates.map((date) => ({ date, start, end, room }));
+    const { start, end, room } = pattern;
+    return listAllSlotDates(pattern).map((date) => ({ date, start, end, room }));
   });
 }
 

@@ -1,6 +1,6 @@
+import { normalizeNumerals } from "../text/normalizeNumerals";
 import { getDecimalCount } from "./currencies";
 import { getLocaleSeparators } from "./getLocaleSeparators";
-import { normalizeNumerals } from "./normalizeNumerals";
 
 // Constructing a NumberFormat is slow on Hermes, so each is created once.
 const currencyFormats = new Map<string, Intl.NumberFormat>();

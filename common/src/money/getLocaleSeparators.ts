@@ -1,4 +1,4 @@
-import { normalizeNumerals } from "./normalizeNumerals";
+import { normalizeNumerals } from "../text/normalizeNumerals";
 
 const ARABIC_DECIMAL_SEPARATOR = "٫";
 const ARABIC_GROUP_SEPARATOR = "٬";

@@ -1,7 +1,7 @@
+import { normalizeNumerals } from "../text/normalizeNumerals";
 import { MAX_AMOUNT } from "./amount";
 import { getDecimalCount } from "./currencies";
 import { isAnyCurrencyMarker, isCurrencyMarker } from "./currencyMarkers";
-import { normalizeNumerals } from "./normalizeNumerals";
 import { splitDecimalNumber } from "./splitDecimalNumber";
 
 export type AmountErrorCode =

@@ -1,8 +1,8 @@
 import { getMatchKey } from "../imports/importedSubject";
 import type { ImportTarget } from "../imports/importTarget";
-import { createOverlapCheck, listMeetings, type SlotPattern } from "../imports/slotPattern";
+import { createOverlapCheck, listMeetings } from "../imports/slotPattern";
 import { deriveId } from "../records/deriveId";
-import type { Subject } from "../timetable/timetableRecords";
+import type { SlotPattern, Subject } from "../timetable/timetableRecords";
 import type { SharedSubject } from "./sharedTimetable";
 
 export interface MatchedSeries {

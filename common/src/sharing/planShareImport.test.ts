@@ -1,7 +1,7 @@
 import { buildSlot, buildSubject, buildTerm } from "../../../dev/fixtures/buildRecords";
-import { hasChanges } from "../imports/importChanges";
 import { createImportedTerm, type ImportTarget } from "../imports/importTarget";
 import { listMeetings } from "../imports/slotPattern";
+import { hasChanges } from "../records/diffRecords";
 import type { RecordChanges } from "../records/syncedCollections";
 import { matchSharedSubjects } from "./matchSharedSubjects";
 import { planShareImport } from "./planShareImport";

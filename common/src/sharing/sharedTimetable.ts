@@ -1,18 +1,20 @@
 import { z } from "zod";
 import { groupBy } from "../collections/groupBy";
 import { countDaysBetween } from "../dates/localDate";
-import { listMeetings, slotPatternSchema, type SlotPattern } from "../imports/slotPattern";
+import { listMeetings } from "../imports/slotPattern";
 import {
+  slotPatternSchema,
   subjectSchema,
   termSchema,
   type ClassSlot,
+  type SlotPattern,
   type Subject,
   type Term,
 } from "../timetable/timetableRecords";
 
 export const SHARE_FORMAT_VERSION = 1;
 export const SHARE_LIFETIME_DAYS = 7;
-export const MAX_SHARED_SUBJECT_COUNT = 200;
+const MAX_SHARED_SUBJECT_COUNT = 200;
 const MAX_SHARED_SLOT_COUNT = 2000;
 const MAX_SLOT_DAYS = 10 * 366;
 

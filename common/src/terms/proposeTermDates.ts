@@ -4,9 +4,9 @@ import {
   type DateRange,
   type LocalDate,
 } from "../dates/localDate";
+import { MONDAY } from "../dates/weekdays";
 
 const DEFAULT_TERM_WEEK_COUNT = 16;
-const MONDAY = 1;
 
 /** Returns a term of typical length that starts on the Monday on or before `today`. */
 export function proposeTermDates(today: LocalDate): DateRange {

@@ -1,4 +1,6 @@
+import { groupBy } from "../collections/groupBy";
 import { fromMinuteOfDay, toMinuteOfDay } from "../dates/localDate";
+import { isSameName } from "../text/normalizeName";
 import { hasTimeOverlap, type ClassDetails, type TimeRange } from "./classTime";
 import type { Subject } from "./timetableRecords";
 
@@ -12,14 +14,8 @@ export const DEFAULT_CLASS_DETAILS: ClassDetails = {
   attendanceWeight: 1,
 };
 
-/** Ignores case, repeated spaces and Unicode composition. */
-export function normalizeSubjectName(name: string): string {
-  return name.normalize("NFKC").trim().replace(/\s+/g, " ").toLowerCase();
-}
-
 export function findSubjectByName(subjects: readonly Subject[], name: string): Subject | undefined {
-  const normalizedName = normalizeSubjectName(name);
-  return subjects.find((subject) => normalizeSubjectName(subject.name) === normalizedName);
+  return subjects.find((subject) => isSameName(subject.name, name));
 }
 
 /** Lists the distinct time ranges in chronological order. */
@@ -77,7 +73,6 @@ export function suggestNextTimeRange(
 }
 
 function sortByFrequency<Value>(values: Value[]): Value[] {
-  const counts = new Map<Value, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return [...counts].sort(([, left], [, right]) => right - left).map(([value]) => value);
+  const groups = [...groupBy(values, (value) => value).values()];
+  return groups.sort((left, right) => right.length - left.length).map(([value]) => value);
 }

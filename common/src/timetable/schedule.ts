@@ -1,9 +1,10 @@
 import { getMarkId, type AttendanceMark } from "../attendance/attendanceMark";
 import type { DateRange, LocalDate } from "../dates/localDate";
+import { diffRecords } from "../records/diffRecords";
 import type { RecordChanges } from "../records/syncedCollections";
 import type { ClassSlot, Holiday } from "./timetableRecords";
 
-/** The input and result of every timetable edit. An unchanged record keeps its identity. */
+/** The input and result of every timetable edit. */
 export interface Schedule {
   slots: readonly ClassSlot[];
   marks: readonly AttendanceMark[];
@@ -40,18 +41,6 @@ export function createEdit(
       attendanceMarks: diffRecords(previous.marks, next.marks),
     },
     clearedMarkCount: previous.marks.length - next.marks.length,
-  };
-}
-
-function diffRecords<Item extends { id: string }>(
-  previous: readonly Item[],
-  next: readonly Item[],
-) {
-  const previousRecords = new Set(previous);
-  const nextIds = new Set(next.map((record) => record.id));
-  return {
-    save: next.filter((record) => !previousRecords.has(record)),
-    removeIds: previous.map((record) => record.id).filter((id) => !nextIds.has(id)),
   };
 }
 

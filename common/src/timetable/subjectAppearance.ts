@@ -1,6 +1,6 @@
 import { SUBJECT_COLOR_COUNT, type Subject } from "./timetableRecords";
 
-export const DEFAULT_SUBJECT_ICON = "book-open-variant";
+const DEFAULT_SUBJECT_ICON = "book-open-variant";
 
 /** The first matching pattern suggests a subject's icon. */
 const ICON_PATTERNS = [

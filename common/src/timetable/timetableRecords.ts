@@ -60,7 +60,14 @@ export const classSlotSchema = z.object({
   attendanceWeight: attendanceWeightSchema,
 });
 export type ClassSlot = z.infer<typeof classSlotSchema>;
-export type SlotPattern = Omit<ClassSlot, "id" | "seriesId" | "subjectId">;
+
+/** A slot that does not belong to a timetable yet. */
+export const slotPatternSchema = classSlotSchema.omit({
+  id: true,
+  seriesId: true,
+  subjectId: true,
+});
+export type SlotPattern = z.infer<typeof slotPatternSchema>;
 
 /** One day without classes. Its id is its date. */
 export const holidaySchema = z.object({

@@ -6,6 +6,7 @@ import {
   type DateRange,
   type LocalDate,
 } from "../dates/localDate";
+import { isWeekend } from "../dates/weekdays";
 import { expandClassSlots, type ClassOccurrence } from "./expandClassSlots";
 import type { ClassSlot, Holiday } from "./timetableRecords";
 
@@ -14,7 +15,6 @@ const DEFAULT_START_HOUR = 9;
 const MIN_HOUR_COUNT = 8;
 /** A shorter class is drawn at this length, so that its name fits. */
 const MIN_BLOCK_MINUTES = 30;
-const WEEKEND_DAYS = [0, 6];
 
 /** Overlapping classes share their day's width as `laneCount` equal lanes. */
 export interface BlockLayout {
@@ -52,7 +52,7 @@ export function layOutWeek(
       holiday: holidays.find((holiday) => holiday.date === date),
       blocks: layOutDay(occurrences.filter((occurrence) => occurrence.date === date)),
     }))
-    .filter(({ date, blocks }) => blocks.length > 0 || !WEEKEND_DAYS.includes(getWeekday(date)));
+    .filter(({ date, blocks }) => blocks.length > 0 || !isWeekend(getWeekday(date)));
 
   const visibleRange = {
     startDate: days[0]?.date ?? range.startDate,

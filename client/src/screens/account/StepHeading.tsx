@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Text } from "../../components/text/Text";
 
-export interface StepHeadingProps {
+interface StepHeadingProps {
   title: string;
   message: string;
 }

@@ -1,3 +1,4 @@
+import { normalizeNumerals } from "@quadmate/common/text/normalizeNumerals";
 import { MAX_INITIAL_COUNT, type Subject } from "@quadmate/common/timetable/timetableRecords";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -13,6 +14,7 @@ type InitialCounts = Pick<Subject, "initialAttendedCount" | "initialSkippedCount
 /** An empty field counts as 0. */
 const countSchema = z
   .string()
+  .overwrite(normalizeNumerals)
   .trim()
   .refine((text) => /^\d*$/.test(text) && Number(text) <= MAX_INITIAL_COUNT, {
     error: () => i18n.t("attendance:initialCounts.notWholeNumber", { limit: MAX_INITIAL_COUNT }),

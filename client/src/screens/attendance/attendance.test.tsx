@@ -105,6 +105,27 @@ describe("Subject detail", () => {
     expect(await screen.findByText("You need to attend 4 more")).toBeOnTheScreen();
   });
 
+  it("reads initial counts from an Arabic keypad", async () => {
+    await renderSemester(SUBJECT_ROUTE);
+
+    pressButton(/Earlier classes/);
+    fireEvent.changeText(screen.getByLabelText("Classes held"), "١٢");
+    pressButton("Save");
+
+    expect(await screen.findByText("6 of 12")).toBeOnTheScreen();
+  });
+
+  it("keeps typed counts when the student dismisses the sheet and keeps editing", async () => {
+    await renderSemester(SUBJECT_ROUTE);
+    pressButton(/Earlier classes/);
+    fireEvent.changeText(screen.getByLabelText("Classes held"), "12");
+
+    fireEvent(screen.getByLabelText("Classes held"), "accessibilityEscape");
+    pressButton("Keep editing");
+
+    expect(screen.getByLabelText("Classes held")).toHaveDisplayValue("12");
+  });
+
   it("applies a new target", async () => {
     await renderSemester(SUBJECT_ROUTE);
 

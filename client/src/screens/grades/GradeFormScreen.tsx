@@ -1,4 +1,4 @@
-import { isSameName } from "@quadmate/common/grades/gradeTerms";
+import { isSameName } from "@quadmate/common/text/normalizeName";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -127,9 +127,9 @@ export function GradeFormScreen({ route }: ScreenProps<"GradeForm">) {
 
 function useUngradedSubjectNames(): string[] {
   const grades = useRecords("courseGrades");
-  const gradedNames = new Set(grades.map((grade) => grade.name));
+
   const subjectNames = new Set(useTimetable().subjects.map((subject) => subject.name));
-  return [...subjectNames].filter((name) => !gradedNames.has(name));
+  return [...subjectNames].filter((name) => !grades.some((grade) => isSameName(grade.name, name)));
 }
 
 interface SuggestionsProps {

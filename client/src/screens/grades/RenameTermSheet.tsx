@@ -1,6 +1,7 @@
 import { courseGradeSchema } from "@quadmate/common/grades/courseGrade";
 import { renameTerm } from "@quadmate/common/grades/editGrades";
-import { isSameName, type GradeTerm } from "@quadmate/common/grades/gradeTerms";
+import type { GradeTerm } from "@quadmate/common/grades/gradeTerms";
+import { isSameName } from "@quadmate/common/text/normalizeName";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Button } from "../../components/buttons/Button";

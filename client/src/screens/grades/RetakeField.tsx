@@ -1,5 +1,6 @@
-import { groupGradesByTerm, isSameName } from "@quadmate/common/grades/gradeTerms";
+import { groupGradesByTerm } from "@quadmate/common/grades/gradeTerms";
 import { listReplaceableGrades } from "@quadmate/common/grades/retakes";
+import { isSameName } from "@quadmate/common/text/normalizeName";
 import { useMemo } from "react";
 import { useController, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";

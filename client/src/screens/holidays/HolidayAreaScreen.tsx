@@ -1,6 +1,6 @@
+import { matchesAreaName, searchCountries } from "@quadmate/common/colleges/countries";
 import { HOLIDAY_AREA_SETTING } from "@quadmate/common/holidays/holidayAreaSetting";
 import type { HolidayArea } from "@quadmate/common/holidays/publicHolidays";
-import { foldText } from "@quadmate/common/text/foldText";
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -46,8 +46,11 @@ function AreaList({
 }) {
   const { t } = useTranslation("holidays");
   const [query, setQuery] = useState("");
-  const normalizedQuery = foldText(query).trim();
-  const matches = areas.filter(({ name }) => foldText(name).includes(normalizedQuery));
+  // Also finds a country by another name, such as "UK".
+  const countryCodes = searchCountries(query);
+  const matches = areas.filter(
+    ({ code, name }) => countryCodes.includes(code) || matchesAreaName(name, query),
+  );
 
   return (
     <>

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { FloatingButton } from "../../components/buttons/FloatingButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
+import { ListSkeleton } from "../../components/feedback/Skeleton";
 import { IconTile } from "../../components/icons/IconTile";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
@@ -12,6 +13,7 @@ import { ListCard } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
 import { joinDetails } from "../../components/text/joinDetails";
 import { useFormatDateRange } from "../../hooks/useFormatDateRange";
+import { useIsFirstPullPending } from "../../hooks/useIsFirstPullPending";
 import { useToday } from "../../hooks/useNow";
 import { useRecords } from "../../hooks/useRecords";
 import { useTheme } from "../../providers/ThemeProvider";
@@ -21,6 +23,7 @@ export function HolidaysScreen({ navigation }: ScreenProps<"Holidays">) {
   const { t } = useTranslation("holidays");
   const today = useToday();
   const periods = groupHolidays(useRecords("holidays"));
+  const isLoading = useIsFirstPullPending("holidays");
   const openImport = () => navigation.navigate("HolidayImport");
   const openForm = () => navigation.navigate("HolidayForm");
 
@@ -28,10 +31,14 @@ export function HolidaysScreen({ navigation }: ScreenProps<"Holidays">) {
     return (
       <Screen title={t("list.title")}>
         <ScrollContent>
-          <EmptyState icon="beach" title={t("list.emptyTitle")} message={t("list.emptyMessage")}>
-            <Button icon="earth" label={t("list.import")} onPress={openImport} />
-            <Button variant="secondary" label={t("list.addOwn")} onPress={openForm} />
-          </EmptyState>
+          {isLoading ? (
+            <ListSkeleton />
+          ) : (
+            <EmptyState icon="beach" title={t("list.emptyTitle")} message={t("list.emptyMessage")}>
+              <Button icon="earth" label={t("list.import")} onPress={openImport} />
+              <Button variant="secondary" label={t("list.addOwn")} onPress={openForm} />
+            </EmptyState>
+          )}
         </ScrollContent>
       </Screen>
     );

@@ -1,9 +1,6 @@
 import { getNextWeekdayDate } from "@quadmate/common/dates/localDate";
-import {
-  getPatternRange,
-  listMeetings,
-  type SlotPattern,
-} from "@quadmate/common/imports/slotPattern";
+import { getPatternRange, listMeetings } from "@quadmate/common/imports/slotPattern";
+import type { SlotPattern } from "@quadmate/common/timetable/timetableRecords";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge } from "../../components/feedback/Badge";

@@ -1,4 +1,4 @@
-import { hasChanges } from "@quadmate/common/imports/importChanges";
+import { hasChanges } from "@quadmate/common/records/diffRecords";
 import type { SharedTimetable } from "@quadmate/common/sharing/sharedTimetable";
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";

@@ -1,23 +1,24 @@
-import { getNextWeekdayDate, toMinuteOfDay } from "@quadmate/common/dates/localDate";
-import type { SlotPattern } from "@quadmate/common/imports/slotPattern";
+import { toMinuteOfDay } from "@quadmate/common/dates/localDate";
+import { isWeekend, listWeekdays } from "@quadmate/common/dates/weekdays";
+import type { SlotPattern } from "@quadmate/common/timetable/timetableRecords";
 import { View } from "react-native";
 import { Text } from "../../components/text/Text";
+import { useFormatWeekday } from "../../hooks/useFormatWeekday";
 import { useLocale } from "../../providers/LocaleProvider";
-import { REFERENCE_DATE } from "../../services/locale/createDateFormatter";
 import { createPalette } from "../../theme/theme";
 
 export type ColoredPattern = SlotPattern & { colorIndex: number };
 
 const COLUMN_HEIGHT = 84;
 const BLOCK_GAP = 2;
-const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
 const MIN_VISIBLE_MINUTES = { start: 9 * 60, end: 16 * 60 };
 /** The hero card is dark in both colour schemes. */
 const HERO_PALETTE = createPalette("dark");
 
 /** A miniature week grid of `patterns`, for a hero card. */
 export function WeekThumbnail({ patterns }: { patterns: readonly ColoredPattern[] }) {
-  const { firstWeekday, formatDate } = useLocale();
+  const { firstWeekday } = useLocale();
+  const formatWeekday = useFormatWeekday();
   const blocksByTime = new Map(
     patterns.map((pattern) => [`${pattern.weekday} ${pattern.start}`, pattern]),
   );
@@ -33,37 +34,36 @@ export function WeekThumbnail({ patterns }: { patterns: readonly ColoredPattern[
   const getOffset = (time: string) =>
     ((toMinuteOfDay(time) - startMinute) / (endMinute - startMinute)) * COLUMN_HEIGHT;
 
-  const visibleWeekdays = new Set([...WORKING_WEEKDAYS, ...blocks.map(({ weekday }) => weekday)]);
-  const weekdays = Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
+  const weekdays = listWeekdays(firstWeekday).filter(
+    (weekday) => !isWeekend(weekday) || blocks.some((block) => block.weekday === weekday),
+  );
 
   return (
     <View aria-hidden className="flex-row gap-1.5">
-      {weekdays
-        .filter((weekday) => visibleWeekdays.has(weekday))
-        .map((weekday) => (
-          <View key={weekday} className="flex-1 gap-1">
-            <View className="rounded-lg bg-white/10 p-1">
-              <View style={{ height: COLUMN_HEIGHT - BLOCK_GAP }}>
-                {blocks
-                  .filter((block) => block.weekday === weekday)
-                  .map(({ start, end, colorIndex }) => (
-                    <View
-                      key={start}
-                      className="absolute w-full rounded"
-                      style={{
-                        top: getOffset(start),
-                        height: Math.max(BLOCK_GAP, getOffset(end) - getOffset(start) - BLOCK_GAP),
-                        backgroundColor: HERO_PALETTE.getSubjectColors(colorIndex).strong,
-                      }}
-                    />
-                  ))}
-              </View>
+      {weekdays.map((weekday) => (
+        <View key={weekday} className="flex-1 gap-1">
+          <View className="rounded-lg bg-white/10 p-1">
+            <View style={{ height: COLUMN_HEIGHT - BLOCK_GAP }}>
+              {blocks
+                .filter((block) => block.weekday === weekday)
+                .map(({ start, end, colorIndex }) => (
+                  <View
+                    key={start}
+                    className="absolute w-full rounded"
+                    style={{
+                      top: getOffset(start),
+                      height: Math.max(BLOCK_GAP, getOffset(end) - getOffset(start) - BLOCK_GAP),
+                      backgroundColor: HERO_PALETTE.getSubjectColors(colorIndex).strong,
+                    }}
+                  />
+                ))}
             </View>
-            <Text variant="caption" color="on-hero-muted" numberOfLines={1} className="text-center">
-              {formatDate(getNextWeekdayDate(REFERENCE_DATE, weekday), "shortWeekday")}
-            </Text>
           </View>
-        ))}
+          <Text variant="caption" color="on-hero-muted" numberOfLines={1} className="text-center">
+            {formatWeekday(weekday, "shortWeekday")}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { hasChanges } from "@quadmate/common/imports/importChanges";
+import { hasChanges } from "@quadmate/common/records/diffRecords";
 import type { RecordChanges } from "@quadmate/common/records/syncedCollections";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";

@@ -2,12 +2,14 @@ import { findActiveTerm } from "@quadmate/common/timetable/findActiveTerm";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
+import { ListSkeleton } from "../../components/feedback/Skeleton";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { ListCard } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
 import { Text } from "../../components/text/Text";
 import { useFormatDateRange } from "../../hooks/useFormatDateRange";
+import { useIsFirstPullPending } from "../../hooks/useIsFirstPullPending";
 import { useRecords } from "../../hooks/useRecords";
 import type { ScreenProps } from "../../routes/routeParams";
 import { CurrentTermCard } from "./CurrentTermCard";
@@ -16,11 +18,21 @@ export function TermsScreen({ navigation }: ScreenProps<"Terms">) {
   const { t } = useTranslation("timetable");
   const formatDateRange = useFormatDateRange();
   const terms = useRecords("terms");
+  const isLoading = useIsFirstPullPending("terms");
   const currentTerm = findActiveTerm(terms);
   const pastTerms = terms
     .filter((term) => term !== currentTerm)
     .sort((left, right) => right.startDate.localeCompare(left.startDate));
 
+  if (isLoading && terms.length === 0) {
+    return (
+      <Screen title={t("terms.title")}>
+        <ScrollContent>
+          <ListSkeleton rowCount={2} />
+        </ScrollContent>
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t("terms.title")}

@@ -7,7 +7,6 @@ import { View } from "react-native";
 import { z } from "zod";
 import { Button } from "../../components/buttons/Button";
 import { Chip } from "../../components/buttons/Chip";
-import { DateField } from "../../components/inputs/DateTimeFields";
 import { Field } from "../../components/inputs/Field";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
@@ -18,6 +17,7 @@ import { useTerm } from "../../hooks/useTerm";
 import { useTimetable } from "../../hooks/useTimetable";
 import { useLocale } from "../../providers/LocaleProvider";
 import type { ScreenProps } from "../../routes/routeParams";
+import { ClassDateField } from "./fields/ClassDateField";
 import { ClassDetailsFields } from "./fields/ClassDetailsFields";
 import { classDetailsSchema, createClassDateSchema } from "./fields/classFormSchemas";
 import { useSaveClasses } from "./useSaveClasses";
@@ -80,14 +80,7 @@ export function ExtraClassScreen({ route: { params } }: ScreenProps<"ExtraClass"
             ))}
           </View>
         </Field>
-        <DateField
-          control={form.control}
-          name="date"
-          label={t("fields.date")}
-          dateStyle="long"
-          minimumDate={term.startDate}
-          maximumDate={term.endDate}
-        />
+        <ClassDateField control={form.control} name="date" term={term} />
         <FormProvider {...form}>
           <ClassDetailsFields otherClasses={slots} />
         </FormProvider>

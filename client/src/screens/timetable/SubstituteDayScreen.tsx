@@ -1,5 +1,6 @@
 import { clampDate } from "@quadmate/common/dates/dateRanges";
 import { getNextWeekdayDate } from "@quadmate/common/dates/localDate";
+import { MONDAY, SATURDAY } from "@quadmate/common/dates/weekdays";
 import { getDateInSameWeek } from "@quadmate/common/timetable/recurrence";
 import { createEdit } from "@quadmate/common/timetable/schedule";
 import { listRegularSlots, substituteDay } from "@quadmate/common/timetable/substituteDay";
@@ -9,7 +10,6 @@ import { z } from "zod";
 import { Button } from "../../components/buttons/Button";
 import { Banner } from "../../components/feedback/Banner";
 import { SubjectIcon } from "../../components/icons/SubjectIcon";
-import { DateField } from "../../components/inputs/DateTimeFields";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { ListCard } from "../../components/lists/ListCard";
@@ -23,11 +23,9 @@ import { useTerm } from "../../hooks/useTerm";
 import { useTimetable } from "../../hooks/useTimetable";
 import { useLocale } from "../../providers/LocaleProvider";
 import type { ScreenProps } from "../../routes/routeParams";
+import { ClassDateField } from "./fields/ClassDateField";
 import { createClassDateSchema } from "./fields/classFormSchemas";
 import { WeekdayPicker } from "./fields/WeekdayPicker";
-
-const MONDAY = 1;
-const SATURDAY = 6;
 
 export function SubstituteDayScreen({ route }: ScreenProps<"SubstituteDay">) {
   const { t } = useTranslation(["timetable", "common"]);
@@ -84,14 +82,7 @@ export function SubstituteDayScreen({ route }: ScreenProps<"SubstituteDay">) {
       }
     >
       <ScrollContent>
-        <DateField
-          control={control}
-          name="date"
-          label={t("fields.date")}
-          dateStyle="long"
-          minimumDate={term.startDate}
-          maximumDate={term.endDate}
-        />
+        <ClassDateField control={control} name="date" term={term} />
         <WeekdayPicker
           label={t("substituteDay.source")}
           weekdays={[weekday]}

@@ -2,12 +2,12 @@ import { getClassDetails } from "@quadmate/common/timetable/classTime";
 import { editOccurrence } from "@quadmate/common/timetable/editOccurrence";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { DateField } from "../../../components/inputs/DateTimeFields";
 import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { useTerm } from "../../../hooks/useTerm";
 import { useTimetable } from "../../../hooks/useTimetable";
 import { useLocale } from "../../../providers/LocaleProvider";
+import { ClassDateField } from "../fields/ClassDateField";
 import { ClassDetailsFields } from "../fields/ClassDetailsFields";
 import { classDetailsSchema, createClassDateSchema } from "../fields/classFormSchemas";
 import { useSaveClasses } from "../useSaveClasses";
@@ -45,14 +45,7 @@ export function OccurrenceForm({ occurrence, subject }: ClassFormProps) {
       scopeLabel={t("classForm.scope.occurrence", { date: formatDate(date) })}
       onSubmit={form.formState.isDirty ? submitForm : leaveForm}
     >
-      <DateField
-        control={form.control}
-        name="date"
-        label={t("fields.date")}
-        dateStyle="long"
-        minimumDate={term.startDate}
-        maximumDate={term.endDate}
-      />
+      <ClassDateField control={form.control} name="date" term={term} />
       <FormProvider {...form}>
         <ClassDetailsFields otherClasses={slots} />
       </FormProvider>

@@ -1,9 +1,10 @@
+import { listWeekdays } from "@quadmate/common/dates/weekdays";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Field } from "../../../components/inputs/Field";
 import { Text } from "../../../components/text/Text";
+import { useFormatWeekday } from "../../../hooks/useFormatWeekday";
 import { useLocale } from "../../../providers/LocaleProvider";
-import { useFormatWeekday } from "../useFormatWeekday";
 
 interface WeekdayPickerProps {
   weekdays: number[];
@@ -23,7 +24,6 @@ export function WeekdayPicker({
   const { t } = useTranslation("timetable");
   const { firstWeekday } = useLocale();
   const formatWeekday = useFormatWeekday();
-  const options = Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
 
   function toggleWeekday(weekday: number): number[] {
     return weekdays.includes(weekday)
@@ -34,7 +34,7 @@ export function WeekdayPicker({
   return (
     <Field label={label ?? t(allowsMultiple ? "fields.days" : "fields.day")} error={error}>
       <View className="-mx-0.5 flex-row">
-        {options.map((weekday) => {
+        {listWeekdays(firstWeekday).map((weekday) => {
           const isSelected = weekdays.includes(weekday);
           return (
             <Pressable

@@ -1,4 +1,5 @@
-import { listUsedRooms, normalizeSubjectName } from "@quadmate/common/timetable/entrySuggestions";
+import { normalizeName } from "@quadmate/common/text/normalizeName";
+import { listUsedRooms } from "@quadmate/common/timetable/entrySuggestions";
 import type { Subject } from "@quadmate/common/timetable/timetableRecords";
 import { useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
@@ -23,10 +24,10 @@ export function SubjectNameField({ subjects, namedSubject, appearance }: Subject
   const { t } = useTranslation("timetable");
   const { records } = useSession();
   const { control, getValues, setValue } = useFormContext<SubjectFormValues>();
-  const query = normalizeSubjectName(useWatch({ control, name: "name" }));
+  const query = normalizeName(useWatch({ control, name: "name" }));
   const [isAppearanceOpen, setIsAppearanceOpen] = useState(false);
   const suggestions = subjects
-    .filter(({ name }) => namedSubject !== undefined || normalizeSubjectName(name).includes(query))
+    .filter(({ name }) => namedSubject !== undefined || normalizeName(name).includes(query))
     .sort((left, right) => left.name.localeCompare(right.name));
 
   function getUsualRoom(subject: Subject | undefined): string | null {

@@ -6,10 +6,10 @@ import { IconButton } from "../../../components/buttons/IconButton";
 import { ListRow } from "../../../components/lists/ListRow";
 import { joinDetails } from "../../../components/text/joinDetails";
 import { Text } from "../../../components/text/Text";
+import { useFormatWeekday } from "../../../hooks/useFormatWeekday";
 import { useLocale } from "../../../providers/LocaleProvider";
 import { useTheme } from "../../../providers/ThemeProvider";
 import { useDescribeRecurrence } from "../useDescribeRecurrence";
-import { useFormatWeekday } from "../useFormatWeekday";
 
 interface TimeRowProps {
   time: ClassTime;

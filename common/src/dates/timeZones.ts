@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from "../dates/durations";
+import { DAY_MS, MINUTE_MS } from "./durations";
 
 /** A clock reading, as the milliseconds since the epoch at which a UTC clock shows it. */
 export type WallTime = number;

@@ -1,10 +1,10 @@
-import type { RecordChanges } from "../records/syncedCollections";
+import type { RecordChanges } from "./syncedCollections";
 
 function serializeRecord(record: object): string {
   return JSON.stringify(record, Object.keys(record).sort());
 }
 
-/** Keeps a repeated import from writing, and syncing, what is already stored. */
+/** Keeps an edit or a repeated import from writing, and syncing, what is already stored. */
 export function omitUnchanged<Item extends { id: string }>(
   records: readonly Item[],
   storedRecords: readonly Item[],
@@ -17,7 +17,7 @@ export function omitUnchanged<Item extends { id: string }>(
 }
 
 /** Returns the changes that turn `storedRecords` into `records`. */
-export function planReplacement<Item extends { id: string }>(
+export function diffRecords<Item extends { id: string }>(
   storedRecords: readonly Item[],
   records: readonly Item[],
 ) {
