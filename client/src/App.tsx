@@ -7,6 +7,7 @@ import { AccountProvider } from "./providers/AccountProvider";
 import { AppProviders } from "./providers/AppProviders";
 import { RootNavigator } from "./routes/RootNavigator";
 import { AccountController } from "./services/session/AccountController";
+import { recordUncaughtErrors } from "./services/support/crashLog";
 import { FONT_ASSETS } from "./theme/theme";
 
 void SplashScreen.preventAutoHideAsync();
@@ -15,6 +16,8 @@ export function App({ services }: { services: AppServices }) {
   const [accountController] = useState(() => new AccountController(services));
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => recordUncaughtErrors(services), [services]);
 
   useEffect(() => {
     accountController.start();

@@ -1,4 +1,5 @@
 import { findUser } from "../../server/src/users/userDocuments";
+import { seedBugReports } from "./seedBugReports";
 import { seedChats } from "./seedChats";
 import { seedGrades } from "./seedGrades";
 import { seedMoney } from "./seedMoney";
@@ -22,4 +23,5 @@ export async function seedCampus(now: number): Promise<void> {
   await seedChats(context);
   await seedPosts(context);
   await seedReports(context);
+  await seedBugReports(context);
 }

@@ -3,6 +3,7 @@ import { DataRightsEffects } from "../screens/dataRights/DataRightsEffects";
 import { MediaEffects } from "../screens/media/MediaEffects";
 import { NotificationEffects } from "../screens/notifications/NotificationEffects";
 import { PeopleEffects } from "../screens/people/PeopleEffects";
+import { SupportEffects } from "../screens/support/SupportEffects";
 import { accountRoutes } from "./accountRoutes";
 import { attendanceRoutes } from "./attendanceRoutes";
 import { campusRoutes } from "./campusRoutes";
@@ -43,6 +44,7 @@ export function SignedInNavigator() {
       <MediaEffects />
       <PeopleEffects />
       <DataRightsEffects />
+      <SupportEffects />
     </>
   );
 }

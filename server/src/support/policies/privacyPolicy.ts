@@ -114,7 +114,7 @@ const RETENTION_PERIODS: [subject: string, period: string][] = [
   ["Timetable codes", `${SHARE_LIFETIME_DAYS} days`],
   ["Data downloads", formatDays(EXPORT_LIFETIME_MS)],
   ["View-once photos", `Once all have opened them, or ${formatDays(VIEW_ONCE_LIFETIME_MS)}`],
-  ["Paired computers", `${PAIRING_LIFETIME_DAYS} days`],
+  ["Paired computers", `Up to ${PAIRING_LIFETIME_DAYS} days`],
   [
     "Chats that everyone has left",
     `${formatDays(EMPTY_CONVERSATION_RETENTION_MS)} after the last message`,
