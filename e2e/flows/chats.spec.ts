@@ -14,7 +14,14 @@ import { getDownloadStatus } from "../../server/test/mediaClients";
 import { signInClient } from "../../server/test/testClients";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
-import { getBubbles, getChatRow, openChat, openMessageMenu, sendText } from "../support/chats";
+import {
+  getBubbles,
+  getChatRow,
+  getStatusIcon,
+  openChat,
+  openMessageMenu,
+  sendText,
+} from "../support/chats";
 import { expect, test } from "../support/fixtures";
 import { choosePhotoFile } from "../support/media";
 
@@ -58,10 +65,6 @@ async function holdQueries(page: Page): Promise<() => void> {
 async function listStoredMessages(conversationId: string) {
   const { docs } = await getMessageCollection(conversationId).orderBy("createdAt").get();
   return docs.map(parseMessage);
-}
-
-function getStatusIcon(page: Page, text: string, status: string) {
-  return getBubbles(page, text).getByRole("img", { name: status, exact: true });
 }
 
 async function sendPhoto(page: Page, menuItem: string | RegExp): Promise<void> {
