@@ -3,9 +3,9 @@ import type { LocalDate } from "../dates/localDate";
 import type { ImportTarget } from "../imports/importTarget";
 import type { CollectionName, SyncedRecord } from "../records/syncedCollections";
 import type { Task } from "../tasks/task";
-import type { Holiday } from "../timetable/timetableRecords";
+import type { Holiday, Subject } from "../timetable/timetableRecords";
 import type { EntryKind } from "./classifyOccurrence";
-import type { CalendarContents, CalendarEntry } from "./groupOccurrences";
+import type { CalendarContents, CalendarEntry, ClassGroup } from "./groupOccurrences";
 
 /** The stored records that a calendar import reads. */
 export interface CalendarTarget extends ImportTarget {
@@ -25,6 +25,12 @@ export interface CalendarSelection {
   subjectNames: ReadonlyMap<string, string>;
   /** Replaces the classified kinds, by entry id. */
   entryKinds: ReadonlyMap<string, EntryKind>;
+}
+
+/** A group with at least one selected series. */
+export interface ImportedGroup {
+  group: ClassGroup;
+  subject: Subject;
 }
 
 export function applyEntryKinds(

@@ -1,11 +1,11 @@
 import { groupBy } from "../collections/groupBy";
 import { DAY_MS } from "../dates/durations";
 import type { WallTime } from "../dates/timeZones";
-import { attributeErrors } from "./attributeErrors";
 import { enforceOccurrenceLimit } from "./calendarLimits";
 import { convertTime, type EventTime } from "./eventTime";
 import { expandRule } from "./expandRule";
 import type { CalendarEvent } from "./readEvent";
+import { skipInvalidEvent, type InvalidEventHandler } from "./skipInvalidEvent";
 
 export interface EventInstance {
   event: CalendarEvent;
@@ -92,17 +92,20 @@ function removeSupersededEvents(events: CalendarEvent[]): CalendarEvent[] {
 }
 
 /** Expands rules and applies exceptions, overrides and cancellations. */
-export function expandEvents(events: CalendarEvent[]): EventInstance[] {
+export function expandEvents(
+  events: CalendarEvent[],
+  onInvalidEvent: InvalidEventHandler,
+): EventInstance[] {
   const instances: EventInstance[] = [];
   for (const relatedEvents of groupBy(events, (event) => event.uid ?? event.title).values()) {
     const currentEvents = removeSupersededEvents(relatedEvents);
     const overrides = currentEvents.filter((event) => event.recurrenceId);
     for (const event of currentEvents) {
-      attributeErrors(event.title, () => {
-        for (const instance of expandEvent(event, overrides, instances.length)) {
-          instances.push(instance);
-        }
-      });
+      const eventInstances = skipInvalidEvent(
+        () => expandEvent(event, overrides, instances.length),
+        () => onInvalidEvent(event.title),
+      );
+      for (const instance of eventInstances ?? []) instances.push(instance);
       enforceOccurrenceLimit(instances.length);
     }
   }

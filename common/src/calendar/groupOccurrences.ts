@@ -55,6 +55,11 @@ export function getGroupId(seriesId: string): string {
   return seriesId.slice(0, GROUP_ID_LENGTH);
 }
 
+/** Includes `termId`, so that the same class in two terms has separate slots. */
+export function getSlotSeriesId(series: MeetingSeries, termId: string): string {
+  return `${series.id}-${termId}`;
+}
+
 export function listPatterns(groups: readonly ClassGroup[]): SlotPattern[] {
   return groups.flatMap((group) => group.series.flatMap((series) => series.patterns));
 }
@@ -70,7 +75,7 @@ function truncateText(text: string): string {
 }
 
 /** Series start on Monday. `meetings` are sorted by date. */
-export function groupMeetings(groupId: string, meetings: readonly Meeting[]): MeetingSeries[] {
+function groupMeetings(groupId: string, meetings: readonly Meeting[]): MeetingSeries[] {
   const meetingsByKey = groupBy(
     meetings,
     ({ date, start, end }) => `${getWeekday(date) || 7}-${start}-${end}`,

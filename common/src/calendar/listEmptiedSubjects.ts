@@ -1,7 +1,6 @@
 import type { Subject } from "../timetable/timetableRecords";
-import type { CalendarTarget } from "./calendarSelection";
+import type { CalendarTarget, ImportedGroup } from "./calendarSelection";
 import { getGroupId } from "./groupOccurrences";
-import type { ImportedGroup } from "./planClasses";
 
 /** Lists the subjects that a merge leaves with no classes, marks, initial counts or tasks. */
 export function listEmptiedSubjects(

@@ -229,6 +229,26 @@ describe("events", () => {
   });
 });
 
+describe.each([
+  ["date", ["DTSTART:20270230T090000"]],
+  ["rule", ["DTSTART:20270105T090000", "RRULE:FREQ=FORTNIGHTLY"]],
+  ["line", ['DTSTART;TZID="Europe/Berlin:20270105T090000']],
+])("an event with an invalid %s", (_description, lines) => {
+  const events = [["SUMMARY:Optics", ...lines], MONDAY_CLASS];
+
+  it("leaves the other events readable", () => {
+    expect(listStarts(events)).toEqual(["01-04 09:00"]);
+  });
+
+  it("is reported by its title", () => {
+    const onInvalidEvent = jest.fn();
+
+    parseCalendar(buildCalendar(events), "Europe/Berlin", onInvalidEvent);
+
+    expect(onInvalidEvent.mock.calls).toEqual([["Optics"]]);
+  });
+});
+
 describe("refusals", () => {
   it.each([
     ["notCalendar", "<!doctype html><title>Sign in</title>"],
@@ -237,7 +257,7 @@ describe("refusals", () => {
     ["calendarTooManyOccurrences", buildCalendar([[...MONDAY_CLASS, "RRULE:FREQ=SECONDLY"]])],
     ["calendarInvalidEvent", buildCalendar([["DTSTART:20270230T090000"]])],
     ["calendarInvalidEvent", buildCalendar([[...MONDAY_CLASS, "RRULE:FREQ=FORTNIGHTLY"]])],
-    ["calendarInvalidLine", buildCalendar([['DTSTART;TZID="Europe/Berlin:20270104T090000']])],
+    ["calendarInvalidEvent", buildCalendar([['DTSTART;TZID="Europe/Berlin:20270104T090000']])],
   ])("reports %s", (reason, text) => {
     expect(getRefusalReason(text)).toBe(reason);
   });

@@ -1,27 +1,51 @@
+import { ApiError } from "../api/ApiError";
 import { createIanaZone } from "../dates/timeZones";
-import { attributeErrors } from "./attributeErrors";
 import { enforceSizeLimit } from "./calendarLimits";
 import type { CalendarOccurrence } from "./calendarOccurrence";
 import { createOccurrences } from "./createOccurrences";
 import { createZoneResolver } from "./createZoneResolver";
 import { expandEvents } from "./expandEvents";
-import { readComponents } from "./readComponents";
+import { findRawTitle, parseProperties, readComponents } from "./readComponents";
 import { readEvent } from "./readEvent";
+import { skipInvalidEvent, type InvalidEventHandler } from "./skipInvalidEvent";
 
 /**
  * Lists the occurrences of the iCalendar `text` in chronological order, in the local time of the
- * IANA zone `timeZone`. Throws an `ApiError` that names the cause if `text` cannot be read whole.
- * This module loads ical.js, so the app imports it on first use.
+ * IANA zone `timeZone`. An invalid event is left out and reported to `onInvalidEvent`. Throws an
+ * `ApiError` that names the cause if `text` as a whole cannot be used. This module loads ical.js,
+ * so the app imports it on first use.
  */
-export function parseCalendar(text: string, timeZone: string): CalendarOccurrence[] {
+export function parseCalendar(
+  text: string,
+  timeZone: string,
+  onInvalidEvent?: InvalidEventHandler,
+): CalendarOccurrence[] {
   enforceSizeLimit(text.length);
   const components = readComponents(text);
   const resolveZone = createZoneResolver(components.timeZoneDefinitions);
   const localZone = createIanaZone(timeZone);
   const zones = { resolveZone, localZone, calendarTimeZoneId: components.calendarTimeZoneId };
 
-  const events = components.events.flatMap((properties) =>
-    attributeErrors(properties.summary?.[0]?.value ?? "", () => readEvent(properties, zones) ?? []),
+  let firstInvalidTitle: string | undefined;
+  function reportInvalidEvent(title: string) {
+    firstInvalidTitle ??= title.slice(0, 80);
+    onInvalidEvent?.(title);
+  }
+
+  const events = components.events.flatMap(
+    (lines) =>
+      skipInvalidEvent(
+        () => readEvent(parseProperties(lines), zones),
+        () => reportInvalidEvent(findRawTitle(lines)),
+      ) ?? [],
   );
-  return createOccurrences(expandEvents(events), localZone);
+  const instances = expandEvents(events, reportInvalidEvent);
+  if (instances.length === 0 && firstInvalidTitle !== undefined) {
+    throw new ApiError(
+      "calendarInvalidEvent",
+      `text has no valid event; the first invalid one is "${firstInvalidTitle}"`,
+      { title: firstInvalidTitle },
+    );
+  }
+  return createOccurrences(instances, localZone);
 }

@@ -12,8 +12,14 @@ import { buildMark, buildSlot, buildSubject, buildTerm } from "../../../dev/fixt
 import { addDaysToDate, toInstant } from "../dates/localDate";
 import { createImportedTerm, resolveImportTarget } from "../imports/importTarget";
 import { hasChanges } from "../records/diffRecords";
-import { expandClassSlots } from "../timetable/expandClassSlots";
+import { toClassTime, type ClassTime } from "../timetable/classTime";
+import { editOccurrence, removeOccurrence } from "../timetable/editOccurrence";
+import { editSeries } from "../timetable/editSeries";
+import { expandClassSlots, type ClassOccurrence } from "../timetable/expandClassSlots";
 import { findActiveTerm } from "../timetable/findActiveTerm";
+import { createEdit, type Schedule } from "../timetable/schedule";
+import { removeSeries } from "../timetable/splitSeries";
+import { CONTEXT } from "../timetable/test/scheduleFixtures";
 import type { CalendarSelection, CalendarTarget } from "./calendarSelection";
 import { groupOccurrences, listPatterns, type CalendarContents } from "./groupOccurrences";
 import { parseCalendar } from "./parseCalendar";
@@ -295,6 +301,116 @@ describe("a repeated import", () => {
     const events = [buildAllDayLines("Bank holiday", "2027-03-01")];
     importEvents(events);
     records.removeRecord("holidays", "2027-03-01");
+
+    expect(hasChanges(importEvents(events))).toBe(false);
+  });
+});
+
+describe("a repeated import after edits by hand", () => {
+  const LATER_MONDAYS = [...MONDAYS, "2027-02-01"];
+
+  /** Applies `edit` to the class on 11 January. */
+  function editSecondClass(edit: (schedule: Schedule, occurrence: ClassOccurrence) => Schedule) {
+    const schedule = {
+      slots: records.listRecords("classSlots"),
+      marks: records.listRecords("attendanceMarks"),
+    };
+    records.applyChanges(createEdit(schedule, edit(schedule, listClasses()[1])).changes);
+  }
+
+  function editAllClasses(changes: Partial<ClassTime>) {
+    editSecondClass((schedule, { slot }) => {
+      const time = { ...toClassTime(slot, CONTEXT.firstWeekday), ...changes };
+      return editSeries(schedule, { slot, time, fromDate: null }, CONTEXT);
+    });
+  }
+
+  const listDates = () => listClasses().map(({ date }) => date.slice(5));
+
+  beforeEach(() => void importEvents(buildClasses(MONDAYS)));
+
+  it("does not restore a removed class", () => {
+    editSecondClass(removeOccurrence);
+
+    importEvents(buildClasses(LATER_MONDAYS));
+
+    expect(listDates()).toEqual(["01-04", "01-18", "01-25", "02-01"]);
+  });
+
+  it("does not duplicate a moved class", () => {
+    editSecondClass((schedule, occurrence) =>
+      editOccurrence(schedule, occurrence, { ...occurrence.slot, date: "2027-01-13" }, CONTEXT),
+    );
+
+    importEvents(buildClasses(MONDAYS));
+
+    expect(listDates()).toEqual(["01-04", "01-13", "01-18", "01-25"]);
+  });
+
+  it.each([{ room: "Lab 9" }, { start: "09:15" }, { weekday: 3 }, { attendanceWeight: 2 }])(
+    "keeps the edit %j",
+    (changes) => {
+      editAllClasses(changes);
+
+      importEvents(buildClasses(MONDAYS));
+
+      expect(listClasses().map(({ slot }) => slot)).toMatchObject(Array(4).fill(changes));
+    },
+  );
+
+  it("combines an edited time with the file's new room", () => {
+    editAllClasses({ start: "09:15" });
+
+    importEvents(buildClasses(MONDAYS, { room: "C01" }));
+
+    expect(listClasses()[0].slot).toMatchObject({ start: "09:15", room: "C01" });
+  });
+
+  it("removes an edited class that the file cancels", () => {
+    editAllClasses({ room: "Lab 9" });
+
+    importEvents(buildClasses(MONDAYS.slice(0, 3)));
+
+    expect(listDates()).toEqual(["01-04", "01-11", "01-18"]);
+  });
+
+  it("keeps one marked class when the file repeats the student's move", () => {
+    editAllClasses({ weekday: 3 });
+    markFirstClass();
+
+    importEvents(buildClasses(MONDAYS.map((date) => addDaysToDate(date, 2))));
+
+    expect(listDates()).toEqual(["01-06", "01-13", "01-20", "01-27"]);
+    expect(records.listRecords("attendanceMarks")).toMatchObject([{ id: listClasses()[0].id }]);
+  });
+
+  describe("with one of two series removed", () => {
+    const events = buildClasses([...MONDAYS, "2027-01-29"]);
+
+    beforeEach(() => {
+      importEvents(events);
+      editSecondClass((schedule, { slot }) => removeSeries(schedule, slot.seriesId, null));
+    });
+
+    it("leaves it out by default", () => {
+      importEvents(events);
+
+      expect(listDates()).toEqual(["01-29"]);
+    });
+
+    it("restores it when it is selected", () => {
+      importEvents(events, ({ classGroups }) => ({
+        selectedIds: new Set(classGroups[0].series.map(({ id }) => id)),
+      }));
+
+      expect(listClasses()).toHaveLength(5);
+    });
+  });
+
+  it("keeps a task's edited title", () => {
+    const events = [buildAllDayLines("Essay", "2027-02-05")];
+    importEvents(events);
+    records.saveRecord("tasks", { ...records.listRecords("tasks")[0], title: "Essay on Kant" });
 
     expect(hasChanges(importEvents(events))).toBe(false);
   });

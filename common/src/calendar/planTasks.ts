@@ -10,7 +10,7 @@ const COURSE_CODE_PATTERN = /\b[A-Z]{2,5} ?\d{3,4}\b/;
 /** A shorter name, such as "Art", occurs within unrelated words. */
 const MIN_KEYWORD_LENGTH = 5;
 
-function getDueAt({ dueDate, dueTime = END_OF_DAY }: CalendarEntry): number {
+export function getDueAt({ dueDate, dueTime = END_OF_DAY }: CalendarEntry): number {
   return Math.max(0, toInstant(dueDate, dueTime).getTime());
 }
 
@@ -47,7 +47,7 @@ export function createTaskFinder(allEntries: readonly CalendarEntry[], tasks: re
     otherTasksByTitle.get(entry.title)?.find((task) => task.dueAt === getDueAt(entry));
 }
 
-/** A stored task keeps its done flag, type and subject, and its reminder keeps its lead time. */
+/** A stored task keeps its title, done flag, type and subject, and its reminder keeps its lead time. */
 export function planTasks(
   allEntries: readonly CalendarEntry[],
   taskEntries: readonly CalendarEntry[],
@@ -63,7 +63,7 @@ export function planTasks(
     const task = findTask(entry);
     if (task) {
       const remindAt = task.remindAt === null ? null : task.remindAt + dueAt - task.dueAt;
-      return { ...task, title, dueAt, remindAt };
+      return { ...task, dueAt, remindAt };
     }
     const type = entry.kind === "exam" ? "exam" : "assignment";
     return { id, title, type, dueAt, subjectId: findSubjectId(entry), remindAt: null, done: false };

@@ -11,7 +11,8 @@ export interface CalendarProperty {
 export type EventProperties = Partial<Record<string, CalendarProperty[]>>;
 
 export interface CalendarComponents {
-  events: EventProperties[];
+  /** The content lines of each event. */
+  events: string[][];
   /** The source of each VTIMEZONE. */
   timeZoneDefinitions: string[];
   /** The value of X-WR-TIMEZONE. */
@@ -36,40 +37,47 @@ const UNQUOTED_TIME_ZONE_PATTERN = /TZID=([^";:]*:[^";:]*):(?=\d{8})/;
 const RAW_DESIGN = { ...ICAL.design.icalendar, property: {}, value: {} };
 
 function parseContentLine(line: string): ICAL.Property {
-  try {
-    return TEXT_LINE_PATTERN.test(line)
-      ? ICAL.Property.fromString(line)
-      : ICAL.Property.fromString(
-          line.replace(UNQUOTED_TIME_ZONE_PATTERN, 'TZID="$1":'),
-          RAW_DESIGN,
-        );
-  } catch (error) {
-    throw new ApiError("calendarInvalidLine", String(error), { line: line.slice(0, 80) });
-  }
+  return TEXT_LINE_PATTERN.test(line)
+    ? ICAL.Property.fromString(line)
+    : ICAL.Property.fromString(line.replace(UNQUOTED_TIME_ZONE_PATTERN, 'TZID="$1":'), RAW_DESIGN);
 }
 
-function readEvents(unfoldedText: string): EventProperties[] {
-  const events: EventProperties[] = [];
-  const openComponents: EventProperties[] = [];
+/** Throws if one of `lines` is malformed. */
+export function parseProperties(lines: readonly string[]): EventProperties {
+  const properties: EventProperties = {};
+  for (const line of lines) {
+    const property = parseContentLine(line);
+    const value = String(property.jCal[3]).trim();
+    if (value === "") continue;
+    (properties[property.name] ??= []).push({
+      value,
+      timeZoneId: property.getFirstParameter("tzid"),
+      range: property.getFirstParameter("range"),
+    });
+  }
+  return properties;
+}
+
+/** Names an event whose `lines` cannot be parsed. */
+export function findRawTitle(lines: readonly string[]): string {
+  const summary = /^SUMMARY[^:]*:(.*)/im.exec(lines.join("\n"))?.[1] ?? "";
+  return summary.replaceAll("\\", "").trim();
+}
+
+function listEventLines(unfoldedText: string): string[][] {
+  const events: string[][] = [];
+  const openComponents: string[][] = [];
 
   for (const line of unfoldedText.match(CONTENT_LINE_PATTERN) ?? []) {
     const boundary = BOUNDARY_LINE_PATTERN.exec(line);
-    const component = openComponents.at(-1);
     if (boundary?.[1]?.toUpperCase() === "BEGIN") {
-      const properties: EventProperties = {};
-      openComponents.push(properties);
-      if (boundary[2]?.toUpperCase() !== "VALARM") events.push(properties);
+      const lines: string[] = [];
+      openComponents.push(lines);
+      if (boundary[2]?.toUpperCase() !== "VALARM") events.push(lines);
     } else if (boundary) {
       openComponents.pop();
-    } else if (component) {
-      const property = parseContentLine(line);
-      const value = String(property.jCal[3]).trim();
-      if (value === "") continue;
-      (component[property.name] ??= []).push({
-        value,
-        timeZoneId: property.getFirstParameter("tzid"),
-        range: property.getFirstParameter("range"),
-      });
+    } else {
+      openComponents.at(-1)?.push(line);
     }
   }
   return events;
@@ -87,7 +95,7 @@ export function readComponents(text: string): CalendarComponents {
 
   const unfoldedText = text.replace(LINE_FOLD_PATTERN, "");
   return {
-    events: readEvents(unfoldedText),
+    events: listEventLines(unfoldedText),
     timeZoneDefinitions: unfoldedText.match(/BEGIN:VTIMEZONE[^]*?(?:END:VTIMEZONE|$)/gi) ?? [],
     calendarTimeZoneId: /X-WR-TIMEZONE[^:\n]*:(.+)/i.exec(unfoldedText)?.[1]?.trim(),
   };

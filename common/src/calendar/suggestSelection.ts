@@ -8,11 +8,13 @@ import {
 import { findImportedSubjects } from "./createSubjectDrafts";
 import {
   getClassDates,
+  getSlotSeriesId,
   listPatterns,
   type CalendarContents,
   type CalendarEntry,
   type ClassGroup,
 } from "./groupOccurrences";
+import { groupLogEntries } from "./importLog";
 import { listEntryDates } from "./planHolidays";
 import { createTaskFinder } from "./planTasks";
 
@@ -30,6 +32,18 @@ function suggestNewGroups(groups: ClassGroup[], { term, today }: CalendarTarget)
   );
   const candidates = currentGroups.length > 0 ? currentGroups : groups;
   return candidates.length > MAX_PRESELECTED_GROUP_COUNT ? [] : candidates;
+}
+
+/** Omits the series that the student deselected in an earlier import, or has removed since. */
+function suggestImportedSeries(groups: ClassGroup[], { term, slots, settings }: CalendarTarget) {
+  const settingIds = new Set(settings.map(({ id }) => id));
+  const removedSeriesIds = new Set(groupLogEntries(settings).keys());
+  for (const { seriesId } of slots) removedSeriesIds.delete(seriesId);
+
+  return groups
+    .flatMap((group) => group.series)
+    .filter((series) => !settingIds.has(getExclusionSettingId(series.id)))
+    .filter((series) => !term || !removedSeriesIds.has(getSlotSeriesId(series, term.id)));
 }
 
 function suggestEntries({ classGroups, entries }: CalendarContents, target: CalendarTarget) {
@@ -77,14 +91,11 @@ export function suggestSelection(
     if (subject) subjectNames.set(id, subject.name);
   }
 
-  const groups =
-    subjectNames.size > 0
-      ? contents.classGroups.filter(({ id }) => subjectNames.has(id))
-      : suggestNewGroups(contents.classGroups, target);
-  const settingIds = new Set(target.settings.map(({ id }) => id));
-  const series = groups
-    .flatMap((group) => group.series)
-    .filter(({ id }) => !settingIds.has(getExclusionSettingId(id)));
+  const importedGroups = contents.classGroups.filter(({ id }) => subjectNames.has(id));
+  const series =
+    importedGroups.length > 0
+      ? suggestImportedSeries(importedGroups, target)
+      : suggestNewGroups(contents.classGroups, target).flatMap((group) => group.series);
 
   const entryKinds = findStoredKinds(contents, target);
   const entries = suggestEntries(

@@ -36,9 +36,9 @@ export function getPatternRange(patterns: readonly SlotPattern[]): DateRange | u
   return startDate && endDate ? { startDate, endDate } : undefined;
 }
 
-/** Returns a predicate: whether a meeting overlaps any meeting of `patterns`. */
-export function createOverlapCheck(patterns: readonly SlotPattern[]) {
-  const meetingsByDate = groupBy(listMeetings(patterns), ({ date }) => date);
+/** Returns a predicate: whether a meeting overlaps any of `meetings`. */
+export function createOverlapCheck(meetings: readonly Meeting[]) {
+  const meetingsByDate = groupBy(meetings, ({ date }) => date);
   return (meeting: Meeting): boolean =>
     meetingsByDate.get(meeting.date)?.some((other) => hasTimeOverlap(meeting, other)) ?? false;
 }

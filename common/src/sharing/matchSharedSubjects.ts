@@ -61,7 +61,7 @@ export function matchSharedSubjects(
       target.subjects.find(({ id }) => id === sourceId) ??
       findStoredSubject(shared, sharedSubjects, target.subjects);
     const storedSlots = target.slots.filter((slot) => slot.subjectId === stored?.id);
-    const overlapsStoredClass = createOverlapCheck(storedSlots);
+    const overlapsStoredClass = createOverlapCheck(listMeetings(storedSlots));
 
     const series = shared.series.map((patterns) => {
       const times = patterns.map(

@@ -111,6 +111,43 @@ describe("editing all classes", () => {
     expect(listClassDates(edited, "2027-01-24")).toEqual(["2027-01-05", "2027-01-19"]);
   });
 
+  it("adds no classes to the gap between two slots of an imported series", () => {
+    const slots = [
+      buildSlot({ termEnd: "2027-01-11" }),
+      buildSlot({
+        id: "slot-2",
+        seriesId: MONDAY_SLOT.seriesId,
+        termStart: "2027-02-01",
+        termEnd: "2027-02-08",
+      }),
+    ];
+
+    const edited = editLastSlot({ slots, marks: [] }, { weekday: 2 }, null);
+
+    expect(listClassDates(edited)).toEqual([
+      "2027-01-05",
+      "2027-01-12",
+      "2027-02-02",
+      "2027-02-09",
+    ]);
+  });
+
+  it("keeps a first class that an import stored as a one-off slot", () => {
+    const slots = [
+      buildSlot({ termEnd: "2027-01-04" }),
+      buildSlot({
+        id: "slot-2",
+        seriesId: MONDAY_SLOT.seriesId,
+        termStart: "2027-01-11",
+        termEnd: "2027-01-18",
+      }),
+    ];
+
+    const edited = editLastSlot({ slots, marks: [] }, { weekday: 2 }, null);
+
+    expect(listClassDates(edited)).toEqual(["2027-01-05", "2027-01-12", "2027-01-19"]);
+  });
+
   it("starts in week 1 when an even-week class becomes weekly", () => {
     const schedule = {
       slots: [buildSlot({ intervalWeeks: 2, termStart: "2027-01-11" })],

@@ -6,13 +6,15 @@ import {
   type DateRange,
   type LocalDate,
 } from "../dates/localDate";
+import { getPatternRange } from "../imports/slotPattern";
 import { createRecurringSlot } from "./classTime";
 import type { SeriesEdit } from "./editSeries";
 import {
+  alignStartDate,
   getDateInSameWeek,
+  getRecurrence,
   hasMeetings,
   listAllSlotDates,
-  listRecurringSlots,
   reachesTermEnd,
   reachesTermStart,
 } from "./recurrence";
@@ -21,7 +23,7 @@ import type { ClassSlot } from "./timetableRecords";
 
 /**
  * Replaces `affected`, a part of `schedule`, with one slot on the new weekday or weeks. Each mark
- * and each excluded date moves to the new weekday of its own week.
+ * moves to the new weekday of its own week, and a week without the class stays without it.
  */
 export function rescheduleSeries(
   schedule: Schedule,
@@ -35,9 +37,11 @@ export function rescheduleSeries(
 
   const { startDate, endDate } = getSeriesRange(schedule.slots, editedSlot, context);
   const range = { startDate: getLaterDate(startDate, fromDate ?? startDate), endDate };
+  const meetingDates = new Set(affected.slots.flatMap(listAllSlotDates).map(moveDate));
+  const spanDates = listSpanDates(affected.slots, editedSlot).map(moveDate);
   const slot = {
     ...createRecurringSlot({ ...editedSlot, id: context.generateId() }, time, range),
-    excludedDates: listRemovedDates(affected.slots).map(moveDate),
+    excludedDates: [...new Set(spanDates)].filter((date) => !meetingDates.has(date)),
   };
 
   const marksByNewDate = new Map(affected.marks.map((mark) => [moveDate(mark.date), mark]));
@@ -57,9 +61,11 @@ function getSeriesRange(
   editedSlot: ClassSlot,
   { term, firstWeekday }: EditContext,
 ): DateRange {
-  const seriesSlots = listRecurringSlots(slots, editedSlot.seriesId);
-  const firstSlot = seriesSlots[0] ?? editedSlot;
-  const lastSlot = seriesSlots.at(-1) ?? editedSlot;
+  const seriesSlots = slots.filter(({ seriesId }) => seriesId === editedSlot.seriesId);
+  const span = getPatternRange(seriesSlots);
+  const firstSlot =
+    seriesSlots.find(({ termStart }) => termStart === span?.startDate) ?? editedSlot;
+  const lastSlot = seriesSlots.find(({ termEnd }) => termEnd === span?.endDate) ?? editedSlot;
   const firstDate = getNextWeekdayDate(firstSlot.termStart, firstSlot.weekday);
   const lastDate = getNextWeekdayDate(addDaysToDate(lastSlot.termEnd, -6), lastSlot.weekday);
 
@@ -73,8 +79,13 @@ function getSeriesRange(
   };
 }
 
-/** Lists the excluded dates that no one-off class of the series replaces. */
-function listRemovedDates(slots: readonly ClassSlot[]): LocalDate[] {
-  const meetingDates = new Set(slots.flatMap(listAllSlotDates));
-  return slots.flatMap((slot) => slot.excludedDates).filter((date) => !meetingDates.has(date));
+/** Lists the dates on which `slots` would meet without their exclusions and the gaps between them. */
+function listSpanDates(slots: readonly ClassSlot[], editedSlot: ClassSlot): LocalDate[] {
+  const span = getPatternRange(slots);
+  if (!span) return [];
+  const termStart = alignStartDate(getRecurrence(editedSlot), span.startDate);
+  return [
+    ...slots.flatMap(({ excludedDates }) => excludedDates),
+    ...listAllSlotDates({ ...editedSlot, termStart, termEnd: span.endDate, excludedDates: [] }),
+  ];
 }

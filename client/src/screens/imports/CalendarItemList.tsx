@@ -58,6 +58,7 @@ export function CalendarItemList({ calendarImport, header, onEditDraft }: Calend
       <ListCell isFirst={index === 0} isLast={index === items.length - 1}>
         <EntryRow
           entry={item}
+          storedTask={calendarImport.findTask(item)}
           classDates={classDates}
           isSelected={selectedIds.has(item.id)}
           onChange={(isSelected) => selectIds([item.id], isSelected)}

@@ -6,12 +6,13 @@ import { Screen } from "../../components/layout/Screen";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { CalendarItemList } from "./CalendarItemList";
 import { CalendarSummary } from "./CalendarSummary";
+import { InvalidEventsBanner } from "./InvalidEventsBanner";
 import { SubjectDraftSheet } from "./SubjectDraftSheet";
 import { useApplyImport } from "./useApplyImport";
 import type { LoadedCalendar } from "./useCalendarFile";
 import { useCalendarImport } from "./useCalendarImport";
 
-export function CalendarPreview({ fileName, contents }: LoadedCalendar) {
+export function CalendarPreview({ fileName, contents, invalidTitles }: LoadedCalendar) {
   const { t } = useTranslation("imports");
   const calendarImport = useCalendarImport(contents);
   const applyImport = useApplyImport();
@@ -36,7 +37,12 @@ export function CalendarPreview({ fileName, contents }: LoadedCalendar) {
     >
       <CalendarItemList
         calendarImport={calendarImport}
-        header={<CalendarSummary fileName={fileName} calendarImport={calendarImport} />}
+        header={
+          <>
+            <InvalidEventsBanner titles={invalidTitles} />
+            <CalendarSummary fileName={fileName} calendarImport={calendarImport} />
+          </>
+        }
         onEditDraft={setEditedDraft}
       />
       {editedDraft && (

@@ -1,7 +1,9 @@
 import type { EntryKind } from "@quadmate/common/calendar/classifyOccurrence";
 import type { CalendarEntry } from "@quadmate/common/calendar/groupOccurrences";
 import { listEntryDates } from "@quadmate/common/calendar/planHolidays";
+import { getDueAt } from "@quadmate/common/calendar/planTasks";
 import type { LocalDate } from "@quadmate/common/dates/localDate";
+import type { Task } from "@quadmate/common/tasks/task";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../components/buttons/IconButton";
 import type { IconName } from "../../components/icons/Icon";
@@ -24,13 +26,22 @@ const KIND_STYLES: Record<EntryKind, { icon: IconName; tone: Tone }> = {
 
 interface EntryRowProps {
   entry: CalendarEntry;
+  /** The task that importing `entry` updates. */
+  storedTask: Task | undefined;
   classDates: ReadonlySet<LocalDate>;
   isSelected: boolean;
   onChange: (isSelected: boolean) => void;
   onChangeKind: (kind: EntryKind) => void;
 }
 
-export function EntryRow({ entry, classDates, isSelected, onChange, onChangeKind }: EntryRowProps) {
+export function EntryRow({
+  entry,
+  storedTask,
+  classDates,
+  isSelected,
+  onChange,
+  onChangeKind,
+}: EntryRowProps) {
   const { t } = useTranslation("imports");
   const { formatDate, formatTime } = useLocale();
   const { tones } = useTheme();
@@ -45,7 +56,16 @@ export function EntryRow({ entry, classDates, isSelected, onChange, onChangeKind
       return joinDetails(formatDateRange(entry, dateStyle), hasClasses && t("calendar.hasClasses"));
     }
     const { dueDate, dueTime } = entry;
-    return joinDetails(formatDate(dueDate, dateStyle), dueTime && formatTime(dueTime));
+    const isMoved = storedTask !== undefined && storedTask.dueAt !== getDueAt(entry);
+    return joinDetails(
+      formatDate(dueDate, dateStyle),
+      dueTime && formatTime(dueTime),
+      isMoved &&
+        t("calendar.movesTask", {
+          date: formatDate(storedTask.dueAt, dateStyle),
+          time: formatTime(storedTask.dueAt),
+        }),
+    );
   }
 
   function showKindMenu() {

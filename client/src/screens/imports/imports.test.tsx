@@ -130,6 +130,18 @@ describe("calendar import", () => {
     expect(records.listRecords("holidays")).toMatchObject([{ date: "2027-01-15", name: "Pongal" }]);
   });
 
+  it("names an unreadable event in the preview", async () => {
+    await chooseCalendarFile(
+      buildCalendar([
+        buildMeetingLines({ title: "Algebra", date: "2027-01-04" }),
+        buildMeetingLines({ title: "Optics", date: "2027-02-30" }),
+      ]),
+    );
+
+    expect(await screen.findByText("1 event couldn’t be read and is left out")).toBeOnTheScreen();
+    expect(screen.getByText("Optics")).toBeOnTheScreen();
+  });
+
   it("names the cause for a file that is not a calendar", async () => {
     await chooseCalendarFile("%PDF-1.7");
 

@@ -14,6 +14,8 @@ import { getErrorMessage } from "../../translations/getErrorMessage";
 export interface LoadedCalendar {
   fileName: string;
   contents: CalendarContents;
+  /** One for each event that is left out. */
+  invalidTitles: string[];
 }
 
 export function useCalendarFile() {
@@ -25,9 +27,13 @@ export function useCalendarFile() {
 
   async function loadCalendar({ name, text }: CalendarFile): Promise<LoadedCalendar> {
     const { parseCalendar } = await import("@quadmate/common/calendar/parseCalendar");
-    const occurrences = parseCalendar(text, timeZone);
+    const defaultTitle = t("calendar.untitled");
+    const invalidTitles: string[] = [];
+    const occurrences = parseCalendar(text, timeZone, (title) =>
+      invalidTitles.push(title || defaultTitle),
+    );
     if (occurrences.length === 0) throw new ApiError("calendarEmpty", "text has no occurrences");
-    return { fileName: name, contents: groupOccurrences(occurrences, t("calendar.untitled")) };
+    return { fileName: name, contents: groupOccurrences(occurrences, defaultTitle), invalidTitles };
   }
 
   const [chooseFile, isLoading] = useAsyncAction(async () => {

@@ -8,6 +8,7 @@ import {
   type ClassGroup,
 } from "@quadmate/common/calendar/groupOccurrences";
 import { planCalendarImport } from "@quadmate/common/calendar/planCalendarImport";
+import { createTaskFinder } from "@quadmate/common/calendar/planTasks";
 import { suggestSelection } from "@quadmate/common/calendar/suggestSelection";
 import { createImportedTerm, resolveImportTarget } from "@quadmate/common/imports/importTarget";
 import { useMemo, useState } from "react";
@@ -54,6 +55,11 @@ export function useCalendarImport(contents: CalendarContents) {
   const entries = useMemo(() => applyEntryKinds(contents, { entryKinds }), [contents, entryKinds]);
   const classDates = useMemo(() => getClassDates(contents.classGroups), [contents]);
 
+  const findTask = useMemo(
+    () => createTaskFinder(contents.entries, target.tasks),
+    [contents, target],
+  );
+
   function selectIds(ids: string[], isSelected: boolean) {
     setSelection({ ...selection, selectedIds: updateSelectedIds(selectedIds, ids, isSelected) });
   }
@@ -84,6 +90,7 @@ export function useCalendarImport(contents: CalendarContents) {
     drafts,
     entries,
     classDates,
+    findTask,
     selectedIds,
     isDirty,
     selectIds,

@@ -40,7 +40,10 @@ export function useClassScopeMenus(occurrence: ClassOccurrence, subject: Subject
       return { label: t(`scope.${scope}`), icon, description, onPress: () => applyScope(scope) };
     }
 
-    if (isOneOff(slot)) {
+    const seriesSlots = readSchedule([subject]).slots.filter(
+      ({ seriesId }) => seriesId === slot.seriesId,
+    );
+    if (isOneOff(slot) && seriesSlots.length === 1) {
       applyScope("occurrence");
       return;
     }
