@@ -58,7 +58,7 @@ export function expandClassSlots(
   return [...occurrencesById.values()].sort(compareOccurrences);
 }
 
-function compareOccurrences(left: ClassOccurrence, right: ClassOccurrence): number {
+export function compareOccurrences(left: ClassOccurrence, right: ClassOccurrence): number {
   if (left.date !== right.date) return left.date < right.date ? -1 : 1;
   if (left.slot.start !== right.slot.start) return left.slot.start < right.slot.start ? -1 : 1;
   return left.id < right.id ? -1 : 1;

@@ -17,7 +17,8 @@ export function AttendancePane() {
   const navigation = useNavigation();
   const { subjects, slots } = useTimetable();
   const entries = useAttendanceList(subjects);
-  const { ended, remaining } = useUnmarkedClasses(slots);
+  const ended = useUnmarkedClasses(slots, "ended");
+  const remaining = useUnmarkedClasses(slots, "remaining");
   const isLoading = useIsFirstPullPending("subjects");
 
   if (subjects.length === 0) {

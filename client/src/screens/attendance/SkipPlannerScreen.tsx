@@ -34,7 +34,7 @@ export function SkipPlannerScreen({ route }: ScreenProps<"SkipPlanner">) {
   const today = useToday();
   const { subjects, slots } = useTimetable();
   const entries = sortByUrgency(useAttendanceList(subjects));
-  const { remaining } = useUnmarkedClasses(slots);
+  const remaining = useUnmarkedClasses(slots, "remaining");
   const { control, watch, reset, setValue } = useForm<DateRange>({
     defaultValues: { startDate: route.params.date, endDate: route.params.date },
   });

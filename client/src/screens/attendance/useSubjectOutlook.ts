@@ -13,7 +13,7 @@ export function useSubjectOutlook(subject: Subject) {
   const { t } = useTranslation("attendance");
   const attendance = useSubjectAttendance(subject);
   const isArchived = useRecord("terms", subject.termId)?.archived ?? false;
-  const { remaining } = useUnmarkedClasses(useRecordGroup("classSlots", subject.id));
+  const remaining = useUnmarkedClasses(useRecordGroup("classSlots", subject.id), "remaining");
   const remainingCount = isArchived ? 0 : sumAttendanceWeights(remaining);
   const { percentage } = projectAttendance(attendance, { attendedCount: remainingCount });
   const bestPossibleLabel =

@@ -19,10 +19,11 @@ export function useConversationSummaries(): ConversationSummary[] | undefined {
   const sentPreviews = useStore(getChatStore(session), (state) => state.sentPreviews);
   const hiddenUserIds = useHiddenUserIds();
   const states = useRecords("conversationStates");
+  const statesById = useMemo(() => new Map(states.map((state) => [state.id, state])), [states]);
   const outboxItems = useOutboxItems(messageHandler);
 
   return useMemo(() => {
-    const context = { userId, hiddenUserIds, states, outboxItems, sentPreviews };
+    const context = { userId, hiddenUserIds, statesById, outboxItems, sentPreviews };
     return conversations && summarizeConversations(conversations, context);
-  }, [conversations, hiddenUserIds, outboxItems, sentPreviews, states, userId]);
+  }, [conversations, hiddenUserIds, outboxItems, sentPreviews, statesById, userId]);
 }

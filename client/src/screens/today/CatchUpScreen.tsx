@@ -24,7 +24,7 @@ export function CatchUpScreen({ navigation }: ScreenProps<"CatchUp">) {
   const { showMenu } = useDialogs();
   const { markClassesWithUndo, listMarkAllMenuItems } = useClassMarking();
   const { slots, subjectsById } = useTimetable();
-  const unmarkedTargets = useUnmarkedClasses(slots).ended.map(toMarkTarget);
+  const unmarkedTargets = useUnmarkedClasses(slots, "ended").map(toMarkTarget);
   // A class stays listed once it is marked, so that rows do not move under the thumb.
   const [listedIds] = useState(() => new Set(unmarkedTargets.map(({ id }) => id)));
   const classes = useAllClasses(slots)

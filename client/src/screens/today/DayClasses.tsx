@@ -67,7 +67,7 @@ function ClassesHeader(props: { timetable: Timetable; markableClasses: ClassOccu
   const navigation = useNavigation();
   const { showMenu } = useDialogs();
   const { listMarkAllMenuItems } = useClassMarking();
-  const unmarkedCount = useUnmarkedClasses(props.timetable.slots).ended.length;
+  const unmarkedCount = useUnmarkedClasses(props.timetable.slots, "ended").length;
   const catchUpAction = {
     label: t("classes.unmarked", { count: unmarkedCount }),
     onPress: () => navigation.navigate("CatchUp"),

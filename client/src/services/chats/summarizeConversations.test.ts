@@ -18,7 +18,7 @@ function summarize(conversations: Conversation[], overrides: Partial<SummaryCont
   return summarizeConversations(conversations, {
     userId: "user-1",
     hiddenUserIds: new Set(),
-    states: [],
+    statesById: new Map(),
     outboxItems: [],
     sentPreviews: {},
     ...overrides,
@@ -29,9 +29,9 @@ it.each([
   [999, true],
   [1000, false],
 ])("with lastReadAt %d reports isUnread %s", (lastReadAt, isUnread) => {
-  const states = [{ id: DIRECT_CHAT.id, lastReadAt, muted: false }];
+  const statesById = new Map([[DIRECT_CHAT.id, { id: DIRECT_CHAT.id, lastReadAt, muted: false }]]);
 
-  expect(summarize([DIRECT_CHAT], { states })).toMatchObject([{ isUnread }]);
+  expect(summarize([DIRECT_CHAT], { statesById })).toMatchObject([{ isUnread }]);
 });
 
 it("does not count the user's own message as unread", () => {

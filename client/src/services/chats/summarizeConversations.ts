@@ -17,7 +17,7 @@ import {
 export interface SummaryContext {
   userId: string;
   hiddenUserIds: ReadonlySet<string>;
-  states: readonly ConversationState[];
+  statesById: ReadonlyMap<string, ConversationState>;
   outboxItems: readonly OutboxItem<OutgoingMessage>[];
   sentPreviews: Record<string, SentPreview>;
 }
@@ -64,7 +64,7 @@ function summarizeConversation(
   conversation: Conversation,
   context: SummaryContext,
 ): ConversationSummary {
-  const state = context.states.find(({ id }) => id === conversation.id);
+  const state = context.statesById.get(conversation.id);
   const lastReadAt = state?.lastReadAt ?? 0;
   const { preview, status } = resolvePreview(conversation, context);
   const isIncoming = preview !== null && status === null && !preview.removed;
