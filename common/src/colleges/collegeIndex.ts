@@ -1,21 +1,22 @@
+import { groupBy } from "../collections/groupBy";
 import type { College } from "./college";
 import { getCountrySearchText } from "./countries";
-import { getInitials, normalizeText, splitWords } from "./searchWords";
+import { getInitials, normalizeText, splitWords, toSearchWords } from "./searchWords";
 
 /** Survives normalization, and is a word of its own when a line is split on spaces. */
 const FIELD_SEPARATOR = " \t ";
 
 export interface IndexEntry {
   college: College;
-  /** Normalized fields: the name, each alias, then the city, country and domain label. */
+  /** Normalized fields: the name, each alias, then the city and domain label. */
   line: string;
 }
 
 export interface CollegeIndex {
   entries: IndexEntry[];
   entryIndexesByWord: Map<string, number[]>;
-  wordsByFirstLetter: Map<string, string[]>;
-  wordsByLastLetter: Map<string, string[]>;
+  listWordsStartingWith: (letter: string) => string[];
+  listWordsEndingWith: (letter: string) => string[];
 }
 
 /** Returns "mit" for mit.edu. */
@@ -30,38 +31,62 @@ export function listNames({ line }: IndexEntry): string[][] {
 }
 
 function formatLine(college: College): string {
-  const { name, aliases, city = "", country } = college;
-  const context = `${city} ${getCountrySearchText(country)} ${getDomainLabel(college)}`;
-  return [name].concat(aliases, context).join(FIELD_SEPARATOR);
+  const { name, aliases, city = "" } = college;
+  return [name].concat(aliases, `${city} ${getDomainLabel(college)}`).join(FIELD_SEPARATOR);
 }
 
-function appendValue<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
-}
-
-export function createCollegeIndex(colleges: College[]): CollegeIndex {
-  // Without a JIT, normalizing one long string is much faster than normalizing each name.
-  const lines = normalizeText(colleges.map(formatLine).join("\n")).split("\n");
-  const entries = colleges.map((college, index) => ({ college, line: lines[index] ?? "" }));
-
+function indexLineWords(lines: string[]): Map<string, number[]> {
   const entryIndexesByWord = new Map<string, number[]>();
-  entries.forEach(({ line }, entryIndex) => {
+  lines.forEach((line, entryIndex) => {
     const words = line.split(" ");
     words.push(getInitials(words.slice(0, words.indexOf("\t"))));
     // An indexed loop is markedly faster than an iterator or a callback without a JIT.
     for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
       const word = words[wordIndex];
-      if (word && word !== "\t") appendValue(entryIndexesByWord, word, entryIndex);
+      if (!word || word === "\t") continue;
+      const entryIndexes = entryIndexesByWord.get(word);
+      if (entryIndexes) entryIndexes.push(entryIndex);
+      else entryIndexesByWord.set(word, [entryIndex]);
     }
   });
+  return entryIndexesByWord;
+}
 
-  const wordsByFirstLetter = new Map<string, string[]>();
-  const wordsByLastLetter = new Map<string, string[]>();
-  for (const word of entryIndexesByWord.keys()) {
-    appendValue(wordsByFirstLetter, word.slice(0, 1), word);
-    appendValue(wordsByLastLetter, word.slice(-1), word);
+/** Normalizes and indexes each country's name once, not once for each of its colleges. */
+function addCountryWords(entryIndexesByWord: Map<string, number[]>, colleges: College[]): void {
+  const entryIndexesByCountry = groupBy(
+    [...colleges.keys()],
+    (index) => colleges[index]?.country ?? "",
+  );
+  for (const [country, entryIndexes] of entryIndexesByCountry) {
+    for (const word of toSearchWords(getCountrySearchText(country))) {
+      entryIndexesByWord.set(word, entryIndexes.concat(entryIndexesByWord.get(word) ?? []));
+    }
   }
-  return { entries, entryIndexesByWord, wordsByFirstLetter, wordsByLastLetter };
+}
+
+/** Filters `words` when a letter is first requested, because a search needs only a few letters. */
+function createLetterLookup(words: string[], letterIndex: 0 | -1) {
+  const wordsByLetter = new Map<string, string[]>();
+  return (letter: string) => {
+    const matchingWords =
+      wordsByLetter.get(letter) ?? words.filter((word) => word.at(letterIndex) === letter);
+    wordsByLetter.set(letter, matchingWords);
+    return matchingWords;
+  };
+}
+
+export function createCollegeIndex(colleges: College[]): CollegeIndex {
+  // Without a JIT, normalizing one long string is much faster than normalizing each name.
+  const lines = normalizeText(colleges.map(formatLine).join("\n")).split("\n");
+  const entryIndexesByWord = indexLineWords(lines);
+  addCountryWords(entryIndexesByWord, colleges);
+
+  const words = [...entryIndexesByWord.keys()];
+  return {
+    entries: colleges.map((college, index) => ({ college, line: lines[index] ?? "" })),
+    entryIndexesByWord,
+    listWordsStartingWith: createLetterLookup(words, 0),
+    listWordsEndingWith: createLetterLookup(words, -1),
+  };
 }

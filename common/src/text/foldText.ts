@@ -13,7 +13,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 
 /** Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. Indic signs are kept. */
-const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]/g;
+const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u064b-\u065f]/g;
 
 /** Folds case and accents, for search: "Søren Müller" becomes "soren muller". */
 export function foldText(text: string): string {
