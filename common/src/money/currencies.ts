@@ -1,4 +1,4 @@
-export interface CurrencyDetails {
+interface CurrencyDetails {
   name: string;
   /** The ISO 4217 minor unit. `Intl` reports other values for some currencies, such as IQD. */
   decimalCount: number;

@@ -1,16 +1,12 @@
 import { CURRENCIES } from "./currencies";
 import { getCurrencySymbol } from "./formatAmount";
 
-/** Means thousands in "5k", although "K" is also the symbol of several currencies. */
-const THOUSANDS_SUFFIX = "k";
-
 function normalizeMarker(marker: string): string {
   return marker.replace(/[. ]/g, "").toUpperCase();
 }
 
 /** A symbol may be qualified by its country or its currency's code: "US$", "$ US", "USD $". */
 function isListedMarker(marker: string, currency: string): boolean {
-  if (marker.trim() === THOUSANDS_SUFFIX) return false;
   const normalizedMarker = normalizeMarker(marker);
   if (normalizedMarker === currency) return true;
 

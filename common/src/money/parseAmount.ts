@@ -20,8 +20,10 @@ export type AmountResult = { ok: true; amount: number } | { ok: false; errorCode
 const PARTS_PATTERN = /^(\D*)(\d(?:[\d., '٫٬]*\d)?[.,٫]?)(\D*)$/;
 /** A decimal separator starts ".5" and "$.50", whereas the full stop in "Rs.50" ends a symbol. */
 const OMITTED_ZERO_PATTERN = /^(?:\D*[ (\p{Sc}-])?(?=[.,٫]\d)/u;
-/** "12,-", "12.–" and "500/-" state that an amount is whole. */
-const WHOLE_AMOUNT_MARK_PATTERN = /(\d[.,])--?(?=\D*$)|\/[-=]\s*$/;
+/** "12,-", "12.–", "100:-" and "500/-" state that an amount is whole. */
+const WHOLE_AMOUNT_MARK_PATTERN = /(\d[.,])--?(?=\D*$)|[/:][-=]\s*$/;
+/** "5k" and "50¢" are not in major units, although both suffixes are also currency symbols. */
+const SCALE_SUFFIX_PATTERN = /\d(K| ?[k¢])$/;
 const NEGATIVE_PATTERN = /-|^\(.*\)$/;
 
 function refuseAmount(errorCode: AmountErrorCode): AmountResult {
@@ -52,7 +54,7 @@ export function parseAmount(text: string, currency: string, locale: string): Amo
   if (normalizedText === "") return refuseAmount("empty");
 
   const [, prefix = "", numberText, suffix = ""] = PARTS_PATTERN.exec(normalizedText) ?? [];
-  if (!numberText) return refuseAmount("notANumber");
+  if (!numberText || SCALE_SUFFIX_PATTERN.test(normalizedText)) return refuseAmount("notANumber");
   if (NEGATIVE_PATTERN.test(prefix + suffix)) return refuseAmount("negative");
 
   const unexpectedMarker = [prefix, suffix].find(
