@@ -61,9 +61,11 @@ function isTime(value) {
   return value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
 }
 
-// Media URLs are relative, so that no document can point a phone at another host.
-function isMediaUrl(value) {
-  return value.matches('media/[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+// Media URLs are relative, so that no document can point a phone at another host. The file must be
+// the caller's, so that nobody can repost another user's view-once or profile photo by its URL.
+function isOwnMediaUrl(value) {
+  return value.matches('media/[A-Za-z0-9][A-Za-z0-9_-]{0,127}')
+    && isCaller(get(/databases/$(database)/documents/media/$(value.split('/')[1])).data.ownerId);
 }
 
 // The owner of a synced record, who keeps access while suspended.

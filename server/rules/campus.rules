@@ -8,7 +8,7 @@ match /posts/{postId} {
   function hasPostContent(data) {
     return data.mediaUrl == null
       ? data.text.trim().size() > 0 && data.mediaW == null && data.mediaH == null
-      : isMediaUrl(data.mediaUrl)
+      : isOwnMediaUrl(data.mediaUrl)
         && isIntBetween(data.mediaW, 1, 10000)
         && isIntBetween(data.mediaH, 1, 10000);
   }

@@ -52,7 +52,7 @@ match /conversations/{conversationId} {
     function isImageMessage(data) {
       return data.kind in ['photo', 'viewonce', 'gif']
         && setsOnly(data, ['mediaUrl', 'w', 'h', 'body'])
-        && isMediaUrl(data.mediaUrl)
+        && isOwnMediaUrl(data.mediaUrl)
         && hasDimensions(data)
         && (data.body == null || (data.kind == 'photo' && isText(data.body, 4000)));
     }
@@ -67,7 +67,7 @@ match /conversations/{conversationId} {
     function isVoiceMessage(data) {
       return data.kind == 'voice'
         && setsOnly(data, ['mediaUrl', 'durationMs', 'waveform'])
-        && isMediaUrl(data.mediaUrl)
+        && isOwnMediaUrl(data.mediaUrl)
         && isIntBetween(data.durationMs, 0, 300000)
         && data.waveform.matches('[0-9a-f]{40}');
     }

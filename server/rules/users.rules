@@ -9,7 +9,7 @@ match /users/{userId} {
     return before.status in ['active', 'suspended']
       && after.diff(before).affectedKeys().hasOnly(getEditableFields(before))
       && isText(after.displayName, 40) && after.displayName.matches('(?s).*[^\\s\\p{Z}\\p{C}].*')
-      && (after.photoUrl == null || isMediaUrl(after.photoUrl))
+      && (after.photoUrl in [null, before.photoUrl] || isOwnMediaUrl(after.photoUrl))
       && (after.course == null
         || (isText(after.course, 80) && after.course.matches('(?s).*[^\\s\\p{Z}\\p{C}].*')))
       && after.shareFree is bool

@@ -34,11 +34,17 @@ export function setUpRulesEnvironment() {
     return { id: user.id, user, firestore: environment.authenticatedContext(user.id).firestore() };
   }
 
+  /** Gives `media/own` to `ownerId`, and `media/foreign` to another user. */
+  async function seedMediaRecords(ownerId: string): Promise<void> {
+    await seedDocument("media/own", { ownerId });
+    await seedDocument("media/foreign", { ownerId: "another-user" });
+  }
+
   function getSignedOutFirestore() {
     return environment.unauthenticatedContext().firestore();
   }
 
-  return { seedDocument, createCaller, getSignedOutFirestore };
+  return { seedDocument, seedMediaRecords, createCaller, getSignedOutFirestore };
 }
 
 export type RulesEnvironment = ReturnType<typeof setUpRulesEnvironment>;

@@ -24,6 +24,7 @@ const SUSPENSION = { status: "suspended", suspendedUntil: Number.MAX_SAFE_INTEGE
 describe("posts", () => {
   async function createPost(fields = {}, userOverrides = {}) {
     const author = await rules.createCaller(userOverrides);
+    await rules.seedMediaRecords(author.id);
     const { id, ...post } = buildPost({ id: randomUUID(), authorId: author.id });
     const reference = doc(author.firestore, "posts", id);
     await setDoc(reference, { ...post, createdAt: serverTimestamp(), ...fields });
@@ -41,7 +42,7 @@ describe("posts", () => {
     ["280 Latin letters", { text: "a".repeat(280) }],
     ["280 Devanagari code units", { text: "कि".repeat(140) }],
     ["140 emoji of two code units", { text: "😀".repeat(140) }],
-    ["a photo and no text", { text: "", mediaUrl: "media/a", mediaW: 4, mediaH: 3 }],
+    ["a photo and no text", { text: "", mediaUrl: "media/own", mediaW: 4, mediaH: 3 }],
     ["kind story", { kind: "story" }],
   ])("allows a post with %s", async (_description, fields) => {
     await assertSucceeds(createPost(fields));
@@ -54,6 +55,7 @@ describe("posts", () => {
     ["another author", { authorId: "another-user" }],
     ["another college", { collegeId: "another-college" }],
     ["a future createdAt", { kind: "story", createdAt: new Date(Date.now() + DAY_MS) }],
+    ["another user's photo", { mediaUrl: "media/foreign", mediaW: 4, mediaH: 3 }],
     ["an external photo", { mediaUrl: "https://example.com/a.png", mediaW: 4, mediaH: 3 }],
   ])("denies a post with %s", async (_description, fields) => {
     await assertFails(createPost(fields));

@@ -27,11 +27,11 @@ const PEER_ID = "peer";
 const SUSPENDED: Partial<User> = { status: "suspended", suspendedUntil: Number.MAX_SAFE_INTEGER };
 const BLOCKED: Partial<User> = { hiddenUserIds: [PEER_ID] };
 const WITHOUT_CALLER: Partial<Conversation> = { memberIds: [PEER_ID, "third"] };
-const IMAGE = { body: null, mediaUrl: "media/file-1", w: 1600, h: MAX_IMAGE_DIMENSION };
+const IMAGE = { body: null, mediaUrl: "media/own", w: 1600, h: MAX_IMAGE_DIMENSION };
 const VOICE = {
   kind: "voice",
   body: null,
-  mediaUrl: "media/file-1",
+  mediaUrl: "media/own",
   durationMs: MAX_VOICE_NOTE_MS,
   waveform: "0f".repeat(20),
 };
@@ -50,7 +50,8 @@ async function setUpConversation(user: Partial<User> = {}, overrides: Partial<Co
   const messages = collection(reference, "messages");
   const receipts = collection(reference, "readReceipts");
 
-  function sendMessage(fields: object = {}) {
+  async function sendMessage(fields: object = {}) {
+    await rules.seedMediaRecords(caller.id);
     const { id: messageId, ...message } = buildMessage({ senderId: caller.id });
     return setDoc(doc(messages, messageId), {
       ...message,
@@ -145,8 +146,10 @@ describe("messages", () => {
     ["an overlong text", { body: "a".repeat(MAX_MESSAGE_LENGTH + 1) }],
     ["an unknown kind", { kind: "poll" }],
     ["an unknown field", { pinned: true }],
-    ["a text with a file", { mediaUrl: "media/file-1" }],
+    ["a text with a file", { mediaUrl: "media/own" }],
     ["an absolute mediaUrl", { ...IMAGE, kind: "photo", mediaUrl: "https://example.org/a.jpg" }],
+    ["another user's photo", { ...IMAGE, kind: "photo", mediaUrl: "media/foreign" }],
+    ["another user's voice note", { ...VOICE, mediaUrl: "media/foreign" }],
     ["a photo without dimensions", { ...IMAGE, kind: "photo", w: null }],
     ["a view-once caption", { ...IMAGE, kind: "viewonce", body: "Look" }],
     ["an overlong voice note", { ...VOICE, durationMs: MAX_VOICE_NOTE_MS + 1 }],

@@ -52,15 +52,12 @@ describe("users/{uid}", () => {
     await assertFails(updateDoc(doc(stranger.firestore, path), { displayName: "Edited" }));
   });
 
-  it.each([
-    { displayName: "आशा" },
-    { photoUrl: "media/photo-1" },
-    { course: null },
-    { shareFree: true },
-    { readReceipts: false },
-  ])("allows the owner to set %j", async (edit) => {
-    await assertSucceeds(updateDoc(await createOwnReference(), edit));
-  });
+  it.each([{ displayName: "आशा" }, { course: null }, { shareFree: true }, { readReceipts: false }])(
+    "allows the owner to set %j",
+    async (edit) => {
+      await assertSucceeds(updateDoc(await createOwnReference(), edit));
+    },
+  );
 
   it.each([
     { role: "moderator" },
@@ -97,3 +94,23 @@ describeSyncedRules(rules, "settings", { id: "gradeScale", value: 10 }, [
   { value: { nested: true } },
   { value: "x".repeat(201) },
 ]);
+
+describe("photoUrl", () => {
+  async function updateOwnUser(fields: object, photoUrl: string | null = null) {
+    const caller = await rules.createCaller({ photoUrl });
+    await rules.seedMediaRecords(caller.id);
+    await updateDoc(doc(caller.firestore, "users", caller.id), fields);
+  }
+
+  it("allows the owner's file", async () => {
+    await assertSucceeds(updateOwnUser({ photoUrl: "media/own" }));
+  });
+
+  it("denies another user's file", async () => {
+    await assertFails(updateOwnUser({ photoUrl: "media/foreign" }));
+  });
+
+  it("allows another edit after the file is removed", async () => {
+    await assertSucceeds(updateOwnUser({ shareFree: true }, "media/removed"));
+  });
+});
