@@ -1,3 +1,4 @@
+import { mirrorProfile } from "../../server/src/people/mirrorProfile";
 import { getUserReference } from "../../server/src/users/userDocuments";
 import type { PortraitName } from "./illustrations/portraits";
 import { renderPortrait } from "./illustrations/renderIllustrations";
@@ -13,5 +14,7 @@ export async function seedProfiles({ people }: SeedContext): Promise<void> {
     const { bytes } = renderPortrait(name);
     const photoUrl = await seedMedia(bytes, { ownerId, audience: { kind: "profile" } });
     await getUserReference(ownerId).update({ photoUrl });
+    // The trigger can run after a phone has cached the profile without its photo.
+    await mirrorProfile(ownerId);
   }
 }

@@ -16,5 +16,5 @@ export const accountHandlers: HandlerTable<typeof accountOperations> = {
   completeSignUp: requireAuthentication(completeSignUp),
   changeCollege: requireUser("active", changeCollege),
   findAccountClosure,
-  assertNotThrottled: requireUser("member", assertNotThrottled),
+  assertNotThrottled: requireUser("active", assertNotThrottled),
 };

@@ -4,6 +4,7 @@ import type { ParsedRequests } from "@quadmate/common/api/operations";
 import { HOUR_MS } from "@quadmate/common/dates/durations";
 import { userSchema, type User } from "@quadmate/common/users/user";
 import type { UserContext } from "../api/handlerTypes";
+import { freeStatuses } from "../campus/freeStatusDocuments";
 import { resolveCollege } from "../colleges/resolveCollege";
 import { firestore } from "../database/firebaseAdmin";
 import { enforceRateLimit } from "../security/rateLimits";
@@ -35,6 +36,6 @@ export async function changeCollege(
     if (currentUser.collegeId === college.collegeId) return;
     assertChangeAllowed(currentUser, now);
     transaction.update(userReference, { ...college, collegeChangedAt: now });
-    transaction.delete(firestore.collection("freeStatuses").doc(user.id));
+    transaction.delete(freeStatuses.doc(user.id));
   });
 }

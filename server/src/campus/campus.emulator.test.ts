@@ -1,3 +1,4 @@
+import { doc, serverTimestamp, setDoc } from "firebase/firestore";
 import { getPostAudience } from "@quadmate/common/campus/getPostAudience";
 import { DAY_MS, HOUR_MS } from "@quadmate/common/dates/durations";
 import { getMediaId } from "@quadmate/common/media/mediaUrl";
@@ -11,6 +12,7 @@ import { findMediaFile, mediaCollection } from "../media/mediaFiles";
 import { findUser } from "../users/userDocuments";
 import { purgeExpiredFreeStatuses, purgeExpiredStories } from "./campusJobs";
 import { findPost } from "./postDocuments";
+import { removeReportedPost } from "./removePost";
 
 async function createPhotoPost(user, overrides = {}) {
   const audience = getPostAudience({ scope: "campus", collegeId: user.collegeId });
@@ -29,6 +31,19 @@ it("deletes the author's post with its photo", async () => {
   await author.callApi("deletePost", { postId: post.id });
 
   expect(await findPostAndPhoto(post)).toEqual([null, null]);
+});
+
+it("does not let a resend restore a post that a moderator removed", async () => {
+  const author = await createSignedInClient();
+  const { id, ...fields } = await createTestPost(author.user);
+  await removeReportedPost(id);
+
+  const resend = setDoc(doc(author.firestore, "posts", id), {
+    ...fields,
+    createdAt: serverTimestamp(),
+  });
+
+  await expect(resend).rejects.toMatchObject({ code: "permission-denied" });
 });
 
 it("refuses to delete another user's post", async () => {

@@ -4,7 +4,7 @@ import { MINUTE_MS } from "@quadmate/common/dates/durations";
 import { onDocumentCreated } from "firebase-functions/firestore";
 import { attachMedia } from "../media/attachMedia";
 import { throttleWrites } from "../security/throttleWrites";
-import { parsePost, posts } from "./postDocuments";
+import { parsePost, queryAuthorPosts } from "./postDocuments";
 
 const POST_RATE_LIMIT = { maxCount: 10, windowMs: 2 * MINUTE_MS };
 
@@ -18,12 +18,13 @@ async function processNewPost(post: Post, now: number): Promise<void> {
       expiresAt: post.kind === "story" ? getStoryExpiry(post) : undefined,
     });
   }
-  await throttleWrites(POST_RATE_LIMIT, authorId, posts.where("authorId", "==", authorId), now);
+  await throttleWrites(POST_RATE_LIMIT, authorId, queryAuthorPosts(authorId), now);
 }
 
 export const handlePostCreated = onDocumentCreated(
   { document: "posts/{postId}", retry: true },
   async ({ data }) => {
-    if (data) await processNewPost(parsePost(data), Date.now());
+    const post = data && parsePost(data);
+    if (post) await processNewPost(post, Date.now());
   },
 );

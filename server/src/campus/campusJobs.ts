@@ -2,7 +2,7 @@ import { STORY_LIFETIME_MS } from "@quadmate/common/campus/post";
 import type { ScheduledJob } from "../api/handlerTypes";
 import { deleteQueryResults } from "../database/deleteQueryResults";
 import { drainQuery } from "../database/drainQuery";
-import { firestore } from "../database/firebaseAdmin";
+import { freeStatuses } from "./freeStatusDocuments";
 import { posts } from "./postDocuments";
 import { removePost } from "./removePost";
 
@@ -14,7 +14,7 @@ export function purgeExpiredStories(now: number): Promise<void> {
 }
 
 export function purgeExpiredFreeStatuses(now: number): Promise<void> {
-  return deleteQueryResults(firestore.collection("freeStatuses").where("until", "<=", now));
+  return deleteQueryResults(freeStatuses.where("until", "<=", now));
 }
 
 export const campusJobs: ScheduledJob[] = [purgeExpiredStories, purgeExpiredFreeStatuses];

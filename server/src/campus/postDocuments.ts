@@ -1,11 +1,12 @@
 import { postSchema, type Post } from "@quadmate/common/campus/post";
-import { Timestamp, type DocumentReference, type DocumentSnapshot } from "firebase-admin/firestore";
-import { z } from "zod";
+import type { DocumentReference, DocumentSnapshot, Query } from "firebase-admin/firestore";
 import { firestore } from "../database/firebaseAdmin";
+import { parseDocument, timestampSchema } from "../database/parseDocument";
 
-const storedPostSchema = postSchema.extend({
-  createdAt: z.instanceof(Timestamp).transform((timestamp) => timestamp.toMillis()),
-});
+const storedPostSchema = postSchema.extend({ createdAt: timestampSchema });
+
+/** Replaces a post that a moderator removed. It has no field that a feed's query matches. */
+export const POST_TOMBSTONE = { removed: true };
 
 export const posts = firestore.collection("posts");
 
@@ -13,11 +14,14 @@ export function getPostReference(postId: string): DocumentReference {
   return posts.doc(postId);
 }
 
-export function parsePost(snapshot: DocumentSnapshot): Post {
-  return storedPostSchema.parse({ ...snapshot.data(), id: snapshot.id });
+export function queryAuthorPosts(authorId: string): Query {
+  return posts.where("authorId", "==", authorId);
+}
+
+export function parsePost(snapshot: DocumentSnapshot): Post | null {
+  return snapshot.get("removed") === true ? null : parseDocument(snapshot, storedPostSchema);
 }
 
 export async function findPost(postId: string): Promise<Post | null> {
-  const snapshot = await getPostReference(postId).get();
-  return snapshot.exists ? parsePost(snapshot) : null;
+  return parsePost(await getPostReference(postId).get());
 }

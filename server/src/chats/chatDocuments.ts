@@ -3,18 +3,16 @@ import { conversationSchema, type Conversation } from "@quadmate/common/chats/co
 import { messageSchema, type Message, type MessageKey } from "@quadmate/common/chats/message";
 import {
   FieldValue,
-  Timestamp,
   type CollectionReference,
   type DocumentReference,
   type DocumentSnapshot,
   type UpdateData,
 } from "firebase-admin/firestore";
-import { z } from "zod";
 import { firestore } from "../database/firebaseAdmin";
+import { parseDocument, timestampSchema } from "../database/parseDocument";
 
 export const conversations = firestore.collection("conversations");
 
-const timestampSchema = z.instanceof(Timestamp).transform((value) => value.toMillis());
 const storedMessageSchema = messageSchema.extend({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -29,13 +27,11 @@ export function getMessageReference({ conversationId, messageId }: MessageKey): 
 }
 
 export function parseConversation(snapshot: DocumentSnapshot): Conversation | null {
-  return snapshot.exists ? conversationSchema.parse({ ...snapshot.data(), id: snapshot.id }) : null;
+  return parseDocument(snapshot, conversationSchema);
 }
 
 export function parseMessage(snapshot: DocumentSnapshot): Message | null {
-  return snapshot.exists
-    ? storedMessageSchema.parse({ ...snapshot.data(), id: snapshot.id })
-    : null;
+  return parseDocument(snapshot, storedMessageSchema);
 }
 
 /** Adds `updatedAt`, without which devices would not download the change. */

@@ -145,6 +145,14 @@ describe("deleteMessage", () => {
     expect(await findMediaFile(getMediaId(photo.mediaUrl))).toBeNull();
   });
 
+  it("accepts a message that was never stored", async () => {
+    const { sender, conversationId } = await createDirectChatClients();
+
+    await expect(
+      sender.callApi("deleteMessage", { conversationId, messageId: "cancelled" }),
+    ).resolves.toBeNull();
+  });
+
   it("refuses another user's message", async () => {
     const { recipient, key } = await setUpSentText();
 

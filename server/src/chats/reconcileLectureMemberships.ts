@@ -2,16 +2,11 @@ import {
   listLectureMemberships,
   type LectureMembership,
 } from "@quadmate/common/chats/lectureMemberships";
-import { subjectSchema, termSchema } from "@quadmate/common/timetable/timetableRecords";
-import {
-  FieldValue,
-  type CollectionReference,
-  type QuerySnapshot,
-  type Transaction,
-} from "firebase-admin/firestore";
-import type { z } from "zod";
+import type { CollectionName, SyncedRecord } from "@quadmate/common/records/syncedCollections";
+import { FieldValue, type CollectionReference, type Transaction } from "firebase-admin/firestore";
 import { firestore } from "../database/firebaseAdmin";
 import { removeViewOnceAccess } from "../media/viewOnceRecipients";
+import { decodeSyncedRecord } from "../records/readSyncedRecords";
 import { getUserReference, parseUser } from "../users/userDocuments";
 import { conversations } from "./chatDocuments";
 
@@ -20,23 +15,23 @@ export function getLectureMembershipCollection(userId: string): CollectionRefere
   return getUserReference(userId).collection("lectureMemberships");
 }
 
-/** Skips tombstones, which have no fields to parse. */
-function parseRecords<Item>({ docs }: QuerySnapshot, schema: z.ZodType<Item>): Item[] {
-  return docs.flatMap(
-    (snapshot) => schema.safeParse({ ...snapshot.data(), id: snapshot.id }).data ?? [],
-  );
+async function readRecords<Name extends CollectionName>(
+  transaction: Transaction,
+  userId: string,
+  collectionName: Name,
+): Promise<SyncedRecord<Name>[]> {
+  const { docs } = await transaction.get(getUserReference(userId).collection(collectionName));
+  return docs
+    .map((snapshot) => decodeSyncedRecord(collectionName, snapshot))
+    .filter((record) => record !== null);
 }
 
 async function readExpectedMemberships(transaction: Transaction, userId: string, now: number) {
-  const reference = getUserReference(userId);
-  const user = parseUser(await transaction.get(reference));
+  const user = parseUser(await transaction.get(getUserReference(userId)));
   if (!user || user.status === "deleted") return [];
 
-  const subjects = parseRecords(
-    await transaction.get(reference.collection("subjects")),
-    subjectSchema,
-  );
-  const terms = parseRecords(await transaction.get(reference.collection("terms")), termSchema);
+  const subjects = await readRecords(transaction, userId, "subjects");
+  const terms = await readRecords(transaction, userId, "terms");
   return listLectureMemberships({ collegeId: user.collegeId, subjects, terms }, now);
 }
 

@@ -22,9 +22,11 @@ export async function removeMessage(key: MessageKey): Promise<void> {
   await refreshLastMessage(key.conversationId);
 }
 
+/** A missing message is one whose sending was cancelled in time. */
 export async function deleteOwnMessage(key: MessageKey, { user }: UserContext): Promise<void> {
   const message = await findMessage(key);
-  if (message?.senderId !== user.id) {
+  if (!message) return;
+  if (message.senderId !== user.id) {
     throw new ApiError("forbidden", `the caller did not send messageId ${key.messageId}`);
   }
   await removeMessage(key);

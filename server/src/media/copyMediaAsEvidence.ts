@@ -1,4 +1,4 @@
-import { toMediaUrl } from "@quadmate/common/media/mediaUrl";
+import { EVIDENCE_ID_PREFIX, toMediaUrl } from "@quadmate/common/media/mediaUrl";
 import { deriveId } from "@quadmate/common/records/deriveId";
 import { blobStore } from "./blobStore";
 import {
@@ -21,8 +21,7 @@ interface EvidenceRequest extends MediaReference {
  * a view-once photo and for a file that is missing or has another owner.
  */
 export async function copyMediaAsEvidence(request: EvidenceRequest): Promise<string | null> {
-  // An upload's id must be a plain UUID, so no client can take this one first.
-  const copyId = `evidence-${deriveId(request.evidenceId, request.mediaUrl)}`;
+  const copyId = EVIDENCE_ID_PREFIX + deriveId(request.evidenceId, request.mediaUrl);
   if ((await findMediaFile(copyId))?.isStored) return toMediaUrl(copyId);
 
   const file = await findOwnedMedia(request);

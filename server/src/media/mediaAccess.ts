@@ -3,13 +3,13 @@ import type { UploadAudience } from "@quadmate/common/media/mediaAudience";
 import { isSuspended, type User } from "@quadmate/common/users/user";
 import { z } from "zod";
 import type { UserContext } from "../api/handlerTypes";
-import { firestore } from "../database/firebaseAdmin";
+import { conversations } from "../chats/chatDocuments";
 import { isExpired, type MediaFile } from "./mediaFiles";
 
 const memberIdsSchema = z.array(z.string()).default([]);
 
 async function listMemberIds(conversationId: string): Promise<string[]> {
-  const snapshot = await firestore.collection("conversations").doc(conversationId).get();
+  const snapshot = await conversations.doc(conversationId).get();
   return memberIdsSchema.parse(snapshot.get("memberIds"));
 }
 

@@ -72,7 +72,7 @@ export async function findMediaFile(mediaId: string): Promise<MediaFile | null> 
   return parseMediaFile(await mediaCollection.doc(mediaId).get());
 }
 
-/** Anyone can put any URL in their own document, so the file of another owner counts as missing. */
+/** The file of another owner counts as missing. */
 export async function findOwnedMedia(reference: MediaReference): Promise<MediaFile | null> {
   const file = await findMediaFile(getMediaId(reference.mediaUrl));
   return file?.ownerId === reference.ownerId ? file : null;

@@ -1,15 +1,14 @@
 import type { Query } from "firebase-admin/firestore";
+import { drainQuery } from "../database/drainQuery";
 import { blobStore } from "./blobStore";
 import {
   findOwnedMedia,
-  listMediaFiles,
   MEDIA_TOMBSTONE,
   mediaCollection,
   type MediaFile,
   type MediaReference,
+  parseMediaFile,
 } from "./mediaFiles";
-
-const PAGE_SIZE = 50;
 
 /** The record goes last, so that an interrupted removal is found and repeated. */
 export async function removeMediaFile(file: MediaFile): Promise<void> {
@@ -23,15 +22,14 @@ async function purgeUnattachedFile(file: MediaFile): Promise<void> {
   await mediaCollection.doc(file.id).delete();
 }
 
-async function removeMatchingFiles(
+function removeMatchingFiles(
   query: Query,
   removeFile: (file: MediaFile) => Promise<void>,
 ): Promise<void> {
-  let files;
-  do {
-    files = await listMediaFiles(query.limit(PAGE_SIZE));
-    await Promise.all(files.map(removeFile));
-  } while (files.length === PAGE_SIZE);
+  return drainQuery(query, async (snapshot) => {
+    const file = parseMediaFile(snapshot);
+    if (file) await removeFile(file);
+  });
 }
 
 /** Spares evidence, whose URL the reported user could otherwise put in a message and delete. */

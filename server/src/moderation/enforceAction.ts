@@ -3,7 +3,7 @@ import {
   PENALTY_ACTIONS,
   type AuditEntry,
 } from "@quadmate/common/moderation/auditEntry";
-import { removePost } from "../campus/removePost";
+import { removeAuthorPosts, removeReportedPost } from "../campus/removePost";
 import { drainQuery } from "../database/drainQuery";
 import { removeMessage } from "../chats/removeMessage";
 import { auth } from "../database/firebaseAdmin";
@@ -12,23 +12,25 @@ import { findUser } from "../users/userDocuments";
 import { auditLogCollection, pendingActionsCollection } from "./moderationDocuments";
 
 async function removeContent({ targetType, targetId, conversationId }: AuditEntry): Promise<void> {
-  if (targetType === "post") await removePost(targetId);
+  if (targetType === "post") await removeReportedPost(targetId);
   if (conversationId !== null) await removeMessage({ conversationId, messageId: targetId });
 }
 
 /** Follows the current status, so that a repeated ban cannot undo a later reinstatement. */
-async function syncAccountAccess(userId: string): Promise<void> {
+async function enforceAccountStatus(userId: string): Promise<void> {
   const user = await findUser(userId);
   if (!user || user.status === "deleted") return;
   const isBanned = user.status === "banned";
   await auth.updateUser(userId, { disabled: isBanned });
-  if (isBanned) await Promise.all([auth.revokeRefreshTokens(userId), deleteUserPairings(userId)]);
+  if (!isBanned) return;
+  await Promise.all([auth.revokeRefreshTokens(userId), deleteUserPairings(userId)]);
+  await removeAuthorPosts(userId);
 }
 
 /** Applies the effects of a committed action that cannot be part of its transaction. Idempotent. */
 export async function enforceAction(entry: AuditEntry): Promise<void> {
   if (entry.action === "ban" || entry.action === "reinstate") {
-    await syncAccountAccess(entry.targetUserId);
+    await enforceAccountStatus(entry.targetUserId);
   }
   if (PENALTY_ACTIONS.includes(entry.action)) await removeContent(entry);
   await pendingActionsCollection.doc(entry.id).delete();

@@ -112,6 +112,33 @@ describe("resolveReport", () => {
     });
   });
 
+  it.each([SUSPENSION, BAN])(
+    "removes a reported profile's photo on action $action",
+    async (decision) => {
+      await getUserReference(author.id).update({ photoUrl: "media/photo-1" });
+
+      await decideNewReport(decision);
+
+      expect(await findUser(author.id)).toMatchObject({ photoUrl: null });
+    },
+  );
+
+  it("removes the unreported posts of a banned user", async () => {
+    const post = await createTestPost(author.user);
+
+    await decideNewReport(BAN);
+
+    expect(await findPost(post.id)).toBeNull();
+  });
+
+  it("keeps the unreported posts of a suspended user", async () => {
+    const post = await createTestPost(author.user);
+
+    await decideNewReport(SUSPENSION);
+
+    expect(await findPost(post.id)).toEqual(post);
+  });
+
   it("suspends for the chosen period and reason", async () => {
     const { resolvedAt } = await decideNewReport(SUSPENSION);
 

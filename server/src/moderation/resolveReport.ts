@@ -45,17 +45,19 @@ function createUserUpdate(
     throw new ApiError("accountMissing", `targetUserId ${report.targetUserId} is deleted`);
   }
 
+  // The decision closes every report on the profile, and its owner can no longer edit it.
+  const photoUrl = report.targetType === "user" ? null : user.photoUrl;
   switch (decision.action) {
     case "remove":
       return CLEARED_PROFILE;
     case "ban":
-      return { status: "banned", statusReason: decision.reason, suspendedUntil: null };
+      return { status: "banned", statusReason: decision.reason, suspendedUntil: null, photoUrl };
     case "suspend": {
       if (user.status === "banned") {
         throw new ApiError("alreadyBanned", "action suspend would replace status banned");
       }
       const suspendedUntil = Math.max(now + decision.dayCount * DAY_MS, user.suspendedUntil ?? 0);
-      return { status: "suspended", statusReason: decision.reason, suspendedUntil };
+      return { status: "suspended", statusReason: decision.reason, suspendedUntil, photoUrl };
     }
   }
 }

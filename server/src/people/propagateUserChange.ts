@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { toProfile } from "@quadmate/common/people/profile";
 import type { User } from "@quadmate/common/users/user";
+import { freeStatuses } from "../campus/freeStatusDocuments";
 import { reconcileLectureMemberships } from "../chats/reconcileLectureMemberships";
 import { firestore } from "../database/firebaseAdmin";
 import { attachMedia } from "../media/attachMedia";
@@ -9,7 +10,7 @@ import { removeMediaFile } from "../media/removeMedia";
 import { findUser, getUserReference, parseUser } from "../users/userDocuments";
 import { mirrorProfile } from "./mirrorProfile";
 
-export interface UserChange {
+interface UserChange {
   userId: string;
   before: User | null;
   after: User | null;
@@ -21,7 +22,7 @@ async function replacePhoto(ownerId: string, previousUrl: string | null): Promis
     await attachMedia({ mediaUrl: currentUrl, ownerId, audience: { kind: "profile" } });
   if (previousUrl === null || previousUrl === currentUrl) return;
 
-  // The owner can write any URL to `photoUrl`, including that of a report's evidence.
+  // The owner can write any file of their own to `photoUrl`, including a report's evidence.
   const previousFile = await findOwnedMedia({ mediaUrl: previousUrl, ownerId });
   if (previousFile?.audience.kind === "profile") await removeMediaFile(previousFile);
 }
@@ -33,7 +34,7 @@ function canShareFreeStatus(user: User | null): boolean {
 function removeUnsharedFreeStatus(userId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const user = parseUser(await transaction.get(getUserReference(userId)));
-    if (!canShareFreeStatus(user)) transaction.delete(firestore.doc(`freeStatuses/${userId}`));
+    if (!canShareFreeStatus(user)) transaction.delete(freeStatuses.doc(userId));
   });
 }
 

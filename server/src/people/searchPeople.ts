@@ -4,7 +4,7 @@ import { profileSchema, type Profile } from "@quadmate/common/people/profile";
 import type { Query } from "firebase-admin/firestore";
 import { z } from "zod";
 import type { UserContext } from "../api/handlerTypes";
-import { firestore } from "../database/firebaseAdmin";
+import { conversations } from "../chats/chatDocuments";
 import { enforceRateLimit } from "../security/rateLimits";
 import { profilesCollection } from "./mirrorProfile";
 
@@ -17,15 +17,14 @@ const MAX_FILTER_VALUE_COUNT = 30;
 
 /** Members of the user's latest direct chats and groups. Lecture members share the college. */
 async function listContactIds(userId: string): Promise<string[]> {
-  const conversations = await firestore
-    .collection("conversations")
+  const { docs } = await conversations
     .where("memberIds", "array-contains", userId)
     .where("type", "in", ["dm", "group"])
     .orderBy("lastActivityAt", "desc")
     .limit(MAX_CONVERSATION_COUNT)
     .select("memberIds")
     .get();
-  const memberIds = conversations.docs.flatMap((conversation) =>
+  const memberIds = docs.flatMap((conversation) =>
     z.array(z.string()).parse(conversation.get("memberIds")),
   );
   return [...new Set(memberIds)].filter((id) => id !== userId);

@@ -2,7 +2,7 @@ import { splitEntrySchema, type Bill, type Settlement } from "@quadmate/common/s
 import { findUserParticipant, getBalance } from "@quadmate/common/splits/splitGroup";
 import { getEntriesCollection, listUserGroups } from "./splitDocuments";
 
-export interface ExportedSplitGroup {
+interface ExportedSplitGroup {
   id: string;
   name: string;
   currency: string;

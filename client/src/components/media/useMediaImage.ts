@@ -1,12 +1,12 @@
 import type { ImageProps } from "expo-image";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useStore } from "zustand";
-import { useIsConnected } from "../../hooks/useIsConnected";
+import { isEvidenceUrl } from "@quadmate/common/media/mediaUrl";
+import { useCanReachServer } from "../../hooks/useCanReachServer";
 import type { MediaSource } from "../../interfaces/MediaStore";
 import { useSession } from "../../providers/SessionProvider";
 import { resolveMediaSource } from "../../services/media/localAttachments";
 
-export type ImageStatus = "loading" | "loaded" | "failed";
+type ImageStatus = "loading" | "loaded" | "failed";
 
 interface LoadState {
   mediaUrl: string;
@@ -19,8 +19,7 @@ const FADE_DURATION_MS = 150;
 /** Returns the props of an expo-image `Image`. A failed load is repeated on reconnecting. */
 export function useMediaImage(mediaUrl: string) {
   const session = useSession();
-  const hasToken = useStore(session.state, (state) => state.authStatus === "valid");
-  const canDownload = useIsConnected() && hasToken;
+  const canDownload = useCanReachServer();
   const [attemptCount, setAttemptCount] = useState(0);
   const [state, setState] = useState<LoadState | null>(null);
   const retriedUrl = useRef<string | null>(null);
@@ -59,7 +58,8 @@ export function useMediaImage(mediaUrl: string) {
   const imageProps = {
     source,
     recyclingKey: mediaUrl,
-    cachePolicy: "memory-disk",
+    // Evidence can be from a private chat, so it must not stay on a moderator's phone.
+    cachePolicy: isEvidenceUrl(mediaUrl) ? "memory" : "memory-disk",
     transition: FADE_DURATION_MS,
     onLoad: () => setState({ mediaUrl, status: "loaded", source }),
     onError: handleError,

@@ -24,7 +24,7 @@ export function createOutboxTransport(
       try {
         await handler.sendItem(item, getSession());
       } catch (error) {
-        // The rules give no reason. This call rejects with one if the item only has to wait.
+        // The rules give no reason. This call rejects with one for a throttle or a suspension.
         if (toApiError(error).reason === "forbidden") {
           await getSession().backend.callApi("assertNotThrottled", {});
         }

@@ -1,17 +1,8 @@
-import { posts } from "../../campus/postDocuments";
-import { removePost } from "../../campus/removePost";
-import { drainQuery } from "../../database/drainQuery";
-import { firestore } from "../../database/firebaseAdmin";
+import { freeStatuses } from "../../campus/freeStatusDocuments";
+import { queryAuthorPosts } from "../../campus/postDocuments";
+import { removeAuthorPosts } from "../../campus/removePost";
 import { streamRecords } from "./streamRecords";
 import type { UserDataSource } from "./userDataSource";
-
-function queryPosts(userId: string) {
-  return posts.where("authorId", "==", userId);
-}
-
-function getFreeStatusReference(userId: string) {
-  return firestore.collection("freeStatuses").doc(userId);
-}
 
 export const campusSource: UserDataSource = {
   collectionNames: ["posts", "freeStatuses"],
@@ -19,19 +10,19 @@ export const campusSource: UserDataSource = {
     {
       name: "posts",
       description: "Your vibes and stories",
-      readRecords: ({ user }) => streamRecords(queryPosts(user.id)),
+      readRecords: ({ user }) => streamRecords(queryAuthorPosts(user.id)),
     },
     {
       name: "freeStatus",
       description: "Until when you are shown as free",
       async *readRecords({ user }) {
-        const freeStatus = (await getFreeStatusReference(user.id).get()).data();
+        const freeStatus = (await freeStatuses.doc(user.id).get()).data();
         if (freeStatus) yield freeStatus;
       },
     },
   ],
   async removeData(userId) {
-    await getFreeStatusReference(userId).delete();
-    await drainQuery(queryPosts(userId).select(), ({ id }) => removePost(id));
+    await freeStatuses.doc(userId).delete();
+    await removeAuthorPosts(userId);
   },
 };

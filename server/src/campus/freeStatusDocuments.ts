@@ -1,0 +1,3 @@
+import { firestore } from "../database/firebaseAdmin";
+
+export const freeStatuses = firestore.collection("freeStatuses");
