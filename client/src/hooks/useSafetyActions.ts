@@ -16,11 +16,6 @@ export function useSafetyActions() {
   const { confirmAction } = useDialogs();
 
   return useMemo(() => {
-    function reportTarget(target: ReportTarget, authorId: string): void {
-      navigation.navigate("Report", { target, authorId });
-    }
-
-    /** Resolves to whether the user confirmed the change. */
     async function confirmBlockChange(userId: string, displayName: string, isBlocked: boolean) {
       const changeName = isBlocked ? "block" : "unblock";
       const isConfirmed = await confirmAction({
@@ -29,14 +24,11 @@ export function useSafetyActions() {
         confirmLabel: t(`${changeName}.confirm`),
         isDestructive: isBlocked,
       });
-      if (isConfirmed) {
-        enqueueBlockChange(session, { userId, displayName, isBlocked });
-        showToast({ message: t(`${changeName}.done`, { name: displayName }) });
-      }
-      return isConfirmed;
+      if (!isConfirmed) return;
+      enqueueBlockChange(session, { userId, displayName, isBlocked });
+      showToast({ message: t(`${changeName}.done`, { name: displayName }) });
     }
 
-    const blockUser = (userId: string, name: string) => confirmBlockChange(userId, name, true);
     const unblockUser = (userId: string, name: string) => confirmBlockChange(userId, name, false);
 
     function createSafetyMenuItems(
@@ -48,17 +40,17 @@ export function useSafetyActions() {
           label: t(`report.titles.${target.type}`),
           icon: "flag-outline",
           isDestructive: true,
-          onPress: () => reportTarget(target, author.id),
+          onPress: () => navigation.navigate("Report", { target, authorId: author.id }),
         },
         {
           label: t("block.action", { name: author.displayName }),
           icon: "cancel",
           isDestructive: true,
-          onPress: () => void blockUser(author.id, author.displayName),
+          onPress: () => void confirmBlockChange(author.id, author.displayName, true),
         },
       ];
     }
 
-    return { reportTarget, blockUser, unblockUser, createSafetyMenuItems };
+    return { unblockUser, createSafetyMenuItems };
   }, [confirmAction, navigation, session, t]);
 }

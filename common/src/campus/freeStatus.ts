@@ -4,7 +4,7 @@ import { toInstant } from "../dates/localDate";
 import type { ClassOccurrence } from "../timetable/expandClassSlots";
 import { idSchema, instantSchema } from "../validation/fieldSchemas";
 
-export const MAX_FREE_DURATION_MS = 8 * HOUR_MS;
+const MAX_FREE_DURATION_MS = 8 * HOUR_MS;
 
 /** `freeStatuses/{uid}`. It holds an expiry and nothing of the timetable. */
 export const freeStatusSchema = z.object({

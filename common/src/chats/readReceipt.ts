@@ -7,4 +7,3 @@ export const readReceiptSchema = z.object({
   /** The `createdAt` of the newest message that the user has seen. */
   lastReadAt: instantSchema,
 });
-export type ReadReceipt = z.infer<typeof readReceiptSchema>;

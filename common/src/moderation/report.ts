@@ -12,9 +12,9 @@ export const MAX_REPORT_NOTE_LENGTH = 500;
 export const reportReasonSchema = z.enum(["spam", "harassment", "nudity", "other"]);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
-export const targetTypeSchema = z.enum(["user", "post", "message"]);
+const targetTypeSchema = z.enum(["user", "post", "message"]);
 
-export const reportTargetSchema = z.discriminatedUnion("type", [
+const reportTargetSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("user"), userId: idSchema }),
   z.object({ type: z.literal("post"), postId: idSchema }),
   z.object({ type: z.literal("message"), conversationId: idSchema, messageId: idSchema }),
@@ -30,7 +30,7 @@ export const reportDraftSchema = z.object({
 export type ReportDraft = z.infer<typeof reportDraftSchema>;
 
 /** The target's content at the time of the report. A view-once photo has only `kind` and its size. */
-export const evidenceSchema = z.object({
+const evidenceSchema = z.object({
   kind: z.enum(["profile", "vibe", "story", "text", "voice", "photo", "viewonce", "gif"]),
   text: z.string().nullable(),
   /** A copy that only moderators can download. */

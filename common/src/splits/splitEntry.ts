@@ -9,7 +9,7 @@ import {
 } from "../validation/fieldSchemas";
 import { MAX_PARTICIPANT_COUNT } from "./splitGroup";
 
-export const MAX_BILL_TITLE_LENGTH = 80;
+const MAX_BILL_TITLE_LENGTH = 80;
 export const MAX_SHARE_WEIGHT = 99;
 
 function createPartsSchema<Part extends { participantId: string }>(

@@ -7,7 +7,7 @@ import {
 } from "../validation/fieldSchemas";
 
 export const MAX_GROUP_NAME_LENGTH = 60;
-export const MAX_GUEST_NAME_LENGTH = 40;
+const MAX_GUEST_NAME_LENGTH = 40;
 /** People in a group at one time. */
 export const MAX_PARTICIPANT_COUNT = 50;
 /** Groups that one user belongs to. */

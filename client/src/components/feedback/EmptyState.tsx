@@ -1,9 +1,13 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useTheme } from "../../providers/ThemeProvider";
 import type { Tone } from "../../theme/theme";
 import { Icon, type IconName } from "../icons/Icon";
 import { Text } from "../text/Text";
+
+/** Scales the illustration from 128 to 80 points, so that a small phone shows the next action. */
+const COMPACT_STYLE = { transform: [{ scale: 0.625 }], marginVertical: -24 };
 
 interface EmptyStateProps {
   title: string;
@@ -43,8 +47,10 @@ function IconIllustration({ icon, tone }: { icon: IconName; tone: Tone }) {
   const { tones, getSubjectColors } = useTheme();
   const getFill = (colorIndex: number) => ({ backgroundColor: getSubjectColors(colorIndex).soft });
 
+  const isNarrow = useIsNarrowLayout();
+
   return (
-    <View className="h-32 w-52 items-center justify-center">
+    <View className="h-32 w-52 items-center justify-center" style={isNarrow && COMPACT_STYLE}>
       <View className="absolute left-1 top-3 size-7 rounded-tl-[28px]" style={getFill(2)} />
       <View className="absolute right-4 top-1 size-5 rounded-tr-[20px]" style={getFill(3)} />
       <View className="absolute bottom-2 left-5 size-5 rounded-bl-[20px]" style={getFill(1)} />

@@ -5,7 +5,9 @@ import { useShallow } from "zustand/react/shallow";
 import { useRecordSelector } from "../../hooks/useRecords";
 import { useDialogs } from "../../providers/DialogProvider";
 import { useSession } from "../../providers/SessionProvider";
+import { getItemText } from "../../services/outbox/outboxHandlers";
 import { getFailureMessage } from "../../translations/getErrorMessage";
+import { copyText } from "./copyText";
 import { showErrorToast } from "./showToast";
 
 /** Refused changes of one kind. */
@@ -13,6 +15,8 @@ interface RefusalGroup {
   count: number;
   title: string;
   message: string;
+  /** What the user typed, if anything. */
+  text?: string;
   retry: () => void;
   discard: () => Promise<unknown>;
 }
@@ -51,6 +55,7 @@ function useOutboxGroups(): RefusalGroup[] {
       count,
       title: t(`refusals.${kindName}`, { count, defaultValue: t("refusals.other", { count }) }),
       message: [...new Set(messages)].join(" "),
+      text: items.map(getItemText).filter(Boolean).join("\n"),
       retry: () => items.forEach(({ id }) => outbox.retryItem(id)),
       discard: () => Promise.all(items.map(({ id }) => outbox.discardItem(id))),
     };
@@ -64,12 +69,18 @@ export function useRefusedChanges(): { refusedCount: number; reviewRefusals: () 
   const groups = [...useRecordGroups(), ...useOutboxGroups()];
   const refusedCount = groups.reduce((total, group) => total + group.count, 0);
 
-  function reviewGroup({ title, message, retry, discard }: RefusalGroup) {
+  function reviewGroup({ title, message, text = "", retry, discard }: RefusalGroup) {
     showMenu({
       title: t("refusals.groupTitle", { title }),
       message,
       items: [
         { label: t("actions.retry"), icon: "sync", onPress: retry },
+        text !== "" && {
+          label: t("refusals.copyText"),
+          description: text,
+          icon: "content-copy",
+          onPress: () => copyText(text),
+        },
         {
           label: t("actions.discard"),
           icon: "trash-can-outline",

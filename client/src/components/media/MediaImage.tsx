@@ -14,7 +14,7 @@ import { useUploadProgress } from "./useUploadProgress";
 
 const DEFAULT_MAX_HEIGHT = 420;
 
-export interface MediaImageProps {
+interface MediaImageProps {
   mediaUrl: string;
   /** The stored dimensions, in pixels. */
   width: number;

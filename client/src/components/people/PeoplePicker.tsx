@@ -4,14 +4,12 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { usePeopleSearch } from "../../hooks/usePeopleSearch";
-import { useCurrentUser } from "../../providers/SessionProvider";
 import { EmptyState } from "../feedback/EmptyState";
 import { ErrorState } from "../feedback/ErrorState";
 import { ListSkeleton } from "../feedback/Skeleton";
 import { SearchInput } from "../inputs/SearchInput";
 import { ListCell } from "../lists/ListCard";
 import { CheckMark } from "../lists/SelectionRows";
-import { joinDetails } from "../text/joinDetails";
 import { PersonRow } from "./PersonRow";
 
 export interface PeoplePickerProps {
@@ -26,7 +24,6 @@ export interface PeoplePickerProps {
 /** A search field above the people it finds. It fills the body of a screen. */
 export function PeoplePicker({ onSelect, selectedIds, excludedIds, header }: PeoplePickerProps) {
   const { t } = useTranslation("people");
-  const { collegeId } = useCurrentUser();
   const [query, setQuery] = useState("");
   const { profiles, error, retry } = usePeopleSearch(query);
   const people = profiles?.filter(({ id }) => !excludedIds?.includes(id)) ?? [];
@@ -39,12 +36,10 @@ export function PeoplePicker({ onSelect, selectedIds, excludedIds, header }: Peo
 
   function renderPerson({ item: person, index }: { item: Profile; index: number }) {
     const isChecked = selectedIds?.includes(person.id);
-    const isAtOtherCollege = person.collegeId !== collegeId;
     return (
       <ListCell isFirst={index === 0} isLast={index === people.length - 1}>
         <PersonRow
           person={person}
-          subtitle={joinDetails(person.course, isAtOtherCollege && person.collegeName)}
           role={isChecked === undefined ? "button" : "checkbox"}
           aria-checked={isChecked}
           trailing={isChecked === undefined ? undefined : <CheckMark isChecked={isChecked} />}

@@ -1,4 +1,5 @@
 import type { DisplayedProfile } from "../../hooks/useProfiles";
+import { useCurrentUser } from "../../providers/SessionProvider";
 import { Avatar } from "../avatars/Avatar";
 import { ListRow, type ListRowProps } from "../lists/ListRow";
 import { joinDetails } from "../text/joinDetails";
@@ -7,13 +8,15 @@ interface PersonRowProps extends Omit<ListRowProps, "title" | "icon" | "leading"
   person: Omit<DisplayedProfile, "status">;
 }
 
-/** `subtitle` defaults to the person's course and college. */
+/** `subtitle` defaults to the person's course, and their college if it is not the user's. */
 export function PersonRow({ person, subtitle, ...rowProps }: PersonRowProps) {
+  const isAtOtherCollege = person.collegeName !== useCurrentUser().collegeName;
+
   return (
     <ListRow
       {...rowProps}
       title={person.displayName}
-      subtitle={subtitle ?? joinDetails(person.course, person.collegeName)}
+      subtitle={subtitle ?? joinDetails(person.course, isAtOtherCollege && person.collegeName)}
       leading={<Avatar name={person.displayName} photoUrl={person.photoUrl} size={44} />}
     />
   );

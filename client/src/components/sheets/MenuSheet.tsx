@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from "react";
 import type { IconName } from "../icons/Icon";
 import { ListCard } from "../lists/ListCard";
 import { ListRow } from "../lists/ListRow";
@@ -21,9 +22,15 @@ export interface MenuOptions {
   items: (MenuItem | false)[];
 }
 
-export function MenuSheet({ items, ...sheetProps }: MenuOptions & { onClose: () => void }) {
+/** `children` are shown above the items. */
+export function MenuSheet({
+  items,
+  children,
+  ...sheetProps
+}: PropsWithChildren<MenuOptions & { onClose: () => void }>) {
   return (
     <Sheet {...sheetProps}>
+      {children}
       <ListCard>
         {items
           .filter((item) => item !== false)

@@ -77,7 +77,7 @@ export function BudgetHero({ month, summary }: { month: Month; summary: MonthSum
                 spent: formatAmount(spentAmount),
                 limit: formatAmount(status.limit),
               })
-            : t("summary.noLimit")}
+            : t(isCurrentMonth ? "summary.noLimit" : "summary.noPastLimit")}
         </Text>
         {status && isCurrentMonth && <DailyAllowance status={status} currency={currency} />}
       </View>

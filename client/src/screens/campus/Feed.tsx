@@ -7,12 +7,13 @@ import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { FLOATING_BUTTON_INSET, FloatingButton } from "../../components/buttons/FloatingButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { ErrorState } from "../../components/feedback/ErrorState";
+import { LoadingFallback } from "../../components/feedback/LoadingFallback";
 import { Text } from "../../components/text/Text";
 import { useIsConnected } from "../../hooks/useIsConnected";
 import { useIsSuspended } from "../../hooks/useIsSuspended";
 import type { FeedSource } from "../../services/campus/postQueries";
 import { FLOATING_SHADOW } from "../../theme/theme";
+import { FeedPageListener } from "./FeedPageListener";
 import { FreeNowBanner } from "./FreeNowBanner";
 import { PostCard, PostSkeleton } from "./PostCard";
 import { StoriesRow } from "./StoriesRow";
@@ -44,16 +45,11 @@ export function Feed({ source, isLive, onSelectGlobal }: FeedProps) {
   }
 
   function renderEmptyState() {
-    if (feed.error) return <ErrorState error={feed.error} onRetry={feed.retry} />;
-    if (feed.isLoading && isConnected) return <PostSkeleton />;
-    if (feed.isLoading) {
+    if (feed.error || feed.isLoading) {
       return (
-        <EmptyState
-          icon="cloud-off-outline"
-          tone="warning"
-          title={t("feed.offlineTitle")}
-          message={t("feed.offlineMessage")}
-        />
+        <LoadingFallback query={feed} offlineMessage={t("feed.offlineMessage")}>
+          <PostSkeleton />
+        </LoadingFallback>
       );
     }
     return (
@@ -72,15 +68,25 @@ export function Feed({ source, isLive, onSelectGlobal }: FeedProps) {
 
   return (
     <View className="flex-1">
+      {feed.pages.map((page, index) => (
+        <FeedPageListener
+          key={index}
+          source={source}
+          maxCreatedAt={page.maxCreatedAt}
+          isLive={isLive}
+          onPosts={feed.updatePage}
+          onFailure={feed.removePendingPage}
+        />
+      ))}
       <FlashList
         ref={listRef}
         data={feed.posts}
         keyExtractor={({ id }) => id}
         getItemType={({ mediaUrl }) => (mediaUrl ? "photo" : "text")}
-        renderItem={({ item }) => <PostCard post={item} onDelete={feed.unloadPost} />}
+        renderItem={({ item }) => <PostCard post={item} />}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_INSET }}
         maintainVisibleContentPosition={{ disabled: true }}
-        onStartReached={feed.unloadOlderPosts}
+        onStartReached={feed.unloadPages}
         onEndReached={isConnected ? feed.loadOlderPosts : undefined}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
@@ -110,11 +116,13 @@ export function Feed({ source, isLive, onSelectGlobal }: FeedProps) {
 
 function FeedFooter({ feed }: { feed: FeedState }) {
   const { t } = useTranslation("campus");
+  const isConnected = useIsConnected();
   return feed.hasOlderPosts ? (
     <Button
       variant="link"
       label={t("feed.loadMore")}
       isLoading={feed.isLoadingOlderPosts}
+      isDisabled={!isConnected}
       onPress={feed.loadOlderPosts}
     />
   ) : (

@@ -5,7 +5,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { ErrorState } from "../../components/feedback/ErrorState";
+import { LoadingFallback } from "../../components/feedback/LoadingFallback";
 import { ListSkeleton } from "../../components/feedback/Skeleton";
 import { StatusBanner } from "../../components/feedback/StatusBanner";
 import { SuspendedBanner } from "../../components/feedback/SuspendedBanner";
@@ -15,7 +15,6 @@ import { SectionHeader } from "../../components/layout/SectionHeader";
 import { ListCell } from "../../components/lists/ListCard";
 import { PersonRow } from "../../components/people/PersonRow";
 import { joinDetails } from "../../components/text/joinDetails";
-import { useIsConnected } from "../../hooks/useIsConnected";
 import { useIsSuspended } from "../../hooks/useIsSuspended";
 import { useNow } from "../../hooks/useNow";
 import { useOpenDirectChat } from "../../hooks/useOpenDirectChat";
@@ -30,14 +29,18 @@ const COUNTDOWN_THRESHOLD_MS = 15 * MINUTE_MS;
 
 export function FreeNowScreen() {
   const { t } = useTranslation("campus");
-  const isConnected = useIsConnected();
   const isSuspended = useIsSuspended();
   const { statuses, error, retry } = useFreeStatuses(MAX_LISTED_STATUSES, useIsFocused());
   const count = statuses?.length ?? 0;
 
   function renderEmptyState() {
-    if (error) return <ErrorState error={error} onRetry={retry} />;
-    if (!statuses && isConnected) return <ListSkeleton />;
+    if (error || !statuses) {
+      return (
+        <LoadingFallback query={{ error, retry }}>
+          <ListSkeleton />
+        </LoadingFallback>
+      );
+    }
     return (
       <EmptyState
         icon="coffee-outline"

@@ -14,13 +14,10 @@ import { formatDuration } from "../../translations/formatDuration";
 import { DeliveryBanner } from "./DeliveryBanner";
 import { usePostActions } from "./usePostActions";
 
-export function PostCard({ post, onDelete }: { post: Post; onDelete: (postId: string) => void }) {
+export function PostCard({ post }: { post: Post }) {
   const { t } = useTranslation("campus");
   const { showMenu } = useDialogs();
-  const { author, outboxItem, openProfile, retrySend, listMenuItems } = usePostActions(
-    post,
-    onDelete,
-  );
+  const { author, outboxItem, openProfile, retrySend, listMenuItems } = usePostActions(post);
   const { text, mediaUrl, mediaW, mediaH } = post;
   const name = author.displayName;
   const ageMs = useNow() - post.createdAt;

@@ -15,8 +15,8 @@ const profiles = [
 
 jest.useFakeTimers();
 
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const pressButton = (name: string) => fireEvent.press(screen.getByRole("button", { name }));
+const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 it("shows the cached feed offline", async () => {
   await renderApp({

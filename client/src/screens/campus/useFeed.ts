@@ -1,30 +1,33 @@
-import { FEED_PAGE_SIZE, mergeFeedPage } from "@quadmate/common/campus/mergeFeedPage";
+import { FEED_PAGE_SIZE, mergeFeedPages } from "@quadmate/common/campus/mergeFeedPages";
 import type { Post } from "@quadmate/common/campus/post";
 import { useState } from "react";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSession } from "../../providers/SessionProvider";
-import {
-  createFeedQuery,
-  fetchVibesUntil,
-  type FeedSource,
-} from "../../services/campus/postQueries";
+import { createFeedQuery, type FeedSource } from "../../services/campus/postQueries";
 import { usePostFilter } from "./usePostFilter";
 
-/** The live first page of a feed, followed by the older pages loaded so far. */
+interface FeedPage {
+  maxCreatedAt: number;
+  /** Undefined while loading. */
+  posts?: Post[];
+}
+
+/** The newest posts of a feed, then its `pages`. The caller keeps each page up to date. */
 export function useFeed(source: FeedSource, isEnabled: boolean) {
   const { backend, userId } = useSession();
   const filterPosts = usePostFilter(source.scope, "vibe");
-  const livePage = useLiveQuery(createFeedQuery(backend.firestore, source), isEnabled);
-  const [loadedPosts, setLoadedPosts] = useState<Post[]>([]);
-  const [oldestPostId, setOldestPostId] = useState<string>();
+  const newestPage = useLiveQuery(createFeedQuery(backend.firestore, source), isEnabled);
+  const [pages, setPages] = useState<FeedPage[]>([]);
   // Other people's posts after this instant wait behind the pill. Null until the server answers.
   const [revealedUntil, setRevealedUntil] = useState<number | null>(null);
 
-  const serverPosts = mergeFeedPage(livePage.data ?? [], loadedPosts);
+  const loadedPages = [newestPage.data, ...pages.map((page) => page.posts)].filter(
+    (posts) => posts !== undefined,
+  );
+  const serverPosts = mergeFeedPages(loadedPages);
   const [newestPost] = serverPosts;
-  const lastPost = serverPosts.at(-1);
-  if (revealedUntil === null && newestPost && !livePage.isFromCache) {
+  const oldestPost = serverPosts.at(-1);
+  if (revealedUntil === null && newestPost && !newestPage.isFromCache) {
     setRevealedUntil(newestPost.createdAt);
   }
 
@@ -32,29 +35,44 @@ export function useFeed(source: FeedSource, isEnabled: boolean) {
   const revealedPosts = posts.filter(
     (post) => post.authorId === userId || post.createdAt <= (revealedUntil ?? Infinity),
   );
-  const hasOlderPosts = serverPosts.length >= FEED_PAGE_SIZE && lastPost?.id !== oldestPostId;
+  const hasOlderPosts = (loadedPages.at(-1)?.length ?? 0) >= FEED_PAGE_SIZE;
+  const isLoadingOlderPosts = pages.some((page) => page.posts === undefined);
 
-  const [loadOlderPosts, isLoadingOlderPosts] = useAsyncAction(async () => {
-    if (!hasOlderPosts || !lastPost) return;
-    const page = await fetchVibesUntil(backend.firestore, source, lastPost.createdAt);
-    const olderPosts = page.filter((post) => !serverPosts.some(({ id }) => id === post.id));
-    setLoadedPosts([...serverPosts, ...olderPosts]);
-    if (page.length <= FEED_PAGE_SIZE) setOldestPostId((olderPosts.at(-1) ?? lastPost).id);
-  });
+  function loadOlderPosts() {
+    if (!hasOlderPosts || isLoadingOlderPosts || !newestPost || !oldestPost) return;
+    // New posts push others out of `newestPage`, so a page with a fixed bound keeps those.
+    const firstPage = { maxCreatedAt: newestPost.createdAt, posts: serverPosts };
+    setPages([...(pages.length > 0 ? pages : [firstPage]), { maxCreatedAt: oldestPost.createdAt }]);
+  }
+
+  function updatePage(maxCreatedAt: number, pagePosts: Post[]) {
+    setPages((current) =>
+      current.map((page) =>
+        page.maxCreatedAt === maxCreatedAt ? { maxCreatedAt, posts: pagePosts } : page,
+      ),
+    );
+  }
+
+  function revealNewPosts() {
+    setRevealedUntil(null);
+    setPages([]);
+  }
 
   return {
     posts: revealedPosts,
     newPostCount: posts.length - revealedPosts.length,
-    isLoading: livePage.data === undefined,
-    error: livePage.error,
-    retry: livePage.retry,
+    isLoading: newestPage.data === undefined,
+    error: newestPage.error,
+    retry: newestPage.retry,
+    revealNewPosts,
     hasOlderPosts,
     isLoadingOlderPosts,
     loadOlderPosts,
-    revealNewPosts: () => setRevealedUntil(null),
-    /** Older pages are not live, so they are dropped as soon as they are out of view. */
-    unloadOlderPosts: () => setLoadedPosts([]),
-    unloadPost: (postId: string) => setLoadedPosts(loadedPosts.filter(({ id }) => id !== postId)),
+    pages,
+    updatePage,
+    /** Stops the listeners of pages that are out of view. */
+    unloadPages: () => setPages([]),
+    removePendingPage: () => setPages(pages.filter((page) => page.posts !== undefined)),
   };
 }
 

@@ -12,7 +12,7 @@ import { useSession } from "../../providers/SessionProvider";
 import { deletePost } from "../../services/campus/postOutbox";
 
 /** The author, delivery state and menu of a vibe or story. */
-export function usePostActions(post: Post, onDelete?: (postId: string) => void) {
+export function usePostActions(post: Post) {
   const { t } = useTranslation(["campus", "common"]);
   const navigation = useNavigation();
   const session = useSession();
@@ -38,7 +38,6 @@ export function usePostActions(post: Post, onDelete?: (postId: string) => void) 
     if (!isConfirmed) return;
     // A queued post may already have reached the server, so the deletion is sent either way.
     deletePost(session, postId);
-    onDelete?.(postId);
     await session.outbox.discardItem(postId).catch(showErrorToast);
   }
 

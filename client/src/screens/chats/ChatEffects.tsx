@@ -1,14 +1,11 @@
 import { useEffect } from "react";
 import { useStore } from "zustand";
-import { showToast } from "../../components/feedback/showToast";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useOutboxItems } from "../../hooks/useOutboxItems";
+import { useRefusalToast } from "../../hooks/useRefusalToast";
 import { useSession } from "../../providers/SessionProvider";
 import { deletionHandler, reactionHandler } from "../../services/chats/chatOutboxHandlers";
 import { createConversationListQuery } from "../../services/chats/chatQueries";
 import { getChatStore } from "../../services/chats/chatStore";
-import type { OutboxKind } from "../../services/outbox/outboxItem";
-import { getFailureMessage } from "../../translations/getErrorMessage";
 import { useMessageBanners } from "./useMessageBanners";
 
 function useConversationListener(): void {
@@ -24,24 +21,10 @@ function useConversationListener(): void {
   }, [data, error, isFromCache, retry, store]);
 }
 
-/** A refused edit has no bubble to retry from, so it is reported once and discarded. */
-function useRefusedEditToasts<Payload>(kind: OutboxKind<Payload>): void {
-  const { outbox } = useSession();
-  const items = useOutboxItems(kind);
-
-  useEffect(() => {
-    for (const { id, failure } of items) {
-      if (!failure) continue;
-      showToast({ message: getFailureMessage(failure), icon: "alert-circle-outline" });
-      void outbox.discardItem(id);
-    }
-  }, [items, outbox]);
-}
-
 export function ChatEffects() {
   useConversationListener();
   useMessageBanners();
-  useRefusedEditToasts(reactionHandler);
-  useRefusedEditToasts(deletionHandler);
+  useRefusalToast(reactionHandler);
+  useRefusalToast(deletionHandler);
   return null;
 }

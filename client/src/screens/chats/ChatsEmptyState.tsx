@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { ErrorState } from "../../components/feedback/ErrorState";
+import { LoadingFallback } from "../../components/feedback/LoadingFallback";
 import { ListSkeleton } from "../../components/feedback/Skeleton";
 import type { IconName } from "../../components/icons/Icon";
 import { useIsConnected } from "../../hooks/useIsConnected";
 import { useSession } from "../../providers/SessionProvider";
 import { getChatStore } from "../../services/chats/chatStore";
 import type { ConversationFilter } from "./conversationFilters";
-import { OfflineState } from "./OfflineState";
 
 const FILTER_ICONS: Record<ConversationFilter, IconName> = {
   all: "forum-outline",
@@ -26,8 +25,13 @@ export function ChatsEmptyState({ filter }: { filter: ConversationFilter }) {
   const isConnected = useIsConnected();
   const { conversations, error, retry } = useStore(getChatStore(useSession()));
 
-  if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (!conversations) return isConnected ? <ListSkeleton rowCount={6} /> : <OfflineState />;
+  if (error || !conversations) {
+    return (
+      <LoadingFallback query={{ error, retry }}>
+        <ListSkeleton rowCount={6} />
+      </LoadingFallback>
+    );
+  }
   return (
     <EmptyState
       icon={FILTER_ICONS[filter]}

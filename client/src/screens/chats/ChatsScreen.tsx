@@ -14,7 +14,6 @@ import { ChatsEmptyState } from "./ChatsEmptyState";
 import { CONVERSATION_FILTERS, type ConversationFilter } from "./conversationFilters";
 import { ConversationRow } from "./ConversationRow";
 import { PeopleResults } from "./PeopleResults";
-import { UnsentMessagesBanner } from "./UnsentMessagesBanner";
 import { useConversationRows } from "./useConversationRows";
 
 export function ChatsScreen({ navigation }: TabScreenProps<"Chats">) {
@@ -37,7 +36,6 @@ export function ChatsScreen({ navigation }: TabScreenProps<"Chats">) {
         />
       }
     >
-      <UnsentMessagesBanner />
       <View className={`gap-2 px-4 ${isSearching ? "pb-3" : "pb-2"}`}>
         <SearchInput label={t("list.search")} value={query} onChangeText={setQuery} />
         {!isSearching && (

@@ -4,12 +4,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { ErrorState } from "../../components/feedback/ErrorState";
+import { LoadingFallback } from "../../components/feedback/LoadingFallback";
 import { ListSkeleton } from "../../components/feedback/Skeleton";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { useIsConnected } from "../../hooks/useIsConnected";
-import { OfflineState } from "./OfflineState";
 import { useConversation } from "./useConversation";
 import { useLectureSubjects } from "./useLectureSubjects";
 
@@ -33,8 +32,9 @@ export function ConversationLoader({
   if (conversation) return children(conversation);
 
   function renderState() {
-    if (error) return <ErrorState error={error} onRetry={retry} />;
-    if (conversation === undefined) return isConnected ? skeleton : <OfflineState />;
+    if (error || conversation === undefined) {
+      return <LoadingFallback query={{ error, retry }}>{skeleton}</LoadingFallback>;
+    }
     if (subject) {
       return (
         <EmptyState

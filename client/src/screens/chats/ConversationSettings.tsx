@@ -1,17 +1,21 @@
-import { MAX_GROUP_SIZE, type Conversation } from "@quadmate/common/chats/conversation";
+import {
+  type Conversation,
+  groupNameSchema,
+  MAX_GROUP_SIZE,
+} from "@quadmate/common/chats/conversation";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ListCard } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
 import { SwitchRow } from "../../components/lists/SelectionRows";
+import { NameSheet } from "../../components/sheets/NameSheet";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useHiddenUserIds } from "../../hooks/useHiddenUsers";
 import { useRecord } from "../../hooks/useRecords";
 import { useDialogs } from "../../providers/DialogProvider";
 import { useSession } from "../../providers/SessionProvider";
 import { setConversationMuted } from "../../services/chats/conversationStates";
-import { GroupNameSheet } from "./GroupNameSheet";
 import { useLectureSubjects } from "./useLectureSubjects";
 import { useRemoveMembers } from "./useRemoveMembers";
 
@@ -94,8 +98,10 @@ export function ConversationSettings({ conversation }: { conversation: Conversat
         )}
       </ListCard>
       {isRenaming && (
-        <GroupNameSheet
+        <NameSheet
           title={t("group.rename")}
+          label={t("group.name")}
+          nameSchema={groupNameSchema}
           submitLabel={t("common:actions.save")}
           initialName={name ?? ""}
           onSubmit={(newName) =>

@@ -1,14 +1,14 @@
-import { MAX_GROUP_SIZE } from "@quadmate/common/chats/conversation";
+import { groupNameSchema, MAX_GROUP_SIZE } from "@quadmate/common/chats/conversation";
 import type { Profile } from "@quadmate/common/people/profile";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { Screen } from "../../components/layout/Screen";
 import { MultiPeoplePicker } from "../../components/people/MultiPeoplePicker";
+import { NameSheet } from "../../components/sheets/NameSheet";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useSession } from "../../providers/SessionProvider";
 import type { ScreenProps } from "../../routes/routeParams";
-import { GroupNameSheet } from "./GroupNameSheet";
 
 export function NewGroupChatScreen({ navigation }: ScreenProps<"NewGroupChat">) {
   const { t } = useTranslation(["chats", "common"]);
@@ -42,10 +42,12 @@ export function NewGroupChatScreen({ navigation }: ScreenProps<"NewGroupChat">) 
         maxCount={MAX_GROUP_SIZE - 1}
       />
       {isNaming && (
-        <GroupNameSheet
+        <NameSheet
           title={t("group.nameTitle")}
+          label={t("group.name")}
+          nameSchema={groupNameSchema}
           submitLabel={t("group.create")}
-          initialName=""
+          placeholder={t("group.namePlaceholder")}
           onSubmit={createGroup}
           onClose={() => setIsNaming(false)}
         />

@@ -60,6 +60,8 @@ async function renderConversation(
     user,
   });
   await screen.findAllByTestId("message-bubble");
+  // Lets the composer read the microphone permission.
+  await act(() => Promise.resolve());
   return session;
 }
 
@@ -175,6 +177,21 @@ describe("a block", () => {
     await screen.findByText("Jon Okafor");
 
     expect(screen.queryByText(/Mira Kapoor|Blocked user/)).toBeNull();
+  });
+
+  it("lets a group's owner remove the hidden member", async () => {
+    const { backend } = await renderChats({
+      route: { name: "ConversationInfo", params: { conversationId: GROUP.id } },
+      user: BLOCKER,
+    });
+    const callApi = jest.spyOn(backend, "callApi").mockResolvedValue(undefined);
+
+    await pressControl("button", "Remove blocked members");
+    await pressControl("button", "Remove from group");
+
+    expect(callApi.mock.calls).toEqual([
+      ["removeGroupChatMember", { conversationId: GROUP.id, userId: "mira" }],
+    ]);
   });
 
   it("closes the DM", async () => {

@@ -4,17 +4,15 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { ErrorState } from "../../components/feedback/ErrorState";
+import { LoadingFallback } from "../../components/feedback/LoadingFallback";
 import { StatusBanner } from "../../components/feedback/StatusBanner";
 import { Screen } from "../../components/layout/Screen";
 import { Text } from "../../components/text/Text";
-import { useIsConnected } from "../../hooks/useIsConnected";
 import { useSession } from "../../providers/SessionProvider";
 import type { ScreenProps } from "../../routes/routeParams";
 import { getChatStore } from "../../services/chats/chatStore";
 import { ConversationIntro } from "../chats/ConversationIntro";
 import { ConversationLoader } from "../chats/ConversationLoader";
-import { OfflineState } from "../chats/OfflineState";
 import { ConversationFooter } from "./ConversationFooter";
 import { ConversationHeader } from "./ConversationHeader";
 import { MessageList } from "./MessageList";
@@ -62,7 +60,6 @@ function LoadedConversation({ conversation }: { conversation: Conversation }) {
 
 function ConversationMessages({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation("chats");
-  const isConnected = useIsConnected();
   const { messageWindow, error, retry, isLoadingOlder, loadOlderPage } = useMessageFeed(
     conversation.id,
   );
@@ -82,8 +79,11 @@ function ConversationMessages({ conversation }: { conversation: Conversation }) 
         </>
       );
     }
-    if (!isConnected) return <OfflineState />;
-    return error ? <ErrorState error={error} onRetry={retry} /> : <MessageSkeleton />;
+    return (
+      <LoadingFallback query={{ error, retry }}>
+        <MessageSkeleton />
+      </LoadingFallback>
+    );
   }
 
   if (rows.length === 0 && !hasOlder) {

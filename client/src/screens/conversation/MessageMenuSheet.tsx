@@ -1,10 +1,8 @@
 import { isPeerDeleted, type Conversation } from "@quadmate/common/chats/conversation";
 import type { ReactionEmoji } from "@quadmate/common/chats/message";
 import { useTranslation } from "react-i18next";
-import { ListCard } from "../../components/lists/ListCard";
-import { ListRow } from "../../components/lists/ListRow";
-import type { MenuItem } from "../../components/sheets/MenuSheet";
-import { Sheet } from "../../components/sheets/Sheet";
+import { copyText } from "../../components/feedback/copyText";
+import { type MenuItem, MenuSheet } from "../../components/sheets/MenuSheet";
 import { useIsSuspended } from "../../hooks/useIsSuspended";
 import { useProfile } from "../../hooks/useProfiles";
 import { useSafetyActions } from "../../hooks/useSafetyActions";
@@ -13,9 +11,8 @@ import { useDialogs } from "../../providers/DialogProvider";
 import { useSession } from "../../providers/SessionProvider";
 import { isDelivered, type MessageRowData } from "../../services/chats/buildMessageRows";
 import { updateDraft } from "../../services/chats/drafts";
-import { sendDeletion, sendReaction } from "../../services/chats/sendMessages";
+import { cancelMessage, sendDeletion, sendReaction } from "../../services/chats/sendMessages";
 import { splitLinks } from "../../services/chats/splitLinks";
-import { copyText } from "../chats/copyText";
 import { describeMessage } from "../chats/describeMessage";
 import { openLink } from "./openLink";
 import { ReactionPicker } from "./ReactionPicker";
@@ -68,7 +65,7 @@ export function MessageMenuSheet({
       ? { label: t("messageMenu.delete"), onPress: confirmDeletion }
       : {
           label: t("messageMenu.cancelSending"),
-          onPress: () => session.outbox.discardItem(messageId),
+          onPress: () => cancelMessage(session, key),
         };
     return [{ ...action, icon: "trash-can-outline", isDestructive: true }];
   }
@@ -99,30 +96,13 @@ export function MessageMenuSheet({
   ];
 
   return (
-    <Sheet title={describeMessage(row.message)} onClose={onClose}>
+    <MenuSheet title={describeMessage(row.message)} items={items} onClose={onClose}>
       {canRespond && (
         <ReactionPicker
           selectedEmoji={reactions.find(({ userId }) => userId === session.userId)?.emoji}
           onChange={changeReaction}
         />
       )}
-      <ListCard>
-        {items
-          .filter((item) => item !== false)
-          .map(({ label, icon, isDestructive, onPress }) => (
-            <ListRow
-              key={label}
-              title={label}
-              icon={icon}
-              isDestructive={isDestructive}
-              trailing={null}
-              onPress={() => {
-                onClose();
-                onPress();
-              }}
-            />
-          ))}
-      </ListCard>
-    </Sheet>
+    </MenuSheet>
   );
 }

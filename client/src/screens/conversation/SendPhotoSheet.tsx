@@ -8,7 +8,7 @@ import { TextField } from "../../components/inputs/TextField";
 import { ListCard } from "../../components/lists/ListCard";
 import { SwitchRow } from "../../components/lists/SelectionRows";
 import { PhotoPreview } from "../../components/media/PhotoPreview";
-import { Sheet } from "../../components/sheets/Sheet";
+import { FormSheet } from "../../components/sheets/FormSheet";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { LocalImage } from "../../interfaces/MediaServices";
 import type { ComposedContent } from "../../services/chats/sendMessages";
@@ -34,7 +34,7 @@ export function SendPhotoSheet({ photo, onSend, onClose, ...props }: SendPhotoSh
   const { t } = useTranslation("chats");
   const { height } = useWindowDimensions();
   const [isViewOnce, setIsViewOnce] = useState(props.isViewOnce);
-  const { control, handleSubmit } = useSchemaForm(formSchema, { caption: "" });
+  const { control, formState, handleSubmit } = useSchemaForm(formSchema, { caption: "" });
 
   const submitForm = handleSubmit(({ caption }) => {
     onSend(isViewOnce ? { kind: "viewonce" } : { kind: "photo", body: caption || null }, photo);
@@ -42,7 +42,11 @@ export function SendPhotoSheet({ photo, onSend, onClose, ...props }: SendPhotoSh
   });
 
   return (
-    <Sheet title={t(isViewOnce ? "kinds.viewonce" : "kinds.photo")} onClose={onClose}>
+    <FormSheet
+      isDirty={formState.isDirty}
+      title={t(isViewOnce ? "kinds.viewonce" : "kinds.photo")}
+      onClose={onClose}
+    >
       <PhotoPreview photo={photo} maxHeight={Math.max(120, height - CONTROLS_HEIGHT)} />
       <ListCard>
         <SwitchRow
@@ -62,6 +66,6 @@ export function SendPhotoSheet({ photo, onSend, onClose, ...props }: SendPhotoSh
         />
       )}
       <Button icon="send" label={t("photo.send")} onPress={submitForm} />
-    </Sheet>
+    </FormSheet>
   );
 }

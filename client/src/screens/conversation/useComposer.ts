@@ -29,10 +29,8 @@ export function useComposer(conversationId: string) {
   }
 
   function sendFile(content: ComposedContent, file: LocalFile) {
-    sendFileMessage(session, conversationId, { ...content, replyToId }, file).then(
-      clearReply,
-      showErrorToast,
-    );
+    sendFileMessage(session, conversationId, { ...content, replyToId }, file).catch(showErrorToast);
+    clearReply();
   }
 
   function sendVoiceNote({ file, durationMs, waveform }: VoiceNote) {

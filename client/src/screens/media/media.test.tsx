@@ -1,9 +1,10 @@
 import { ApiError } from "@quadmate/common/api/ApiError";
 import { MAX_VOICE_NOTE_MS } from "@quadmate/common/media/mediaLimits";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createAudioPlayer } from "expo-audio";
 import { File, Paths } from "expo-file-system";
 import { MemoryMediaStore } from "../../../../dev/fakes/MemoryMediaStore";
+import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 import { GifPicker } from "../../components/media/GifPicker";
 import { GifView } from "../../components/media/GifView";
@@ -38,11 +39,6 @@ async function storePhoto(mediaStore = new MemoryMediaStore()): Promise<MemoryMe
   return mediaStore;
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
-
 describe("photos", () => {
   it("shows a photo in the viewer", async () => {
     const services = { mediaStore: await storePhoto() };
@@ -52,12 +48,24 @@ describe("photos", () => {
     expect(await screen.findByLabelText("Full-screen photo")).toBeOnTheScreen();
   });
 
+  it.each([
+    ["media/photo-1", "memory-disk"],
+    ["media/evidence-1", "memory"],
+  ])("caches %s in %s", async (mediaUrl, expectedPolicy) => {
+    await renderApp({ route: { name: "PhotoViewer", params: { ...PHOTO, mediaUrl } } });
+
+    expect(await screen.findByLabelText("Full-screen photo")).toHaveProp(
+      "cachePolicy",
+      expectedPolicy,
+    );
+  });
+
   it("loads a failed image again on a press", async () => {
     const mediaStore = new MemoryMediaStore();
     await renderApp({ element: <MediaImage {...PHOTO} label="Photo" />, services: { mediaStore } });
     await storePhoto(mediaStore);
 
-    await pressButton(/not loaded/);
+    await pressControl("button", /not loaded/);
 
     expect(screen.getByRole("button", { name: "Photo" })).toBeOnTheScreen();
   });
@@ -112,7 +120,7 @@ describe("a view-once photo", () => {
     const { mediaStore, recordOpening } = await renderViewer();
     jest.spyOn(mediaStore, "downloadToMemory").mockRejectedValue(new ApiError("timeout", ""));
 
-    await pressButton("Open photo");
+    await pressControl("button", "Open photo");
 
     expect(recordOpening).not.toHaveBeenCalled();
   });
@@ -120,7 +128,7 @@ describe("a view-once photo", () => {
   it("stays hidden until its opening is recorded", async () => {
     await renderViewer(jest.fn().mockRejectedValue(new ApiError("timeout", "")));
 
-    await pressButton("Open photo");
+    await pressControl("button", "Open photo");
 
     expect(screen.queryByLabelText("View-once photo")).toBeNull();
   });
@@ -128,10 +136,10 @@ describe("a view-once photo", () => {
   it("shows on a retry after a lost acknowledgement", async () => {
     const recordOpening = jest.fn().mockRejectedValueOnce(new ApiError("timeout", ""));
     const { mediaStore } = await renderViewer(recordOpening);
-    await pressButton("Open photo");
+    await pressControl("button", "Open photo");
     await mediaStore.remove(PHOTO.mediaUrl);
 
-    await pressButton("Open photo");
+    await pressControl("button", "Open photo");
 
     expect(screen.getByLabelText("View-once photo")).toHaveProp("cachePolicy", "none");
   });
@@ -139,7 +147,7 @@ describe("a view-once photo", () => {
   it("blocks screen capture until it closes", async () => {
     const { setScreenCaptureBlocked } = await renderViewer();
 
-    await pressButton("Open photo");
+    await pressControl("button", "Open photo");
     screen.unmount();
 
     expect(setScreenCaptureBlocked.mock.calls).toEqual([[true], [false]]);
@@ -149,7 +157,7 @@ describe("a view-once photo", () => {
     const { mediaStore } = await renderViewer();
     await mediaStore.remove(PHOTO.mediaUrl);
 
-    await pressButton("Open photo");
+    await pressControl("button", "Open photo");
 
     expect(screen.getByText("This photo is gone")).toBeOnTheScreen();
   });
@@ -176,7 +184,7 @@ describe("voice notes", () => {
     const onSend = await renderRecorder(2000);
     await screen.findByText("0:02");
 
-    await pressButton("Send voice note");
+    await pressControl("button", "Send voice note");
 
     const expectedNote = { file: AUDIO_FILE, durationMs: 2000, waveform: "f".repeat(40) };
     expect(onSend).toHaveBeenCalledWith(expectedNote);
@@ -185,9 +193,9 @@ describe("voice notes", () => {
   it("plays a stopped recording before it is sent", async () => {
     await renderRecorder(2000);
     await screen.findByText("0:02");
-    await pressButton("Stop recording");
+    await pressControl("button", "Stop recording");
 
-    await pressButton("Listen to recording");
+    await pressControl("button", "Listen to recording");
 
     expect(createAudioPlayer).toHaveBeenLastCalledWith({ uri: AUDIO_FILE.uri }, expect.anything());
   });
@@ -206,7 +214,7 @@ describe("voice notes", () => {
       const element = <VoiceRecordButton onStart={onStart} />;
       await renderApp({ element, services: { microphonePermission } });
 
-      await pressButton("Allow the microphone to send voice notes.");
+      await pressControl("button", "Allow the microphone to send voice notes.");
 
       expect(onStart).not.toHaveBeenCalled();
     },
@@ -218,7 +226,7 @@ describe("voice notes", () => {
       services: { mediaStore: new MemoryMediaStore() },
     });
 
-    await pressButton("Play voice note");
+    await pressControl("button", "Play voice note");
 
     expect(screen.getByText("Couldn’t play. Tap to retry.")).toBeOnTheScreen();
   });
@@ -229,7 +237,7 @@ describe("GIFs", () => {
     const onSelect = jest.fn();
     await renderApp({ element: <GifPicker onSelect={onSelect} onClose={jest.fn()} /> });
 
-    await pressButton("GIF: Chai?");
+    await pressControl("button", "GIF: Chai?");
 
     expect(onSelect).toHaveBeenCalledWith(expect.objectContaining({ clipId: "chai", file: null }));
   });

@@ -2,9 +2,7 @@ import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
-import { EmptyState } from "../../components/feedback/EmptyState";
-import { ErrorState } from "../../components/feedback/ErrorState";
-import { useIsConnected } from "../../hooks/useIsConnected";
+import { LoadingFallback } from "../../components/feedback/LoadingFallback";
 import type { ConsoleListState } from "./useConsoleList";
 
 interface ConsoleListProps<Row> extends Pick<
@@ -19,19 +17,13 @@ interface ConsoleListProps<Row> extends Pick<
 /** A list of the console with its loading, offline, error and empty states. */
 export function ConsoleList<Row>({ list, skeleton, emptyState, ...props }: ConsoleListProps<Row>) {
   const { t } = useTranslation("moderation");
-  const isConnected = useIsConnected();
 
   function renderPlaceholder() {
-    if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
-    if (list.items) return emptyState;
-    if (isConnected) return skeleton;
+    if (list.items && !list.error) return emptyState;
     return (
-      <EmptyState
-        icon="cloud-off-outline"
-        tone="warning"
-        title={t("offline.title")}
-        message={t("offline.message")}
-      />
+      <LoadingFallback query={list} offlineMessage={t("offline.message")}>
+        {skeleton}
+      </LoadingFallback>
     );
   }
 

@@ -8,6 +8,7 @@ import { Button } from "../../components/buttons/Button";
 import { showToast } from "../../components/feedback/showToast";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useIsConnected } from "../../hooks/useIsConnected";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useSession } from "../../providers/SessionProvider";
 import { PenaltySheet, type PenaltyAction } from "./PenaltySheet";
 
@@ -20,6 +21,7 @@ export function DecisionButtons({ group, account }: DecisionButtonsProps) {
   const { t } = useTranslation("moderation");
   const { backend } = useSession();
   const isConnected = useIsConnected();
+  const isNarrow = useIsNarrowLayout();
   const [penaltyAction, setPenaltyAction] = useState<PenaltyAction | null>(null);
   const { id: reportId, targetType } = group.firstReport;
   const [mainReason = "other"] = rankReasons(group);
@@ -46,7 +48,7 @@ export function DecisionButtons({ group, account }: DecisionButtonsProps) {
         <Button
           {...buttonProps}
           variant="secondary"
-          label={t("decisions.remove.label")}
+          label={t(isNarrow ? "decisions.remove.shortLabel" : "decisions.remove.label")}
           isDisabled={!canPenalize}
           onPress={() => setPenaltyAction("remove")}
         />

@@ -4,7 +4,7 @@ import { toLocalDate } from "@quadmate/common/dates/localDate";
 import { toProfile } from "@quadmate/common/people/profile";
 import { applyEntryChange } from "@quadmate/common/splits/applyEntryChange";
 import { anonymizeParticipant } from "@quadmate/common/splits/editParticipants";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import {
   buildBill,
   buildBudget,
@@ -13,6 +13,7 @@ import {
 } from "../../../../dev/fixtures/buildMoney";
 import { buildUser } from "../../../../dev/fixtures/buildUser";
 import { createTestServices } from "../../../test/createTestServices";
+import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 import type { RouteParams } from "../../routes/routeParams";
 
@@ -50,11 +51,6 @@ function createBackend(response?: unknown) {
   return { ...createTestServices().backend, callApi: jest.fn().mockResolvedValue(response) };
 }
 
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
@@ -83,7 +79,7 @@ describe("budget", () => {
     await renderBudget({ name: "ExpenseForm" });
 
     await fillField("Amount", "12.345");
-    await pressButton("Save expense");
+    await pressControl("button", "Save expense");
 
     expect(await screen.findByText("INR has only 2 decimals.")).toBeOnTheScreen();
   });
@@ -94,9 +90,9 @@ describe("budget", () => {
       params: { expenseId: "expense-1" },
     });
 
-    await pressButton("Delete expense");
+    await pressControl("button", "Delete expense");
     expect(records.listRecords("expenses")).toEqual([]);
-    await pressButton("Undo");
+    await pressControl("button", "Undo");
 
     expect(records.listRecords("expenses")).toEqual([buildExpense({ date: TODAY })]);
   });
@@ -106,7 +102,7 @@ describe("budget", () => {
     const { records } = await renderBudget({ name: "BudgetLimitForm", params: { month } });
 
     await fillField("Monthly limit", "₹1,00,000");
-    await pressButton("Save limit");
+    await pressControl("button", "Save limit");
 
     expect(records.getRecord("budgets", month)).toEqual(buildBudget({ month, limit: 10_000_000 }));
   });
@@ -132,10 +128,10 @@ describe("splits", () => {
   it("shows a new bill as pending while offline", async () => {
     await renderGroupScreen("SplitGroup");
 
-    await pressButton("Add bill");
+    await pressControl("button", "Add bill");
     await fillField("Amount", "86,40");
     await fillField("Title", "Taxi");
-    await pressButton("Save bill");
+    await pressControl("button", "Save bill");
 
     expect(await screen.findByRole("button", { name: /Taxi/ })).toHaveTextContent(
       /You paid ₹86\.40.*Pending/,
@@ -169,7 +165,7 @@ describe("splits", () => {
       },
     );
 
-    await pressButton("Share as text");
+    await pressControl("button", "Share as text");
 
     expect(shareText.mock.lastCall[0].split("\n")).toEqual([
       "Balances in Flat 4B",
@@ -196,10 +192,10 @@ describe("splits", () => {
     await renderApp({ route: { name: "SplitGroupForm" }, services: { backend } });
 
     await fillField("Group name", "Amman");
-    await pressButton(/^Currency/);
+    await pressControl("button", /^Currency/);
     await fillField("Search all currencies", "jordan");
     fireEvent.press(screen.getByRole("radio", { name: /Jordanian Dinar/ }));
-    await pressButton("Create group");
+    await pressControl("button", "Create group");
 
     expect(backend.callApi).toHaveBeenCalledWith(
       "createSplitGroup",
@@ -210,9 +206,9 @@ describe("splits", () => {
   it("refuses a guest with a member's name", async () => {
     await renderGroupScreen("AddSplitPeople");
 
-    await pressButton(/Add by name/);
+    await pressControl("button", /Add by name/);
     await fillField("Their name", "jon okafor ");
-    await pressButton("Add to group");
+    await pressControl("button", "Add to group");
 
     expect(await screen.findByText(/^Someone here has that name/)).toBeOnTheScreen();
   });
@@ -230,7 +226,7 @@ describe("splits", () => {
     await renderApp({ route: { name: "JoinSplitGroup" }, services: { backend } });
 
     await fillField("Invite code", "k7qm 4xwd");
-    await pressButton("Find group");
+    await pressControl("button", "Find group");
 
     expect(await screen.findByRole("radio", { name: "I’m Ravi" })).toBeOnTheScreen();
   });

@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 import { Avatar } from "../../components/avatars/Avatar";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { ErrorState } from "../../components/feedback/ErrorState";
+import { LoadingFallback } from "../../components/feedback/LoadingFallback";
 import { ListSkeleton } from "../../components/feedback/Skeleton";
 import { Screen } from "../../components/layout/Screen";
 import { ListCell } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
 import { Text } from "../../components/text/Text";
-import { useIsConnected } from "../../hooks/useIsConnected";
 import { useSafetyActions } from "../../hooks/useSafetyActions";
 import { useLocale } from "../../providers/LocaleProvider";
 import type { BlockedUser } from "../../services/people/blocks";
@@ -17,18 +16,21 @@ import { useBlockedUsers } from "./useBlockedUsers";
 
 export function BlockedUsersScreen() {
   const { t } = useTranslation("people");
-  const isConnected = useIsConnected();
   const { blockedUsers, isLoaded, error, retry } = useBlockedUsers();
 
   function renderEmptyState() {
-    if (error) return <ErrorState error={error} onRetry={retry} />;
-    if (!isLoaded && isConnected) return <ListSkeleton rowCount={2} />;
-    const stateName = isLoaded ? "empty" : "offline";
+    if (error || !isLoaded) {
+      return (
+        <LoadingFallback query={{ error, retry }} offlineMessage={t("blockedUsers.offlineMessage")}>
+          <ListSkeleton rowCount={2} />
+        </LoadingFallback>
+      );
+    }
     return (
       <EmptyState
-        icon={isLoaded ? "account-cancel-outline" : "cloud-off-outline"}
-        title={t(`blockedUsers.${stateName}Title`)}
-        message={t(`blockedUsers.${stateName}Message`)}
+        icon="account-cancel-outline"
+        title={t("blockedUsers.emptyTitle")}
+        message={t("blockedUsers.emptyMessage")}
       />
     );
   }

@@ -8,6 +8,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildReport } from "../../../../dev/fixtures/buildReport";
 import { buildUser } from "../../../../dev/fixtures/buildUser";
 import { createTestServices } from "../../../test/createTestServices";
+import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 import { MultiPeoplePicker } from "../../components/people/MultiPeoplePicker";
 import { listHiddenUserIds } from "../../services/people/hiddenUsers";
@@ -42,13 +43,6 @@ function renderProfile(user?: Partial<User>) {
   });
 }
 
-async function pressControl(name: string | RegExp, role = "button") {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => {
-    fireEvent.press(control);
-  });
-}
-
 describe("Profile", () => {
   it("shows a stored profile offline", async () => {
     await renderProfile();
@@ -65,8 +59,8 @@ describe("Profile", () => {
   it("hides a user as soon as they are blocked, also offline", async () => {
     await renderProfile();
 
-    await pressControl("Block Mira Kapoor");
-    await pressControl("Block");
+    await pressControl("button", "Block Mira Kapoor");
+    await pressControl("button", "Block");
 
     expect(screen.getByText("You blocked Mira Kapoor")).toBeOnTheScreen();
     expect(screen.queryByText("Design")).toBeNull();
@@ -75,8 +69,8 @@ describe("Profile", () => {
   it("explains and reverts a block that the server refuses", async () => {
     callApi.mockRejectedValue(new ApiError("tooManyBlocks", "refused", { limit: 500 }));
     const session = await renderProfile();
-    await pressControl("Block Mira Kapoor");
-    await pressControl("Block");
+    await pressControl("button", "Block Mira Kapoor");
+    await pressControl("button", "Block");
 
     await act(async () => session.outbox.resume());
 
@@ -95,20 +89,20 @@ describe("Profile", () => {
 describe("Report", () => {
   it("asks for a reason", async () => {
     await renderProfile();
-    await pressControl("Report profile");
+    await pressControl("button", "Report profile");
 
-    await pressControl("Send report");
+    await pressControl("button", "Send report");
 
     expect(screen.getByText("Choose a reason.")).toBeOnTheScreen();
   });
 
   it("queues the report and the block of a suspended user", async () => {
     const session = await renderProfile(SUSPENSION);
-    await pressControl("Report profile");
-    await pressControl(/Harassment/, "radio");
-    await pressControl("Also block Mira Kapoor", "switch");
+    await pressControl("button", "Report profile");
+    await pressControl("radio", /Harassment/);
+    await pressControl("switch", "Also block Mira Kapoor");
 
-    await pressControl("Send report");
+    await pressControl("button", "Send report");
 
     expect(session.outbox.state.getState().items).toMatchObject([
       { payload: { target: { type: "user", userId: MIRA.id }, reason: "harassment", note: null } },
@@ -131,8 +125,8 @@ describe("BlockedUsers", () => {
       cachedQueries: { blocks: [block] },
     });
 
-    await pressControl("Unblock Mira Kapoor");
-    await pressControl("Unblock");
+    await pressControl("button", "Unblock Mira Kapoor");
+    await pressControl("button", "Unblock");
 
     expect(screen.getByText("You haven’t blocked anyone")).toBeOnTheScreen();
   });
@@ -168,7 +162,7 @@ describe("MultiPeoplePicker", () => {
   it("adds a person to the selection", async () => {
     const onChange = await renderPicker(2);
 
-    await pressControl(/Mira Kapoor/, "checkbox");
+    await pressControl("checkbox", /Mira Kapoor/);
 
     expect(onChange).toHaveBeenCalledWith([JON, MIRA]);
   });
@@ -176,7 +170,7 @@ describe("MultiPeoplePicker", () => {
   it("adds nobody beyond maxCount", async () => {
     const onChange = await renderPicker(1);
 
-    await pressControl(/Mira Kapoor/, "checkbox");
+    await pressControl("checkbox", /Mira Kapoor/);
 
     expect(onChange).not.toHaveBeenCalled();
   });
@@ -212,11 +206,13 @@ describe("Moderation", () => {
 
   afterEach(() => watchCachedQuery.mockRestore());
 
-  async function renderConsole(reportFields: Partial<Report> = {}) {
+  async function renderConsole(reportFields: Partial<Report> = {}, reportCount = 1) {
+    const reports = Array.from({ length: reportCount }, (_, index) =>
+      buildReport({ id: `report-${index + 1}`, targetUserId: MIRA.id, ...reportFields }),
+    );
     callApi.mockResolvedValue([ACCOUNT]);
     watchCachedQuery.mockImplementation((_storage, { key }, onData) => {
-      if (key.startsWith("reports/open"))
-        onData([buildReport({ targetUserId: MIRA.id, ...reportFields })], false);
+      if (key.startsWith("reports/open")) onData(reports, false);
       return () => undefined;
     });
     const session = await renderWithApi({
@@ -241,9 +237,9 @@ describe("Moderation", () => {
   it("suspends for the chosen length", async () => {
     await renderConsole();
 
-    await pressControl("Suspend");
-    await pressControl("3 days", "tab");
-    await pressControl("Suspend account");
+    await pressControl("button", "Suspend");
+    await pressControl("tab", "3 days");
+    await pressControl("button", "Suspend account");
 
     expect(callApi).toHaveBeenCalledWith("resolveReport", {
       reportId: "report-1",
@@ -257,6 +253,20 @@ describe("Moderation", () => {
     expect(screen.getByText("View-once photo. No copy is kept.")).toBeOnTheScreen();
   });
 
+  it("shows a reported GIF from the bundled pack", async () => {
+    await renderConsole({ evidence: { ...EMPTY_EVIDENCE, kind: "gif", clipId: "chai" } });
+
+    expect(screen.getByLabelText("GIF: Chai?")).toBeOnTheScreen();
+  });
+
+  it("queries more reports after a full page", async () => {
+    await renderConsole({}, 50);
+
+    await pressControl("button", "Load more");
+
+    expect(watchCachedQuery.mock.lastCall?.[1].key).toBe("reports/open/100");
+  });
+
   it("reinstates a banned account", async () => {
     callApi.mockResolvedValue([{ ...ACCOUNT, status: "banned" }]);
     await renderWithApi({
@@ -264,8 +274,8 @@ describe("Moderation", () => {
       user: { role: "moderator" },
     });
 
-    await pressControl("Reinstate");
-    await pressControl("Reinstate account");
+    await pressControl("button", "Reinstate");
+    await pressControl("button", "Reinstate account");
 
     expect(callApi).toHaveBeenCalledWith("reinstateUser", { userId: MIRA.id });
   });

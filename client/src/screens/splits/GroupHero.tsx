@@ -16,9 +16,9 @@ const MAX_AVATAR_COUNT = 4;
 export function GroupHero() {
   const { t } = useTranslation("splits");
   const navigation = useNavigation();
-  const { group, me, formatAmount } = useGroup();
+  const { group, ownParticipant, formatAmount } = useGroup();
   const { queuedChanges } = useEntryChanges();
-  const balance = getBalance(group, me.id);
+  const balance = getBalance(group, ownParticipant.id);
   const position = getBalancePosition(balance);
 
   return (

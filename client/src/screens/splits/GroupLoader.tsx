@@ -1,7 +1,8 @@
 import { findUserParticipant } from "@quadmate/common/splits/splitGroup";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "../../components/feedback/EmptyState";
+import { LoadingFallback } from "../../components/feedback/LoadingFallback";
+import { MissingRecordScreen } from "../../components/feedback/MissingRecordScreen";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
@@ -9,7 +10,6 @@ import { useSession } from "../../providers/SessionProvider";
 import { createSplitGroupsQuery } from "../../services/splits/splitQueries";
 import { SummarySkeleton } from "../money/SummarySkeleton";
 import { GroupProvider } from "./GroupProvider";
-import { LoadingFallback } from "./LoadingFallback";
 
 /**
  * Renders the screen in `children` once its group is known. It listens while mounted, not only
@@ -20,30 +20,30 @@ export function GroupLoader({ groupId, children }: PropsWithChildren<{ groupId: 
   const session = useSession();
   const query = useLiveQuery(createSplitGroupsQuery(session));
   const group = query.data?.find(({ id }) => id === groupId);
-  const me = group && findUserParticipant(group, session.userId);
+  const ownParticipant = group && findUserParticipant(group, session.userId);
 
-  if (me) {
+  if (ownParticipant) {
     return (
-      <GroupProvider group={group} me={me}>
+      <GroupProvider group={group} ownParticipant={ownParticipant}>
         {children}
       </GroupProvider>
+    );
+  }
+  if (query.data && !query.isFromCache) {
+    return (
+      <MissingRecordScreen
+        icon="account-off-outline"
+        title={t("group.missingTitle")}
+        message={t("group.missingMessage")}
+      />
     );
   }
   return (
     <Screen title={t("group.fallbackTitle")}>
       <ScrollContent>
-        {query.data && !query.isFromCache ? (
-          <EmptyState
-            icon="account-off-outline"
-            tone="neutral"
-            title={t("group.missingTitle")}
-            message={t("group.missingMessage")}
-          />
-        ) : (
-          <LoadingFallback query={query}>
-            <SummarySkeleton />
-          </LoadingFallback>
-        )}
+        <LoadingFallback query={query}>
+          <SummarySkeleton />
+        </LoadingFallback>
       </ScrollContent>
     </Screen>
   );

@@ -5,6 +5,7 @@ import {
 } from "@quadmate/common/splits/splitGroup";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
+import { getFirstName } from "../../components/text/getFirstName";
 import { useProfiles } from "../../hooks/useProfiles";
 import { createRequiredContext } from "../../providers/createRequiredContext";
 import { useAmountFormatter } from "../money/useMoney";
@@ -15,7 +16,7 @@ const MAX_SHORT_NAME_LENGTH = 20;
 /** A participant as the user sees them. */
 export interface GroupPerson {
   id: string;
-  isMe: boolean;
+  isCurrentUser: boolean;
   isGuest: boolean;
   /** Null unless their profile can be opened. */
   profileId: string | null;
@@ -28,7 +29,7 @@ export interface GroupPerson {
 
 interface GroupContext {
   group: SplitGroup;
-  me: Participant;
+  ownParticipant: Participant;
   /** The current participants, the user first. */
   people: GroupPerson[];
   getPerson: (participantId: string) => GroupPerson;
@@ -38,12 +39,10 @@ interface GroupContext {
 const [GroupContextProvider, useGroup] = createRequiredContext<GroupContext>("SplitGroup");
 export { useGroup };
 
-function getFirstName(fullName: string): string {
-  return fullName.split(" ")[0] ?? fullName;
-}
-
-export function GroupProvider(props: PropsWithChildren<Pick<GroupContext, "group" | "me">>) {
-  const { group, me } = props;
+export function GroupProvider(
+  props: PropsWithChildren<Pick<GroupContext, "group" | "ownParticipant">>,
+) {
+  const { group, ownParticipant } = props;
   const { t } = useTranslation("splits");
   const formatAmount = useAmountFormatter(group.currency);
   const getProfile = useProfiles(group.participants.map(({ userId }) => userId));
@@ -59,18 +58,28 @@ export function GroupProvider(props: PropsWithChildren<Pick<GroupContext, "group
     const fullName = guestName ?? displayName;
     const firstName = getFirstName(fullName);
     const isUnique = firstNames.indexOf(firstName) === firstNames.lastIndexOf(firstName);
-    const isMe = id === me.id;
+    const isCurrentUser = id === ownParticipant.id;
     const canShorten = profileId !== null || (guestName ?? "").length > MAX_SHORT_NAME_LENGTH;
     const otherName = canShorten && isUnique ? firstName : fullName;
-    const shortName = isMe ? t("you") : otherName;
-    return { id, isMe, isGuest: guestName !== null, profileId, fullName, shortName, photoUrl };
+    const shortName = isCurrentUser ? t("you") : otherName;
+    return {
+      id,
+      isCurrentUser,
+      isGuest: guestName !== null,
+      profileId,
+      fullName,
+      shortName,
+      photoUrl,
+    };
   }
 
-  const otherParticipants = listCurrentParticipants(group).filter(({ id }) => id !== me.id);
-  const people = [me, ...otherParticipants].map(({ id }) => getPerson(id));
+  const otherParticipants = listCurrentParticipants(group).filter(
+    ({ id }) => id !== ownParticipant.id,
+  );
+  const people = [ownParticipant, ...otherParticipants].map(({ id }) => getPerson(id));
 
   return (
-    <GroupContextProvider value={{ group, me, people, getPerson, formatAmount }}>
+    <GroupContextProvider value={{ group, ownParticipant, people, getPerson, formatAmount }}>
       {props.children}
     </GroupContextProvider>
   );

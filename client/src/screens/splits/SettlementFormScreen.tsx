@@ -71,7 +71,7 @@ function useRemainderHint(parties: PaymentParties, amountText: string): string |
 
 function SettlementForm({ initialParties }: { initialParties: PaymentParties }) {
   const { t } = useTranslation(["splits", "budget"]);
-  const { group, me } = useGroup();
+  const { group, ownParticipant } = useGroup();
   const { languageTag } = useLocale();
   const { submitChange } = useEntryChanges();
   const today = useToday();
@@ -79,7 +79,7 @@ function SettlementForm({ initialParties }: { initialParties: PaymentParties }) 
   const [id] = useState(useServices().generateId);
   const suggestedAmount = findSuggestion(group, initialParties)?.amount;
 
-  const form = useSchemaForm(createSettlementFormSchema(group, me.id, languageTag), {
+  const form = useSchemaForm(createSettlementFormSchema(group, ownParticipant.id, languageTag), {
     money: createMoneyInput(suggestedAmount, group.currency, languageTag),
     parties: initialParties,
     date: today,

@@ -31,11 +31,11 @@ export function SplitBalancesScreen({ route }: ScreenProps<"SplitBalances">) {
 function GroupBalances() {
   const { t } = useTranslation("splits");
   const navigation = useNavigation();
-  const { group, me, people } = useGroup();
+  const { group, ownParticipant, people } = useGroup();
   const { shareText } = useServices();
   const message = useBalancesText();
   const [shareBalances] = useAsyncAction(() => shareText(message));
-  const otherPerson = people.find((person) => !person.isMe);
+  const otherPerson = people.find((person) => !person.isCurrentUser);
 
   return (
     <Screen
@@ -60,7 +60,7 @@ function GroupBalances() {
               onPress={() =>
                 navigation.navigate("SettlementForm", {
                   groupId: group.id,
-                  fromId: me.id,
+                  fromId: ownParticipant.id,
                   toId: otherPerson.id,
                 })
               }
@@ -84,7 +84,7 @@ function BalanceRow({ person }: { person: GroupPerson }) {
       <View className="flex-row items-center gap-3">
         <PersonAvatar person={person} />
         <View className="flex-1">
-          <Text bold>{person.isMe ? person.shortName : person.fullName}</Text>
+          <Text bold>{person.isCurrentUser ? person.shortName : person.fullName}</Text>
           {person.isGuest && (
             <Text variant="small" color="text-muted">
               {t("guest")}
@@ -92,7 +92,7 @@ function BalanceRow({ person }: { person: GroupPerson }) {
           )}
         </View>
         <BalanceLabel
-          caption={t(person.isMe ? `groups.${position}` : `balances.${position}`)}
+          caption={t(person.isCurrentUser ? `groups.${position}` : `balances.${position}`)}
           balance={balance}
           currency={group.currency}
         />

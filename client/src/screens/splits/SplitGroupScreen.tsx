@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
+import { LoadingFallback } from "../../components/feedback/LoadingFallback";
 import { ListSkeleton } from "../../components/feedback/Skeleton";
 import { StatusBanner } from "../../components/feedback/StatusBanner";
 import { SuspendedBanner } from "../../components/feedback/SuspendedBanner";
@@ -20,7 +21,6 @@ import { EntryRow } from "./entries/EntryRow";
 import { GroupHero } from "./GroupHero";
 import { GroupLoader } from "./GroupLoader";
 import { useGroup } from "./GroupProvider";
-import { LoadingFallback } from "./LoadingFallback";
 import { SuggestedPayments } from "./SuggestedPayments";
 import { useGroupEntries } from "./useGroupEntries";
 
@@ -47,9 +47,9 @@ function GroupOverview() {
   const navigation = useNavigation();
   const isSuspended = useIsSuspended();
   const { group, people } = useGroup();
-  const { entries, query, hasEarlier, loadEarlier } = useGroupEntries();
+  const { entries, query } = useGroupEntries();
   const groupId = group.id;
-  const isEmpty = query.data !== undefined && entries.length === 0;
+  const isEmpty = query.items !== undefined && entries.length === 0;
 
   return (
     <Screen
@@ -96,13 +96,13 @@ function GroupOverview() {
         }
         footer={
           <View className="pt-3">
-            {!query.data && (
+            {!query.items && (
               <LoadingFallback query={query}>
                 <ListSkeleton rowCount={3} />
               </LoadingFallback>
             )}
-            {hasEarlier && (
-              <Button variant="link" label={t("group.showEarlier")} onPress={loadEarlier} />
+            {query.hasMore && (
+              <Button variant="link" label={t("group.showEarlier")} onPress={query.loadMore} />
             )}
           </View>
         }

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { FloatingButton } from "../../components/buttons/FloatingButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
+import { LoadingFallback } from "../../components/feedback/LoadingFallback";
 import { SuspendedBanner } from "../../components/feedback/SuspendedBanner";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { SectionHeader } from "../../components/layout/SectionHeader";
@@ -24,8 +25,6 @@ import { SummarySkeleton } from "../money/SummarySkeleton";
 import { BalanceLabel } from "./BalanceLabel";
 import { getBalancePosition } from "./balancePosition";
 import { GroupIcon } from "./groups/GroupIcon";
-import { LoadingFallback } from "./LoadingFallback";
-import { OrphanedChangesBanner } from "./OrphanedChangesBanner";
 import { OverallBalance } from "./OverallBalance";
 
 export function SplitsPane() {
@@ -58,7 +57,6 @@ export function SplitsPane() {
     <>
       <ScrollContent hasFloatingButton={hasFloatingButton}>
         <SuspendedBanner />
-        <OrphanedChangesBanner groups={groups} />
         {groups.length === 0 ? (
           <EmptyState
             icon="account-group-outline"

@@ -21,12 +21,14 @@ interface SuggestedPaymentsProps {
 /** The payments that settle the group, the user's own first. */
 export function SuggestedPayments({ maxCount, action }: SuggestedPaymentsProps) {
   const { t } = useTranslation("splits");
-  const { group, me } = useGroup();
+  const { group, ownParticipant } = useGroup();
   const isNarrow = useIsNarrowLayout();
   const { suggestions } = group;
   if (suggestions.length === 0) return null;
 
-  const ownPayments = suggestions.filter(({ fromId, toId }) => [fromId, toId].includes(me.id));
+  const ownPayments = suggestions.filter(({ fromId, toId }) =>
+    [fromId, toId].includes(ownParticipant.id),
+  );
   const payments = [...new Set([...ownPayments, ...suggestions])].slice(0, maxCount);
   return (
     <>
@@ -48,7 +50,7 @@ export function SuggestedPayments({ maxCount, action }: SuggestedPaymentsProps) 
 function PaymentRow({ payment }: { payment: Payment }) {
   const { t } = useTranslation("splits");
   const navigation = useNavigation();
-  const { group, me, getPerson, formatAmount } = useGroup();
+  const { group, ownParticipant, getPerson, formatAmount } = useGroup();
   const { queuedChanges } = useEntryChanges();
   const getPaymentText = usePaymentText();
   const { fromId, toId } = payment;
@@ -58,7 +60,7 @@ function PaymentRow({ payment }: { payment: Payment }) {
       action === "recordSettlement" && entry.fromId === fromId && entry.toId === toId,
   );
 
-  const recordButton = canRecordPayment(group, payment, me.id) && (
+  const recordButton = canRecordPayment(group, payment, ownParticipant.id) && (
     <Button
       variant="secondary"
       isCompact
@@ -71,7 +73,7 @@ function PaymentRow({ payment }: { payment: Payment }) {
     <ListRow
       title={title}
       subtitle={formatAmount(payment.amount)}
-      leading={<PersonAvatar person={getPerson(fromId === me.id ? toId : fromId)} />}
+      leading={<PersonAvatar person={getPerson(fromId === ownParticipant.id ? toId : fromId)} />}
       action={
         isPending ? (
           <Badge tone="warning" icon="clock-outline" label={t("entry.pending")} />

@@ -1,6 +1,6 @@
 import type { ColorName } from "../../theme/theme";
 
-export type BalancePosition = "owed" | "owing" | "settled";
+type BalancePosition = "owed" | "owing" | "settled";
 
 export function getBalancePosition(balance: number): BalancePosition {
   if (balance === 0) return "settled";

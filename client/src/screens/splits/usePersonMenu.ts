@@ -10,7 +10,7 @@ export function usePersonMenu() {
     showMenu({
       title,
       items: people.map((person) => ({
-        label: person.isMe ? person.shortName : person.fullName,
+        label: person.isCurrentUser ? person.shortName : person.fullName,
         isSelected: person.id === selectedId,
         onPress: () => onSelect(person.id),
       })),

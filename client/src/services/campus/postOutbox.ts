@@ -8,6 +8,7 @@ import { releaseAttachment, retainAttachment, uploadAttachment } from "../media/
 import { createDocumentOnce } from "../outbox/createDocumentOnce";
 import type { OutboxHandler } from "../outbox/outboxHandler";
 import type { OutboxItem } from "../outbox/outboxItem";
+import { waitForDocumentWrites } from "../outbox/waitForDocumentWrites";
 import type { Session } from "../session/Session";
 
 /** One queue keeps a deletion behind the creation of its post. */
@@ -33,6 +34,7 @@ export function toQueuedPost({ id, createdAt, payload }: OutboxItem<PostPayload>
 export const postHandler: OutboxHandler<PostPayload> = {
   name: "post",
   schema: postPayloadSchema,
+  getText: (payload) => payload.text,
 
   async sendItem(item, session) {
     const { attachment } = item.payload;
@@ -52,7 +54,10 @@ export const postHandler: OutboxHandler<PostPayload> = {
 export const postDeletionHandler: OutboxHandler<{ postId: string }> = {
   name: "postDeletion",
   schema: z.object({ postId: z.string() }),
-  sendItem: ({ payload }, session) => session.backend.callApi("deletePost", payload),
+  async sendItem({ payload }, { backend }) {
+    await waitForDocumentWrites(backend.firestore);
+    await backend.callApi("deletePost", payload);
+  },
 };
 
 export async function publishPost(

@@ -1,4 +1,4 @@
-import { FEED_PAGE_SIZE } from "@quadmate/common/campus/mergeFeedPage";
+import { FEED_PAGE_SIZE } from "@quadmate/common/campus/mergeFeedPages";
 import {
   postSchema,
   STORY_LIFETIME_MS,
@@ -14,7 +14,7 @@ import {
   where,
   type Firestore,
 } from "firebase/firestore";
-import { createListQuery, fetchItems } from "../queries/liveQuery";
+import { createListQuery } from "../queries/liveQuery";
 import { createRollingQuery } from "./createRollingQuery";
 
 const MAX_STORY_COUNT = 50;
@@ -47,14 +47,15 @@ export function createFeedQuery(firestore: Firestore, source: FeedSource) {
   );
 }
 
-/** Includes the posts of the millisecond `createdAt`, because server time is finer than that. */
-export function fetchVibesUntil(
+/** Includes the whole millisecond `maxCreatedAt`, because server time is finer than that. */
+export function createFeedPageQuery(
   firestore: Firestore,
   source: FeedSource,
-  createdAt: number,
-): Promise<Post[]> {
-  const upperBound = where("createdAt", "<", Timestamp.fromMillis(createdAt + 1));
-  return fetchItems(
+  maxCreatedAt: number,
+) {
+  const upperBound = where("createdAt", "<", Timestamp.fromMillis(maxCreatedAt + 1));
+  return createListQuery(
+    { key: `feed/${getFeedKey(source)}/${maxCreatedAt}`, cacheKey: null },
     query(queryPosts(firestore, source, "vibe"), upperBound, limit(FEED_PAGE_SIZE + 1)),
     postSchema,
   );

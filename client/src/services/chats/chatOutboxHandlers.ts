@@ -10,6 +10,7 @@ import { createTextSchema, idSchema } from "@quadmate/common/validation/fieldSch
 import { z } from "zod";
 import { releaseAttachment } from "../media/attachments";
 import type { OutboxHandler } from "../outbox/outboxHandler";
+import { waitForDocumentWrites } from "../outbox/waitForDocumentWrites";
 import { deliverMessage } from "./deliverMessage";
 import { outgoingMessageSchema, type OutgoingMessage } from "./outgoingMessage";
 import { readReceiptHandler } from "./readReceipts";
@@ -18,6 +19,7 @@ import { resolveDirectChatId } from "./resolveDirectChatId";
 export const messageHandler: OutboxHandler<OutgoingMessage> = {
   name: "message",
   schema: outgoingMessageSchema,
+  getText: (payload) => payload.content.body,
   sendItem: deliverMessage,
   async releaseItem({ payload }, session) {
     if (payload.attachment) await releaseAttachment(session, payload.attachment);
@@ -32,6 +34,7 @@ const directTextSchema = z.object({
 export const directTextHandler: OutboxHandler<z.infer<typeof directTextSchema>> = {
   name: "directText",
   schema: directTextSchema,
+  getText: (payload) => payload.body,
   async sendItem(item, session) {
     const payload: OutgoingMessage = {
       conversationId: await resolveDirectChatId(session, item.payload.recipientId),
@@ -51,7 +54,10 @@ export const reactionHandler: OutboxHandler<ParsedRequests["setReaction"]> = {
 export const deletionHandler: OutboxHandler<MessageKey> = {
   name: "messageDeletion",
   schema: messageKeySchema,
-  sendItem: ({ payload }, { backend }) => backend.callApi("deleteMessage", payload),
+  async sendItem({ payload }, { backend }) {
+    await waitForDocumentWrites(backend.firestore);
+    await backend.callApi("deleteMessage", payload);
+  },
 };
 
 export const chatOutboxHandlers: OutboxHandler[] = [

@@ -6,7 +6,7 @@ import type { Session } from "../session/Session";
 const KEY_PREFIX = "chatDrafts/";
 
 const draftSchema = z.object({ text: z.string(), replyToId: z.string().nullable() });
-export type Draft = z.infer<typeof draftSchema>;
+type Draft = z.infer<typeof draftSchema>;
 
 export const EMPTY_DRAFT: Draft = { text: "", replyToId: null };
 

@@ -68,3 +68,10 @@ export function sendDeletion(session: Session, key: MessageKey): void {
     payload: key,
   });
 }
+
+/** A queued message may already have reached the server, so a deletion follows it either way. */
+export function cancelMessage(session: Session, key: MessageKey): Promise<void> {
+  const removal = session.outbox.discardItem(key.messageId);
+  sendDeletion(session, key);
+  return removal;
+}

@@ -11,7 +11,7 @@ const blockChangeSchema = z.object({
   displayName: z.string(),
   isBlocked: z.boolean(),
 });
-export type BlockChange = z.infer<typeof blockChangeSchema>;
+type BlockChange = z.infer<typeof blockChangeSchema>;
 
 export const blockOutboxHandler: OutboxHandler<BlockChange> = {
   name: "block",

@@ -30,7 +30,9 @@ export function PayerRow({ control }: { control: BillFormControl }) {
     <>
       <ListCard>
         <ListRow
-          title={t(payer.isMe ? "bill.paidByYou" : "bill.paidByOther", { name: payer.shortName })}
+          title={t(payer.isCurrentUser ? "bill.paidByYou" : "bill.paidByOther", {
+            name: payer.shortName,
+          })}
           leading={!isNarrow && <PersonAvatar person={payer} />}
           trailing={<Icon name="chevron-down" size={22} color="text-muted" />}
           action={

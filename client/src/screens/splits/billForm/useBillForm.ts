@@ -46,7 +46,7 @@ function createInitialDraft(group: SplitGroup, bill: Bill | undefined, locale: s
 
 /** The state of the form that adds a bill, or edits `bill`. */
 export function useBillForm(bill: Bill | undefined) {
-  const { group, me } = useGroup();
+  const { group, ownParticipant } = useGroup();
   const { generateId } = useServices();
   const { languageTag: locale } = useLocale();
   const { submitChange } = useEntryChanges();
@@ -61,7 +61,7 @@ export function useBillForm(bill: Bill | undefined) {
       money: createMoneyInput(bill?.amount, currency, locale),
       title: bill?.title ?? "",
       category: bill?.category ?? null,
-      payerId: bill?.payerId ?? me.id,
+      payerId: bill?.payerId ?? ownParticipant.id,
       date: bill?.date ?? today,
       splitDraft: createInitialDraft(group, bill, locale),
     },

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "../../../components/feedback/EmptyState";
+import { LoadingFallback } from "../../../components/feedback/LoadingFallback";
+import { MissingRecordScreen } from "../../../components/feedback/MissingRecordScreen";
 import { Screen } from "../../../components/layout/Screen";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
@@ -16,7 +17,6 @@ import {
 } from "../../../services/splits/splitQueries";
 import { SummarySkeleton } from "../../money/SummarySkeleton";
 import { useGroup } from "../GroupProvider";
-import { LoadingFallback } from "../LoadingFallback";
 import { useEntryChanges } from "../useEntryChanges";
 
 interface EntryLoaderProps {
@@ -28,32 +28,34 @@ interface EntryLoaderProps {
 export function EntryLoader({ entryId, renderEntry }: EntryLoaderProps) {
   const { t } = useTranslation("splits");
   const session = useSession();
-  const { group, me } = useGroup();
+  const { group, ownParticipant } = useGroup();
   const { items } = useEntryChanges();
   const firstPage = useLiveQuery(createSplitEntriesQuery(session, group.id, ENTRY_PAGE_SIZE));
   const query = useLiveQuery(createSplitEntryQuery(session, group.id, entryId));
 
   const storedEntry = query.data ?? firstPage.data?.find(({ id }) => id === entryId);
-  const listedEntry = mergePendingChanges(storedEntry ? [storedEntry] : [], items, me.id).find(
-    ({ id }) => id === entryId,
-  );
+  const listedEntry = mergePendingChanges(
+    storedEntry ? [storedEntry] : [],
+    items,
+    ownParticipant.id,
+  ).find(({ id }) => id === entryId);
   if (listedEntry) return renderEntry(listedEntry);
 
+  if (query.data === null) {
+    return (
+      <MissingRecordScreen
+        icon="receipt-text-remove-outline"
+        title={t("entry.missingTitle")}
+        message={t("entry.missingMessage")}
+      />
+    );
+  }
   return (
     <Screen title={group.name}>
       <ScrollContent>
-        {query.data === null ? (
-          <EmptyState
-            icon="receipt-text-remove-outline"
-            tone="neutral"
-            title={t("entry.missingTitle")}
-            message={t("entry.missingMessage")}
-          />
-        ) : (
-          <LoadingFallback query={query}>
-            <SummarySkeleton />
-          </LoadingFallback>
-        )}
+        <LoadingFallback query={query}>
+          <SummarySkeleton />
+        </LoadingFallback>
       </ScrollContent>
     </Screen>
   );

@@ -22,9 +22,9 @@ export function EntryRow({ entry, pendingItem }: ListedEntry) {
   const getPaymentText = usePaymentText();
 
   function describePayer({ payerId, amount }: Bill): string {
-    const { isMe, shortName } = getPerson(payerId);
+    const { isCurrentUser, shortName } = getPerson(payerId);
     const details = { name: shortName, amount: formatAmount(amount) };
-    return t(isMe ? "entry.youPaid" : "entry.otherPaid", details);
+    return t(isCurrentUser ? "entry.youPaid" : "entry.otherPaid", details);
   }
 
   return (
@@ -45,7 +45,7 @@ export function EntryRow({ entry, pendingItem }: ListedEntry) {
 
 function EntryAmount({ entry }: { entry: SplitEntry }) {
   const { t } = useTranslation("splits");
-  const { group, me } = useGroup();
+  const { group, ownParticipant } = useGroup();
 
   if (entry.kind === "settlement") {
     return (
@@ -57,7 +57,7 @@ function EntryAmount({ entry }: { entry: SplitEntry }) {
       />
     );
   }
-  const balanceChange = getBalanceChange(entry, me.id);
+  const balanceChange = getBalanceChange(entry, ownParticipant.id);
   return (
     <BalanceLabel
       caption={t(`entry.${getBalancePosition(balanceChange)}`)}

@@ -45,7 +45,7 @@ function EntryDetails({ entry, pendingItem }: ListedEntry) {
   const { t } = useTranslation("splits");
   const creator = useGroup().getPerson(entry.creatorId);
   const failure = pendingItem?.failure;
-  const canChange = creator.isMe && pendingItem?.payload.action !== "deleteEntry";
+  const canChange = creator.isCurrentUser && pendingItem?.payload.action !== "deleteEntry";
   const editButton = canChange && entry.kind === "bill" && <EditButton billId={entry.id} />;
 
   return (
@@ -66,7 +66,9 @@ function EntryDetails({ entry, pendingItem }: ListedEntry) {
         <EntryHero entry={entry} />
         {entry.kind === "bill" && <BillShares bill={entry} />}
         <Text variant="small" color="text-muted" className="px-4 text-center">
-          {t(creator.isMe ? "entry.addedByYou" : "entry.addedByOther", { name: creator.fullName })}
+          {t(creator.isCurrentUser ? "entry.addedByYou" : "entry.addedByOther", {
+            name: creator.fullName,
+          })}
         </Text>
       </ScrollContent>
     </Screen>
@@ -89,7 +91,10 @@ function EntryHero({ entry }: { entry: SplitEntry }) {
       <HeroAmount text={formatAmount(entry.amount)} />
       <Text variant="small" color="on-hero-muted" className="text-center">
         {joinDetails(
-          payer && t(payer.isMe ? "bill.paidByYou" : "bill.paidByOther", { name: payer.shortName }),
+          payer &&
+            t(payer.isCurrentUser ? "bill.paidByYou" : "bill.paidByOther", {
+              name: payer.shortName,
+            }),
           formatDate(entry.date, "shortWithYear"),
           group.name,
         )}

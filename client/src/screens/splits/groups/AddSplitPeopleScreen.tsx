@@ -9,12 +9,13 @@ import { Screen } from "../../../components/layout/Screen";
 import { ListCard } from "../../../components/lists/ListCard";
 import { ListRow } from "../../../components/lists/ListRow";
 import { MultiPeoplePicker } from "../../../components/people/MultiPeoplePicker";
+import { NameSheet } from "../../../components/sheets/NameSheet";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
 import { useServices } from "../../../providers/ServicesProvider";
 import type { ScreenProps } from "../../../routes/routeParams";
 import { GroupLoader } from "../GroupLoader";
 import { useGroup } from "../GroupProvider";
-import { NameSheet } from "./NameSheet";
 
 export function AddSplitPeopleScreen({ route }: ScreenProps<"AddSplitPeople">) {
   return (
@@ -31,6 +32,7 @@ function PeopleSelection() {
   const { group, people } = useGroup();
   const [selection, setSelection] = useState<Profile[]>([]);
   const [isAddingGuest, setIsAddingGuest] = useState(false);
+  const leaveForm = useDiscardGuard(selection.length > 0);
   const groupId = group.id;
 
   const [addSelection, isAdding] = useAsyncAction(async () => {
@@ -38,7 +40,7 @@ function PeopleSelection() {
       const userIds = selection.map(({ id }) => id);
       await backend.callApi("addSplitParticipants", { groupId, userIds, guestNames: [] });
     }
-    navigation.goBack();
+    leaveForm();
   });
 
   return (

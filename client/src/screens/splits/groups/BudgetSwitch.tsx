@@ -14,7 +14,7 @@ import { useGroup } from "../GroupProvider";
 export function BudgetSwitch() {
   const { t } = useTranslation("splits");
   const session = useSession();
-  const { group, me } = useGroup();
+  const { group, ownParticipant } = useGroup();
   const items = useOutboxItems(countsInBudgetHandler, group.id);
   const queuedItem = items.filter(({ failure }) => !failure).at(-1);
   const failedItem = items.find(({ failure }) => failure);
@@ -25,7 +25,7 @@ export function BudgetSwitch() {
         <SwitchRow
           title={t("settings.countsInBudget")}
           subtitle={t("settings.countsInBudgetHint")}
-          isChecked={queuedItem?.payload ?? me.countsInBudget}
+          isChecked={queuedItem?.payload ?? ownParticipant.countsInBudget}
           onChange={(value) => enqueueGroupItem(session, countsInBudgetHandler, group.id, value)}
         />
       </ListCard>

@@ -11,6 +11,7 @@ import { Screen } from "../../../components/layout/Screen";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { ListCard } from "../../../components/lists/ListCard";
 import { ListRow } from "../../../components/lists/ListRow";
+import { NameSheet } from "../../../components/sheets/NameSheet";
 import { useIsSuspended } from "../../../hooks/useIsSuspended";
 import { useDialogs } from "../../../providers/DialogProvider";
 import { useServices } from "../../../providers/ServicesProvider";
@@ -20,7 +21,6 @@ import { useGroup, type GroupPerson } from "../GroupProvider";
 import { PersonAvatar } from "../PersonAvatar";
 import { BudgetSwitch } from "./BudgetSwitch";
 import { GroupIcon } from "./GroupIcon";
-import { NameSheet } from "./NameSheet";
 import { useParticipantRemoval } from "./useParticipantRemoval";
 
 export function SplitGroupSettingsScreen({ route }: ScreenProps<"SplitGroupSettings">) {
@@ -35,7 +35,7 @@ function GroupSettings() {
   const { t } = useTranslation("splits");
   const navigation = useNavigation();
   const isSuspended = useIsSuspended();
-  const { group, me, people, getPerson } = useGroup();
+  const { group, ownParticipant, people, getPerson } = useGroup();
   const [removePerson, isRemoving] = useParticipantRemoval();
 
   return (
@@ -69,7 +69,7 @@ function GroupSettings() {
             trailing={null}
             isDestructive
             isDisabled={isRemoving}
-            onPress={() => removePerson(getPerson(me.id))}
+            onPress={() => removePerson(getPerson(ownParticipant.id))}
           />
         </ListCard>
       </ScrollContent>
@@ -143,7 +143,7 @@ function ParticipantRow({ person, onRemove }: { person: GroupPerson; onRemove: (
     });
   }
 
-  if (person.isMe) return <ListRow title={person.shortName} leading={avatar} />;
+  if (person.isCurrentUser) return <ListRow title={person.shortName} leading={avatar} />;
   return (
     <ListRow
       title={fullName}

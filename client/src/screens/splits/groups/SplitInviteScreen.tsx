@@ -2,6 +2,7 @@ import { formatShortCode } from "@quadmate/common/codes/shortCode";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { CodeCard, CodeCardSkeleton } from "../../../components/codes/CodeCard";
+import { LoadingFallback } from "../../../components/feedback/LoadingFallback";
 import { Screen } from "../../../components/layout/Screen";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { Text } from "../../../components/text/Text";
@@ -12,7 +13,6 @@ import { useServices } from "../../../providers/ServicesProvider";
 import type { ScreenProps } from "../../../routes/routeParams";
 import { GroupLoader } from "../GroupLoader";
 import { useGroup } from "../GroupProvider";
-import { LoadingFallback } from "../LoadingFallback";
 
 export function SplitInviteScreen({ route }: ScreenProps<"SplitInvite">) {
   return (

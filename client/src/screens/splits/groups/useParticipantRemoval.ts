@@ -17,8 +17,8 @@ export function useParticipantRemoval() {
   const { group, formatAmount } = useGroup();
   const groupId = group.id;
 
-  async function explainBalance({ isMe, shortName }: GroupPerson, balance: number) {
-    const owner = isMe ? "ownBalance" : "otherBalance";
+  async function explainBalance({ isCurrentUser, shortName }: GroupPerson, balance: number) {
+    const owner = isCurrentUser ? "ownBalance" : "otherBalance";
     const details = { name: shortName, amount: formatAmount(Math.abs(balance)) };
     const opensBalances = await confirmAction({
       title: t("settings.settleFirst"),
@@ -28,8 +28,8 @@ export function useParticipantRemoval() {
     if (opensBalances) navigation.navigate("SplitBalances", { groupId });
   }
 
-  function getConfirmation({ isMe, fullName }: GroupPerson): ConfirmOptions {
-    if (!isMe) {
+  function getConfirmation({ isCurrentUser, fullName }: GroupPerson): ConfirmOptions {
+    if (!isCurrentUser) {
       return {
         title: t("settings.removeTitle", { name: fullName }),
         message: t("settings.removeMessage"),
@@ -57,6 +57,6 @@ export function useParticipantRemoval() {
       if (reason !== "balanceNotSettled") throw error;
       return explainBalance(person, Number(params.balance));
     }
-    if (person.isMe) navigation.dispatch(StackActions.popToTop());
+    if (person.isCurrentUser) navigation.dispatch(StackActions.popToTop());
   });
 }

@@ -1,14 +1,15 @@
 import { z } from "zod";
-import { Button } from "../../../components/buttons/Button";
-import { TextField } from "../../../components/inputs/TextField";
-import { Sheet } from "../../../components/sheets/Sheet";
-import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { getErrorMessage } from "../../../translations/getErrorMessage";
+import { Button } from "../buttons/Button";
+import { TextField } from "../inputs/TextField";
+import { FormSheet } from "./FormSheet";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { getErrorMessage } from "../../translations/getErrorMessage";
 
 interface NameSheetProps {
   title: string;
   message?: string;
   label: string;
+  placeholder?: string;
   submitLabel: string;
   initialName?: string;
   nameSchema: z.ZodType<string, string>;
@@ -31,11 +32,17 @@ export function NameSheet({ initialName = "", ...props }: NameSheetProps) {
   });
 
   return (
-    <Sheet title={props.title} message={props.message} onClose={props.onClose}>
+    <FormSheet
+      isDirty={form.formState.isDirty}
+      title={props.title}
+      message={props.message}
+      onClose={props.onClose}
+    >
       <TextField
         control={form.control}
         name="name"
         label={props.label}
+        placeholder={props.placeholder}
         autoFocus
         autoCapitalize="words"
         returnKeyType="done"
@@ -46,6 +53,6 @@ export function NameSheet({ initialName = "", ...props }: NameSheetProps) {
         isLoading={form.formState.isSubmitting}
         onPress={submitName}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,10 @@
 import { setStringAsync } from "expo-clipboard";
-import { showErrorToast, showToast } from "../../components/feedback/showToast";
+import { showErrorToast, showToast } from "./showToast";
 import { i18n } from "../../translations/i18n";
 
 export function copyText(text: string): void {
   setStringAsync(text).then(
-    () => showToast({ message: i18n.t("chats:messageMenu.copied"), icon: "content-copy" }),
+    () => showToast({ message: i18n.t("states.copied"), icon: "content-copy" }),
     showErrorToast,
   );
 }
