@@ -21,6 +21,7 @@ test("storage and sync faults", async ({ openDevice }) => {
   await restartWithInvalidEdit(page, userId);
   const failure = { reason: "serverError", params: {} };
   await restartWithOutboxItems(page, userId, [buildOutgoingItem({ failure })]);
+  await getVisibleText(page, "2 changes didn’t sync").waitFor();
   await pressButton(page, "Review");
   await captureScreen(page, "faults-refused-changes");
   await pressButton(page, /^1 edit/);

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { replaceLoneSurrogates } from "../text/replaceLoneSurrogates";
 
 /** Safe as a Firestore document id and as a storage key segment. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
@@ -19,5 +20,10 @@ export function createLengthCheck(maxLength: number): z.core.CheckFn<string> {
 
 /** Trimmed, non-blank text. */
 export function createTextSchema(maxLength: number) {
-  return z.string().trim().min(1).check(createLengthCheck(maxLength));
+  return z
+    .string()
+    .trim()
+    .overwrite(replaceLoneSurrogates)
+    .min(1)
+    .check(createLengthCheck(maxLength));
 }

@@ -11,7 +11,7 @@ const SIGN_UP_LIFETIME_MS = DAY_MS;
 const MAX_PURGE_COUNT = 500;
 
 /** Marks an Auth record that has no user document yet, since Auth cannot be queried for those. */
-const pendingSignUpSchema = z.object({ userId: z.string(), expiresAt: z.number() });
+export const pendingSignUpSchema = z.object({ userId: z.string(), expiresAt: z.number() });
 const pendingSignUps = firestore.collection("pendingSignUps");
 
 export function getPendingSignUpReference(userId: string): DocumentReference {

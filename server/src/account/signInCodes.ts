@@ -9,7 +9,7 @@ import { createKeyedHash } from "../security/createKeyedHash";
 
 const MAX_ATTEMPT_COUNT = 5;
 
-const storedCodeSchema = z.object({
+export const storedCodeSchema = z.object({
   codeHash: z.string(),
   remainingAttemptCount: z.number(),
   expiresAt: z.number(),

@@ -5,6 +5,7 @@ import {
   type OperationName,
   type ParsedRequests,
 } from "@quadmate/common/api/operations";
+import { replaceLoneSurrogates } from "@quadmate/common/text/replaceLoneSurrogates";
 import { HttpsError, onCall, type FunctionsErrorCode } from "firebase-functions/https";
 import { z } from "zod";
 import { getClientAddress } from "./getClientAddress";
@@ -30,6 +31,12 @@ function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   return result.data;
 }
 
+function repairStrings(input: unknown = null): unknown {
+  return JSON.parse(JSON.stringify(input), (_key, value: unknown) =>
+    typeof value === "string" ? replaceLoneSurrogates(value) : value,
+  );
+}
+
 function runOperation<Name extends OperationName>(
   { operation, request }: { operation: Name; request: unknown },
   context: RequestContext,
@@ -40,7 +47,7 @@ function runOperation<Name extends OperationName>(
 /** One callable serves every operation, so that rarely used operations have no cold start. */
 export const handleApiRequest = onCall(async ({ data, auth, rawRequest }) => {
   try {
-    return await runOperation(parseInput(envelopeSchema, data), {
+    return await runOperation(parseInput(envelopeSchema, repairStrings(data)), {
       now: Date.now(),
       ipAddress: getClientAddress(rawRequest),
       token: auth?.token ?? null,

@@ -13,7 +13,7 @@ export interface ByteRange {
   end: number;
 }
 
-const chunkSchema = z.object({ bytes: z.instanceof(Buffer) });
+export const chunkSchema = z.object({ bytes: z.instanceof(Buffer) });
 
 function getChunks(blobId: string): CollectionReference {
   return firestore.collection("blobs").doc(blobId).collection("chunks");

@@ -8,7 +8,11 @@ import { deleteQueryResults } from "../database/deleteQueryResults";
 import { firestore } from "../database/firebaseAdmin";
 import { createKeyedHash } from "../security/createKeyedHash";
 
-const usageSchema = z.object({ fileCount: z.int(), byteCount: z.int(), expiresAt: z.number() });
+export const usageSchema = z.object({
+  fileCount: z.int(),
+  byteCount: z.int(),
+  expiresAt: z.number(),
+});
 const quotas = firestore.collection("uploadQuotas");
 
 export function getQuotaReference(userId: string): DocumentReference {

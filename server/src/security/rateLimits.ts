@@ -10,7 +10,7 @@ export interface RateLimit {
   windowMs: number;
 }
 
-const counterSchema = z.object({ count: z.number(), expiresAt: z.number() });
+export const counterSchema = z.object({ count: z.number(), expiresAt: z.number() });
 const counters = firestore.collection("rateLimits");
 
 /**

@@ -24,7 +24,7 @@ const MAX_CONTENT_BYTES = 500_000;
 /** An older code is not handed out again, so that classmates have time to use the one they get. */
 const MIN_REMAINING_LIFETIME_MS = 2 * DAY_MS;
 
-const shareSchema = z.object({
+export const shareSchema = z.object({
   ownerId: z.string(),
   /** A `SharedTimetable` as JSON, because Firestore cannot store nested arrays. */
   content: z.string(),

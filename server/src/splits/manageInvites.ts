@@ -21,7 +21,7 @@ import { enforceGroupCountLimit, GROUP_CHANGE_LIMIT, INVITE_LOOKUP_LIMIT } from 
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
 
 /** `splitInvites/{code}`. `inviterId` is a participant id. */
-const inviteSchema = z.object({
+export const inviteSchema = z.object({
   groupId: z.string(),
   inviterId: z.string(),
   expiresAt: z.number(),

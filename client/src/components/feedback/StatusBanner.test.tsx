@@ -46,3 +46,13 @@ it("discards only the chosen kind of failed item", async () => {
 
   expect(outbox.state.getState().items).toEqual([FAILED_MESSAGE]);
 });
+
+it("reports a corrupt outbox item until the notice is dismissed", async () => {
+  const keyValueStorage = new MemoryStorage(new Map([["v1/accounts/user-1/outbox/item-1", "{"]]));
+  await renderApp({ element: <StatusBanner />, services: { keyValueStorage } });
+  expect(screen.getByText("Some saved data was damaged")).toBeOnTheScreen();
+
+  await pressControl("button", "OK");
+
+  expect(screen.queryByText("Some saved data was damaged")).toBeNull();
+});

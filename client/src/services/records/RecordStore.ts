@@ -46,7 +46,7 @@ export class RecordStore {
   static async load(storage: AccountStorage, getNow = () => Date.now()): Promise<RecordStore> {
     const store = new RecordStore(storage, getNow);
     const { cursors, hadCorruptValues } = await store.persistence.loadEntries((entry) =>
-      store.getTable(entry.collectionName).setEntry(entry),
+      store.getTable(entry.collectionName).loadEntry(entry),
     );
     store.cursors = cursors;
     store.state.setState({ hadCorruptValues });

@@ -41,6 +41,12 @@ export class RecordTable<Name extends CollectionName> {
     return this.entries.get(id);
   }
 
+  /** For entries read at launch, before any list is cached. */
+  loadEntry(entry: RecordEntry<Name>): void {
+    this.entries.set(entry.id, entry);
+    if (entry.status !== "synced") this.unsyncedEntries.set(entry.id, entry);
+  }
+
   setEntry(entry: RecordEntry<Name>): void {
     const previousRecord = this.entries.get(entry.id)?.record ?? null;
     this.entries.set(entry.id, entry);

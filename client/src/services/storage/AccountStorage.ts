@@ -26,9 +26,10 @@ export class AccountStorage {
     visitValue: (value: unknown, key: string) => void,
   ): Promise<void> {
     const keys = await listKeys(this.storage, this.prefix + keyPrefix);
-    for (const pair of await this.storage.multiGet(keys)) {
-      visitValue(parseStoredJson(pair[1]), pair[0].slice(this.prefix.length));
-    }
+    const pairs = await this.storage.multiGet(keys);
+    pairs.forEach((pair) =>
+      visitValue(parseStoredJson(pair[1]), pair[0].slice(this.prefix.length)),
+    );
   }
 
   writeValue(key: string, value: unknown): Promise<void> {
