@@ -19,6 +19,12 @@ function findFirstName(query: string, options?: SearchOptions): string | undefin
 describe("searchColleges", () => {
   it.each([
     ["an acronym", "ucsb", "University of California, Santa Barbara"],
+    ["a shared acronym", "ucsd", "University of California, San Diego"],
+    ["a name without “university”", "toronto", "University of Toronto"],
+    ["a short name and a city", "symbiosis pune", "Symbiosis International (Deemed University)"],
+    ["“and” for an ampersand", "texas a and m", "Texas A&M University - College Station"],
+    ["a missing space", "iitbombay", "Indian Institute of Technology Bombay"],
+    ["an extra space", "mc gill", "McGill University"],
     ["a short name", "georgia tech", "Georgia Institute of Technology"],
     ["missing accents", "bogazici universitesi", "Boğaziçi University"],
     ["a curly apostrophe", "King’s College London ", "King's College London"],

@@ -1,6 +1,7 @@
 import type { College } from "./college";
 import type { CollegeIndex, IndexEntry } from "./collegeIndex";
 import { parseQuery, type QueryTerm } from "./queryTerms";
+import { repairSpacing } from "./repairSpacing";
 import { scoreEntry } from "./scoreEntry";
 
 export { createCollegeIndex, type CollegeIndex } from "./collegeIndex";
@@ -64,12 +65,7 @@ function compareMatches(left: Match, right: Match): number {
   return right.score - left.score;
 }
 
-/** Returns every match, best first. A blank query matches every college. */
-export function rankColleges(
-  index: CollegeIndex,
-  query: string,
-  options: SearchOptions = {},
-): College[] {
+function rankMatches(index: CollegeIndex, query: string, options: SearchOptions): College[] {
   const terms = parseQuery(index, query);
   const matches = findMatches(index, terms, options).sort(compareMatches);
   const scoredMatches = matches
@@ -77,6 +73,17 @@ export function rankColleges(
     .map(({ entry, score }) => ({ entry, score: score + scoreEntry(entry, terms) }))
     .sort(compareMatches);
   return scoredMatches.concat(matches).map(({ entry }) => entry.college);
+}
+
+/** Returns every match, best first. A blank query matches every college. */
+export function rankColleges(
+  index: CollegeIndex,
+  query: string,
+  options: SearchOptions = {},
+): College[] {
+  const colleges = rankMatches(index, query, options);
+  const repairedQuery = colleges.length === 0 ? repairSpacing(index, query) : null;
+  return repairedQuery === null ? colleges : rankMatches(index, repairedQuery, options);
 }
 
 /** Returns one page of the matches, best first. */

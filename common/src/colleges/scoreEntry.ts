@@ -1,6 +1,7 @@
+import type { College } from "./college";
 import { getDomainLabel, listNames, type IndexEntry } from "./collegeIndex";
 import type { QueryTerm } from "./queryTerms";
-import { STOP_WORDS } from "./searchWords";
+import { STOP_WORDS, toSearchWords } from "./searchWords";
 
 const POINTS = {
   /** Scaled by the share of the query that is found in one name. */
@@ -13,9 +14,15 @@ const POINTS = {
   primaryName: 0.08,
   /** Decides between colleges that share an acronym. */
   domain: 0.05,
+  /** A label under `.edu` is unique worldwide; `ucsd.edu.do` only shares it. */
+  eduDomain: 0.005,
+  /** Deducted from a short name, so that a name as written ranks first. */
+  shortName: 0.03,
   /** The directory has no popularity, but better-known colleges have more aliases. */
   alias: 0.002,
 };
+
+const OMITTED_WORD_PATTERN = /^(universi|deemed$)/;
 
 function getQueryCoverage(words: string[], terms: QueryTerm[]): number {
   return terms.reduce((sum, { qualityByWord, weight }) => {
@@ -51,14 +58,32 @@ function scoreName(words: string[], terms: QueryTerm[]): number {
   );
 }
 
+/** Students say "Toronto" for the University of Toronto, and add the city to tell campuses apart. */
+function createShortName(words: string[], typedCityWords: string[]): string[] {
+  const keptWords = words.filter(
+    (word) => !STOP_WORDS.has(word) && !OMITTED_WORD_PATTERN.test(word),
+  );
+  return keptWords.concat(typedCityWords.filter((word) => !keptWords.includes(word)));
+}
+
+function scoreDomain(college: College, terms: QueryTerm[]): number {
+  const label = getDomainLabel(college);
+  if (terms.length !== 1 || terms[0]?.text !== label) return 0;
+  return POINTS.domain + (college.domains?.[0] === `${label}.edu` ? POINTS.eduDomain : 0);
+}
+
 /** Scores how closely `terms` spell one of the entry's names, from 0 to about 1. */
 export function scoreEntry(entry: IndexEntry, terms: QueryTerm[]): number {
   const names = listNames(entry);
-  const nameScores = names.map(
-    (words, nameIndex) => scoreName(words, terms) + (nameIndex === 0 ? POINTS.primaryName : 0),
+  const typedCityWords = toSearchWords(entry.college.city ?? "").filter((word) =>
+    terms.some(({ text }) => text === word),
   );
-  const isDomainMatch = terms.length === 1 && terms[0]?.text === getDomainLabel(entry.college);
-  return (
-    Math.max(...nameScores) + (isDomainMatch ? POINTS.domain : 0) + names.length * POINTS.alias
-  );
+  const nameScores = names.map((words, nameIndex) => {
+    const shortNameScore =
+      scoreName(createShortName(words, typedCityWords), terms) - POINTS.shortName;
+    return (
+      Math.max(scoreName(words, terms), shortNameScore) + (nameIndex === 0 ? POINTS.primaryName : 0)
+    );
+  });
+  return Math.max(...nameScores) + scoreDomain(entry.college, terms) + names.length * POINTS.alias;
 }

@@ -14,8 +14,8 @@ export function normalizeText(text: string): string {
   return foldText(text)
     .replace(APOSTROPHES, "")
     .replace(PUNCTUATION, " ")
-    .replace(SPACES_BETWEEN_INITIALS, "")
-    .replaceAll(" and ", " ");
+    .replaceAll(" and ", " ")
+    .replace(SPACES_BETWEEN_INITIALS, "");
 }
 
 export function splitWords(normalizedText: string): string[] {
