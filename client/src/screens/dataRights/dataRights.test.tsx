@@ -79,14 +79,14 @@ describe("Download my data", () => {
     expect(await screen.findByText("Your copy is saved.")).toBeOnTheScreen();
   });
 
-  it("erases a shared download when the user leaves", async () => {
+  it("erases a shared download when the screen closes", async () => {
     const { archiveFiles } = await renderScreen("ExportData", { job: { state: "ready" } });
     await pressControl("button", "Share");
     archiveFiles.eraseDownloads.mockClear();
 
-    await pressControl("button", "Back");
+    screen.unmount();
 
-    await waitFor(() => expect(archiveFiles.eraseDownloads).toHaveBeenCalled());
+    expect(archiveFiles.eraseDownloads).toHaveBeenCalled();
   });
 });
 

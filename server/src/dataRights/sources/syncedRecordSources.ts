@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES, type CollectionName } from "@quadmate/common/records/syncedCollections";
 import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
-import { deleteQueryResults } from "../../database/deleteQueryResults";
+import { deleteCollection } from "../../database/deleteCollection";
 import { getUserReference } from "../../users/userDocuments";
 import { streamRecords } from "./streamRecords";
 import type { UserDataSource } from "./userDataSource";
@@ -41,7 +41,7 @@ function createSource(name: CollectionName): UserDataSource {
         readRecords: ({ user }) => streamRecords(getRecords(user.id), toRecord),
       },
     ],
-    removeData: (userId) => deleteQueryResults(getRecords(userId)),
+    removeData: (userId) => deleteCollection(getRecords(userId)),
   };
 }
 
