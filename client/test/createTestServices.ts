@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { ApiError } from "@quadmate/common/api/ApiError";
+import { importColleges } from "@quadmate/common/colleges/importColleges";
 import { inMemoryPersistence } from "firebase/auth";
 import { createStore } from "zustand/vanilla";
 import { createEmulatorBackend } from "../../dev/backend/createEmulatorBackend";
@@ -26,6 +27,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     keyValueStorage: new MemoryStorage(),
     deviceState: createStore<DeviceState>(() => ({ isOnline: false, isForeground: true })),
     pushService: new FakePushService(),
+    loadColleges: importColleges,
     generateId: randomUUID,
     applyColorScheme: () => undefined,
     ...overrides,

@@ -16,3 +16,8 @@ declare module "*.mp4" {
   const assetId: number;
   export default assetId;
 }
+
+declare module "*.txt" {
+  const assetId: number;
+  export default assetId;
+}

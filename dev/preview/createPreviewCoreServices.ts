@@ -1,3 +1,4 @@
+import { importColleges } from "@quadmate/common/colleges/importColleges";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { browserLocalPersistence, signInWithEmailAndPassword } from "firebase/auth";
 import { TextInput } from "react-native";
@@ -44,6 +45,7 @@ export function createPreviewCoreServices(): CoreServices {
     keyValueStorage: AsyncStorage,
     deviceState: createPreviewDeviceState(),
     generateId,
+    loadColleges: importColleges,
     // react-native-web always reports a screen reader.
     useIsScreenReaderEnabled: () => false,
     applyColorScheme: (_preference, resolvedScheme) =>

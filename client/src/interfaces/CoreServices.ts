@@ -1,3 +1,4 @@
+import type { College } from "@quadmate/common/colleges/college";
 import type { ComponentType } from "react";
 import type { TextInputProps } from "react-native";
 import type { StoreApi } from "zustand/vanilla";
@@ -28,6 +29,8 @@ export interface CoreServices {
   deviceState: StoreApi<DeviceState>;
   /** Returns a random UUID. */
   generateId: () => string;
+  /** Reads the bundled college directory. */
+  loadColleges: () => Promise<College[]>;
   applyColorScheme: (preference: ThemePreference, resolvedScheme: ColorSchemeName) => void;
   useIsScreenReaderEnabled: () => boolean;
   /** The platform's date or time picker. It is open while mounted. */

@@ -6,6 +6,7 @@ import type { Backend } from "../services/backend/createBackend";
 import { createDeviceState } from "./createDeviceState";
 import { DateTimeDialog } from "./DateTimeDialog";
 import { generateId } from "./generateId";
+import { loadCollegeAsset } from "./loadCollegeAsset";
 import { useIsScreenReaderEnabled } from "./useIsScreenReaderEnabled";
 
 export function createCoreServices(backend: Backend): CoreServices {
@@ -14,6 +15,7 @@ export function createCoreServices(backend: Backend): CoreServices {
     keyValueStorage: AsyncStorage,
     deviceState: createDeviceState(),
     generateId,
+    loadColleges: loadCollegeAsset,
     applyColorScheme: (preference) => colorScheme.set(preference),
     useIsScreenReaderEnabled,
     DateTimeDialog,

@@ -11,8 +11,3 @@ export interface College {
   /** Set on a college that a student added. */
   isAdded?: boolean;
 }
-
-/** Loads the bundled directory on first use, which keeps its 2.4 MB off the start-up path. */
-export async function loadColleges(): Promise<College[]> {
-  return (await import("../../data/colleges.json")).default;
-}

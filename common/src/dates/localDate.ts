@@ -1,4 +1,5 @@
-import { lightFormat, parseISO } from "date-fns";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 import { DAY_MS } from "./durations";
 
 /** A calendar date with no time zone, as `YYYY-MM-DD`. Values compare as strings. */

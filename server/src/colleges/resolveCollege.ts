@@ -6,7 +6,8 @@ import {
   type CollegeChoice,
   type NewCollege,
 } from "@quadmate/common/colleges/addedCollege";
-import { loadColleges, type College } from "@quadmate/common/colleges/college";
+import type { College } from "@quadmate/common/colleges/college";
+import { importColleges } from "@quadmate/common/colleges/importColleges";
 import { toComparisonKey } from "@quadmate/common/colleges/searchWords";
 import type { User } from "@quadmate/common/users/user";
 import { firestore } from "../database/firebaseAdmin";
@@ -23,7 +24,7 @@ function isSameCollege(college: College, { name, city, country }: NewCollege): b
 export async function resolveCollege(
   choice: CollegeChoice,
 ): Promise<Pick<User, "collegeId" | "collegeName">> {
-  const listed = (await loadColleges()).find((college) =>
+  const listed = (await importColleges()).find((college) =>
     "id" in choice ? college.id === choice.id : isSameCollege(college, choice),
   );
   if (listed) return { collegeId: listed.id, collegeName: listed.name };

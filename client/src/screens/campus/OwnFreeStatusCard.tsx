@@ -2,7 +2,7 @@ import { findNextClassStart } from "@quadmate/common/campus/freeStatus";
 import { HOUR_MS, MINUTE_MS } from "@quadmate/common/dates/durations";
 import { addDaysToDate, toLocalDate } from "@quadmate/common/dates/localDate";
 import { expandClassSlots } from "@quadmate/common/timetable/expandClassSlots";
-import { startOfMinute } from "date-fns";
+import { startOfMinute } from "date-fns/startOfMinute";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip } from "../../components/buttons/Chip";

@@ -1,8 +1,8 @@
-import { loadColleges } from "@quadmate/common/colleges/college";
 import { createCollegeIndex, type CollegeIndex } from "@quadmate/common/colleges/collegeSearch";
 import { findCollegeByEmail } from "@quadmate/common/colleges/findCollegeByEmail";
 import { useEffect, useState } from "react";
 import { useErrorBoundary } from "react-error-boundary";
+import { useServices } from "../../providers/ServicesProvider";
 import { useAccountEmail } from "../account/useAccountEmail";
 
 export interface CollegeDirectory {
@@ -13,6 +13,7 @@ export interface CollegeDirectory {
 
 /** Null while loading. The index is screen state, so its memory is freed with the screen. */
 export function useCollegeDirectory(): CollegeDirectory | null {
+  const { loadColleges } = useServices();
   const email = useAccountEmail();
   const { showBoundary } = useErrorBoundary();
   const [directory, setDirectory] = useState<CollegeDirectory | null>(null);
@@ -24,7 +25,7 @@ export function useCollegeDirectory(): CollegeDirectory | null {
       setDirectory({ index: createCollegeIndex(colleges), emailCollegeId });
     }
     loadDirectory().catch(showBoundary);
-  }, [email, showBoundary]);
+  }, [email, loadColleges, showBoundary]);
 
   return directory;
 }

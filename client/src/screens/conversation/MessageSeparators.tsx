@@ -1,5 +1,5 @@
 import { toLocalDate } from "@quadmate/common/dates/localDate";
-import { differenceInMonths } from "date-fns";
+import { differenceInMonths } from "date-fns/differenceInMonths";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge } from "../../components/feedback/Badge";

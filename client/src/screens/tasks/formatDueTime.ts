@@ -1,5 +1,5 @@
 import { countDaysBetween, toLocalDate } from "@quadmate/common/dates/localDate";
-import { isSameYear } from "date-fns";
+import { isSameYear } from "date-fns/isSameYear";
 import type { DateFormatter } from "../../services/locale/createDateFormatter";
 import { i18n } from "../../translations/i18n";
 

@@ -1,6 +1,6 @@
 import type { Message } from "@quadmate/common/chats/message";
 import { MINUTE_MS } from "@quadmate/common/dates/durations";
-import { startOfDay } from "date-fns";
+import { startOfDay } from "date-fns/startOfDay";
 import type { OutboxItem } from "../outbox/outboxItem";
 import {
   getOutboxStatus,

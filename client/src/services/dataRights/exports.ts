@@ -1,5 +1,5 @@
 import { exportJobSchema } from "@quadmate/common/dataRights/exportJob";
-import { lightFormat } from "date-fns";
+import { lightFormat } from "date-fns/lightFormat";
 import { collection, limit, orderBy, query } from "firebase/firestore";
 import type { RemoteArchive } from "../../interfaces/DataRightsServices";
 import { createListQuery } from "../queries/liveQuery";
