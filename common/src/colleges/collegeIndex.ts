@@ -15,8 +15,8 @@ export interface IndexEntry {
 export interface CollegeIndex {
   entries: IndexEntry[];
   entryIndexesByWord: Map<string, number[]>;
-  listWordsStartingWith: (letter: string) => string[];
-  listWordsEndingWith: (letter: string) => string[];
+  wordsByFirstLetter: Map<string, string[]>;
+  wordsByLastLetter: Map<string, string[]>;
 }
 
 /** Returns "mit" for mit.edu. */
@@ -65,17 +65,6 @@ function addCountryWords(entryIndexesByWord: Map<string, number[]>, colleges: Co
   }
 }
 
-/** Filters `words` when a letter is first requested, because a search needs only a few letters. */
-function createLetterLookup(words: string[], letterIndex: 0 | -1) {
-  const wordsByLetter = new Map<string, string[]>();
-  return (letter: string) => {
-    const matchingWords =
-      wordsByLetter.get(letter) ?? words.filter((word) => word.at(letterIndex) === letter);
-    wordsByLetter.set(letter, matchingWords);
-    return matchingWords;
-  };
-}
-
 export function createCollegeIndex(colleges: College[]): CollegeIndex {
   // Without a JIT, normalizing one long string is much faster than normalizing each name.
   const lines = normalizeText(colleges.map(formatLine).join("\n")).split("\n");
@@ -86,7 +75,7 @@ export function createCollegeIndex(colleges: College[]): CollegeIndex {
   return {
     entries: colleges.map((college, index) => ({ college, line: lines[index] ?? "" })),
     entryIndexesByWord,
-    listWordsStartingWith: createLetterLookup(words, 0),
-    listWordsEndingWith: createLetterLookup(words, -1),
+    wordsByFirstLetter: groupBy(words, (word) => word.charAt(0)),
+    wordsByLastLetter: groupBy(words, (word) => word.slice(-1)),
   };
 }

@@ -51,7 +51,7 @@ const SYNONYMS = [
 
 function matchWords(index: CollegeIndex, text: string): Map<string, number> {
   const qualityByWord = new Map<string, number>();
-  const similarWords = index.listWordsStartingWith(text.slice(0, 1));
+  const similarWords = index.wordsByFirstLetter.get(text.slice(0, 1)) ?? [];
 
   // Matches are added in ascending quality, so each word keeps its best.
   function addMatches(words: string[], quality: number, isMatch: (word: string) => boolean) {
@@ -62,7 +62,7 @@ function matchWords(index: CollegeIndex, text: string): Map<string, number> {
     addMatches([...index.entryIndexesByWord.keys()], QUALITY.prefix, (word) => word.includes(text));
   } else if (text.length >= MIN_TYPO_LENGTH) {
     // One typo leaves the first or the last letter intact.
-    const words = similarWords.concat(index.listWordsEndingWith(text.slice(-1)));
+    const words = similarWords.concat(index.wordsByLastLetter.get(text.slice(-1)) ?? []);
     const quality = index.entryIndexesByWord.has(text) ? QUALITY.unlikelyTypo : QUALITY.typo;
     addMatches(words, quality, (word) => isWithinOneTypo(text, word));
   }
