@@ -4,16 +4,12 @@ import { onSchedule } from "firebase-functions/scheduler";
 import { runScheduledJobs } from "./jobs/runScheduledJobs";
 
 export { handleApiRequest } from "./api/handleApiRequest";
-export * from "./account/accountFunctions";
 export * from "./campus/campusFunctions";
 export * from "./chats/chatFunctions";
 export * from "./dataRights/dataRightsFunctions";
 export * from "./media/mediaFunctions";
-export * from "./moderation/moderationFunctions";
 export * from "./pairing/pairingFunctions";
 export * from "./people/peopleFunctions";
-export * from "./sharing/sharingFunctions";
-export * from "./splits/splitFunctions";
 export * from "./support/supportFunctions";
 
 export const runHourlyJobs = onSchedule({ schedule: "every 60 minutes", timeoutSeconds: 540 }, () =>

@@ -3,7 +3,6 @@ import { accountOperations } from "../account/accountOperations";
 import { campusOperations } from "../campus/campusOperations";
 import { chatOperations } from "../chats/chatOperations";
 import { dataRightsOperations } from "../dataRights/dataRightsOperations";
-import { mediaOperations } from "../media/mediaOperations";
 import { moderationOperations } from "../moderation/moderationOperations";
 import { pairingOperations } from "../pairing/pairingOperations";
 import { peopleOperations } from "../people/peopleOperations";
@@ -16,7 +15,6 @@ export const OPERATIONS = {
   ...accountOperations,
   ...sharingOperations,
   ...peopleOperations,
-  ...mediaOperations,
   ...chatOperations,
   ...splitOperations,
   ...campusOperations,

@@ -2,7 +2,6 @@ import { accountHandlers } from "../account/accountHandlers";
 import { campusHandlers } from "../campus/campusHandlers";
 import { chatHandlers } from "../chats/chatHandlers";
 import { dataRightsHandlers } from "../dataRights/dataRightsHandlers";
-import { mediaHandlers } from "../media/mediaHandlers";
 import { moderationHandlers } from "../moderation/moderationHandlers";
 import { pairingHandlers } from "../pairing/pairingHandlers";
 import { peopleHandlers } from "../people/peopleHandlers";
@@ -14,7 +13,6 @@ export const HANDLERS = {
   ...accountHandlers,
   ...sharingHandlers,
   ...peopleHandlers,
-  ...mediaHandlers,
   ...chatHandlers,
   ...splitHandlers,
   ...campusHandlers,

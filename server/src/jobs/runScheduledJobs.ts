@@ -5,7 +5,6 @@ import { dataRightsJobs } from "../dataRights/dataRightsJobs";
 import { mediaJobs } from "../media/mediaJobs";
 import { moderationJobs } from "../moderation/moderationJobs";
 import { pairingJobs } from "../pairing/pairingJobs";
-import { peopleJobs } from "../people/peopleJobs";
 import { sharingJobs } from "../sharing/sharingJobs";
 import { splitJobs } from "../splits/splitJobs";
 import { supportJobs } from "../support/supportJobs";
@@ -14,7 +13,6 @@ import { purgeExpiredRateLimits } from "../security/rateLimits";
 const SCHEDULED_JOBS = [
   ...accountJobs,
   ...sharingJobs,
-  ...peopleJobs,
   ...mediaJobs,
   ...chatJobs,
   ...splitJobs,

@@ -1,3 +1,0 @@
-import type { OperationTable } from "../api/operationTypes";
-
-export const mediaOperations = {} satisfies OperationTable;

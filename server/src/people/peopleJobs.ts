@@ -1,3 +1,0 @@
-import type { ScheduledJob } from "../api/handlerTypes";
-
-export const peopleJobs: ScheduledJob[] = [];
