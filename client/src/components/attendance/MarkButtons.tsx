@@ -37,7 +37,7 @@ export function MarkButtons({ occurrence, subjectName, variant }: MarkButtonsPro
   const isCompact = variant === "compact";
 
   return (
-    <View className={`flex-row ${isCompact ? "gap-1.5" : "grow gap-2"}`}>
+    <View className={`flex-row ${isCompact ? "gap-1.5" : "shrink grow gap-2"}`}>
       {(["went", "bunked"] as const).map((value) => {
         const isSelected = mark?.value === value;
         const { fill, color } = styles[isSelected ? value : "unselected"];
@@ -53,7 +53,14 @@ export function MarkButtons({ occurrence, subjectName, variant }: MarkButtonsPro
             {(isSelected || !isCompact) && (
               <Icon name={MARK_STYLES[value].icon} size={16} color={color} />
             )}
-            <Text variant={isCompact ? "small" : "body"} bold color={color}>
+            <Text
+              variant={isCompact ? "small" : "body"}
+              bold
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              className="shrink"
+            >
               {t(`marks.${value}`)}
             </Text>
           </Pressable>

@@ -41,7 +41,7 @@ export function FeaturedClassCard(props: ClassCardProps & { now: number }) {
         </Text>
         <View className="flex-row items-center gap-1">
           {!attendance.meetsTarget && <Icon name="alert-circle" size={16} color={statusColor} />}
-          <Text variant="small" bold color={statusColor}>
+          <Text variant="small" bold color={statusColor} className="shrink">
             {formatAttendanceSummary(attendance)}
           </Text>
         </View>
