@@ -28,6 +28,15 @@ it("saves the archive in the picked directory", async () => {
   expect(await new File(outputDirectory, ARCHIVE.fileName).text()).toBe(ARCHIVE_TEXT);
 });
 
+it("numbers an archive whose name is taken", async () => {
+  const outputDirectory = mockPickedDirectory("occupied");
+  new File(outputDirectory, ARCHIVE.fileName).write("earlier archive");
+
+  await archiveFiles.saveArchive(ARCHIVE);
+
+  expect(await new File(outputDirectory, "data-2.zip").text()).toBe(ARCHIVE_TEXT);
+});
+
 it("keeps no download after saving", async () => {
   mockPickedDirectory("second");
 

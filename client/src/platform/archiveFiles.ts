@@ -31,6 +31,16 @@ function downloadArchive({ url, fileName }: RemoteArchive): Promise<File> {
   );
 }
 
+/** iOS refuses to create a file whose name is taken. */
+function getUnusedFileName(directory: Directory, fileName: string): string {
+  const usedNames = directory.list().map((entry) => entry.name);
+  let candidate = fileName;
+  for (let copyNumber = 2; usedNames.includes(candidate); copyNumber++) {
+    candidate = fileName.replace(/(\.\w+)?$/, `-${copyNumber}$1`);
+  }
+  return candidate;
+}
+
 export const archiveFiles: ArchiveFiles = {
   async saveArchive(archive) {
     const outputDirectory = await pickDirectory();
@@ -40,7 +50,8 @@ export const archiveFiles: ArchiveFiles = {
     const download = await downloadArchive(archive);
     const bytes = await download.bytes();
     download.delete();
-    outputDirectory.createFile(archive.fileName, ARCHIVE_MIME_TYPE).write(bytes);
+    const fileName = getUnusedFileName(outputDirectory, archive.fileName);
+    outputDirectory.createFile(fileName, ARCHIVE_MIME_TYPE).write(bytes);
     return true;
   },
 
