@@ -16,7 +16,13 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "../client/assets/icon.png",
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -28,14 +34,17 @@ const config: ExpoConfig = {
     // Without it, Android 12 and later may deliver a reminder late.
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_MEDIA_IMAGES",
     ],
   },
   plugins: [
     "../client/plugins/withAsyncStorageSize",
+    "../client/plugins/withoutScannerTelemetry",
     "expo-font",
-    "expo-localization",
+    // The app is in English. Android would otherwise mirror it on a right-to-left phone.
+    ["expo-localization", { supportsRTL: false }],
     "expo-video",
     "expo-web-browser",
     ["expo-secure-store", { faceIDPermission: false }],
