@@ -4,6 +4,7 @@ const OPEN_REPORTS =
   "reports: state ==, targetType ==, targetId ==, conversationId ==, targetUserId ==";
 const RECENT_MESSAGES = "**/messages: senderId ==, createdAt >";
 const RECENT_POSTS = "posts: authorId ==, createdAt >";
+const RECORD_PAGES = COLLECTION_NAMES.map((name) => `${name}: syncedAt asc`);
 const CHAT_REFERENCES = [
   "conversations: memberIds array-contains",
   "**/readReceipts: userId ==",
@@ -33,7 +34,7 @@ export const QUERY_SHAPES_BY_FILE_NAME: Record<string, string[]> = {
   chatQueries: ["conversations: memberIds array-contains, lastActivityAt desc"],
   chatSource: [...CHAT_REFERENCES, "**/messages: senderId ==, createdAt asc"],
   companionTasks: ["tasks: done ==", "tasks: syncedAt desc"],
-  createFirestoreRecords: COLLECTION_NAMES.map((name) => `${name}: syncedAt asc`),
+  createFirestoreRecords: RECORD_PAGES,
   createMessageSource: [
     "messages: createdAt <, createdAt desc",
     "messages: updatedAt >=, updatedAt desc",
@@ -48,7 +49,9 @@ export const QUERY_SHAPES_BY_FILE_NAME: Record<string, string[]> = {
     "colleges: searchKeys array-contains",
     "colleges: searchKeys array-contains, country ==",
   ],
+  fetchRecordPage: RECORD_PAGES,
   freeStatuses: ["freeStatuses: collegeId ==, until >, until desc"],
+  listenToRecordPage: RECORD_PAGES,
   listModeratedAccounts: ["auditLog: targetUserId ==, action in"],
   loadTimetable: ["attendanceMarks: subjectId ==", "holidays: date >=, date <"],
   manageInvites: ["splitInvites: inviterId ==", "splitInvites: expiresAt <="],
