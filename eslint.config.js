@@ -18,20 +18,30 @@ const VIEW_LAYERS = {
 };
 const SCREENS = { regex: "/screens/", message: "Only routes import screens." };
 const NODE = { regex: "^node:", message: "common/ performs no I/O." };
+const DATE_FNS = {
+  name: "date-fns",
+  message: "Metro bundles all of it. Import date-fns/<function>.",
+};
 
 function restrictImports(files, patterns) {
   return {
     files,
     ignores: [...TEST_FILES, ...TEST_SUPPORT_FILES],
-    rules: { "no-restricted-imports": ["error", { patterns }] },
+    rules: { "no-restricted-imports": ["error", { paths: [DATE_FNS], patterns }] },
   };
 }
 
 const HERMES_MESSAGE = "Hermes does not provide this API on every platform.";
 const MISSING_HERMES_APIS = [
-  ...["RelativeTimeFormat", "DisplayNames", "ListFormat", "Segmenter", "Locale"].map(
-    (property) => ({ object: "Intl", property }),
-  ),
+  ...[
+    "RelativeTimeFormat",
+    "DisplayNames",
+    "ListFormat",
+    "Segmenter",
+    "Locale",
+    "DurationFormat",
+    "supportedValuesOf",
+  ].map((property) => ({ object: "Intl", property })),
   { object: "Object", property: "groupBy" },
   { object: "Map", property: "groupBy" },
   { object: "AbortSignal", property: "timeout" },
@@ -75,10 +85,35 @@ module.exports = defineConfig(
     ignores: TEST_FILES,
     rules: {
       "no-restricted-properties": ["error", ...MISSING_HERMES_APIS],
-      "no-restricted-globals": ["error", "window", "document", "localStorage", "Buffer"],
+      "no-restricted-globals": [
+        "error",
+        "window",
+        "document",
+        "localStorage",
+        "sessionStorage",
+        "location",
+        "navigator",
+        "Buffer",
+        "FinalizationRegistry",
+        "WebAssembly",
+      ],
       "no-restricted-syntax": [
         "error",
         { selector: "Property[key.name=/^(signDisplay|notation)$/]", message: HERMES_MESSAGE },
+        { selector: "Literal[regex.flags=/v/]", message: HERMES_MESSAGE },
+        { selector: "Literal[value=/^(long|short)(Offset|Generic)$/]", message: HERMES_MESSAGE },
+        {
+          selector: "NewExpression[callee.name='TextDecoder'] > Literal[value!='utf-8']",
+          message: "Expo's TextDecoder decodes only UTF-8.",
+        },
+        {
+          selector: "JSXAttribute[name.name='style'] > JSXExpressionContainer > :function",
+          message: "NativeWind drops a style function on a phone. Use an active: class.",
+        },
+        {
+          selector: "Literal[value=/^https?:..\\w/], TemplateElement[value.raw=/^https?:..\\w/]",
+          message: "The app contacts only its backend, whose address is a setting.",
+        },
       ],
     },
   },

@@ -1,5 +1,8 @@
 require("react-native-gesture-handler/jestSetup");
 
+// Animations and lists update state from timers, which must not fire outside `act`.
+jest.useFakeTimers();
+
 // Silences deprecation notices that dependencies trigger on import.
 jest.mock("react-native/Libraries/Utilities/warnOnce");
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));

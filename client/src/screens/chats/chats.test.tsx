@@ -60,8 +60,6 @@ async function renderConversation(
     user,
   });
   await screen.findAllByTestId("message-bubble");
-  // Lets the composer read the microphone permission.
-  await act(() => Promise.resolve());
   return session;
 }
 
@@ -115,6 +113,8 @@ describe("a conversation", () => {
 
     expect(screen.getByText("My treat")).toBeOnTheScreen();
     expect(screen.getByLabelText("Queued")).toBeOnTheScreen();
+    // The record button has returned and is reading the microphone permission.
+    await act(() => Promise.resolve());
   });
 
   it("refuses to send an overlong text", async () => {
