@@ -1,3 +1,0 @@
-match /users/{userId}/exportJobs/{jobId} {
-  allow read: if isOwner(userId);
-}

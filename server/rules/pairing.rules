@@ -1,3 +1,0 @@
-match /users/{userId}/pairedDevices/{deviceId} {
-  allow read: if isOwner(userId);
-}

@@ -1,3 +1,0 @@
-match /bugReports/{bugReportId} {
-  allow read: if isModerator();
-}
