@@ -40,6 +40,12 @@ it("does not count the user's own message as unread", () => {
   ]);
 });
 
+it("stays unread when the newest message is deleted", () => {
+  const lastMessage = buildMessage({ body: null, removed: true });
+
+  expect(summarize([buildConversation({ lastMessage })])).toMatchObject([{ isUnread: true }]);
+});
+
 it("moves a conversation with a queued message to the top", () => {
   const [first] = summarize([GROUP, DIRECT_CHAT], {
     outboxItems: [buildOutgoingItem({ createdAt: 3000 })],

@@ -67,7 +67,8 @@ function summarizeConversation(
   const state = context.statesById.get(conversation.id);
   const lastReadAt = state?.lastReadAt ?? 0;
   const { preview, status } = resolvePreview(conversation, context);
-  const isIncoming = preview !== null && status === null && !preview.removed;
+  // A removed message counts too, because unread ones can precede it.
+  const isIncoming = preview !== null && status === null;
   // A hidden user's message must not move the conversation up.
   const fallbackSortKey = conversation.lastMessage ? lastReadAt : conversation.lastActivityAt;
 
