@@ -1,20 +1,16 @@
-import { randomUUID } from "node:crypto";
-import { createTestAccount } from "../../dev/fixtures/createTestAccount";
+import type { Page } from "@playwright/test";
+import { type TestAccount } from "../../dev/fixtures/createTestAccount";
 import { createTestPost } from "../../dev/fixtures/createTestPost";
+import { removeReportedPost } from "../../server/src/campus/removePost";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
+import { getBubbles, openChat } from "../support/chats";
+import { createClassmates, suspendUser } from "../support/classmates";
 import { expect, test } from "../support/fixtures";
 import { choosePhotoFile } from "../support/media";
 
-async function createClassmates() {
-  const collegeId = randomUUID();
-  const asha = await createTestAccount({ collegeId, displayName: "Asha Rao" });
-  const mira = await createTestAccount({ collegeId, displayName: "Mira Kapoor" });
-  return { asha: asha.user, mira: mira.user };
-}
-
-async function openCampus(openDevice, user) {
-  const page = await openDevice(user.id);
+async function openCampus(openDevice: (userId: string) => Promise<Page>, account: TestAccount) {
+  const page = await openDevice(account.id);
   await selectTab(page, "Campus");
   return page;
 }
@@ -42,9 +38,9 @@ test("acceptance check 10: a block hides posts and stories in both directions", 
   openDevice,
 }) => {
   const { asha, mira } = await createClassmates();
-  await createTestPost(asha, { text: "Vibe by Asha" });
-  await createTestPost(mira, { text: "Vibe by Mira" });
-  await createTestPost(mira, { kind: "story" });
+  await createTestPost(asha.user, { text: "Vibe by Asha" });
+  await createTestPost(mira.user, { text: "Vibe by Mira" });
+  await createTestPost(mira.user, { kind: "story" });
   const ashaPhone = await openCampus(openDevice, asha);
   const miraPhone = await openCampus(openDevice, mira);
   await getVisibleText(miraPhone, "Vibe by Asha").waitFor();
@@ -60,7 +56,7 @@ test("acceptance check 10: a block hides posts and stories in both directions", 
 
 test("a photo vibe posted offline reaches a classmate behind the pill", async ({ openDevice }) => {
   const { asha, mira } = await createClassmates();
-  await createTestPost(mira, { text: "Earlier vibe" });
+  await createTestPost(mira.user, { text: "Earlier vibe" });
   const ashaPhone = await openCampus(openDevice, asha);
   const miraPhone = await openCampus(openDevice, mira);
   await getVisibleText(miraPhone, "Earlier vibe").waitFor();
@@ -80,11 +76,12 @@ test("a photo vibe posted offline reaches a classmate behind the pill", async ({
   await expect(miraPhone.getByLabel("Photo by Asha Rao")).toBeVisible();
 });
 
-test("the feed loads older vibes past the first 30", async ({ openDevice }) => {
+test("a removed vibe leaves an older page of the feed", async ({ openDevice }) => {
   const { asha, mira } = await createClassmates();
+  const oldestPost = await createTestPost(mira.user, { text: "Oldest vibe", createdAt: 1 });
   await Promise.all(
     Array.from({ length: 33 }, (_, index) =>
-      createTestPost(mira, { text: `Vibe ${index}.`, createdAt: 1000 + index }),
+      createTestPost(mira.user, { text: `Vibe ${index}.`, createdAt: 1000 + index }),
     ),
   );
   const page = await openCampus(openDevice, asha);
@@ -92,14 +89,19 @@ test("the feed loads older vibes past the first 30", async ({ openDevice }) => {
 
   await expect(async () => {
     await page.mouse.wheel(0, 2500);
-    await expect(getVisibleText(page, "Vibe 0.")).toBeVisible({ timeout: 500 });
+    await expect(getVisibleText(page, "Oldest vibe")).toBeVisible({ timeout: 500 });
   }).toPass();
+
+  await removeReportedPost(oldestPost.id);
+
+  await expect(getVisibleText(page, "Oldest vibe")).toBeHidden();
+  await expect(getVisibleText(page, "Vibe 0.")).toBeVisible();
 });
 
 test("stepping through a classmate's stories marks them as seen", async ({ openDevice }) => {
   const { asha, mira } = await createClassmates();
-  await createTestPost(mira, { kind: "story", text: "First story" });
-  await createTestPost(mira, { kind: "story", text: "Second story" });
+  await createTestPost(mira.user, { kind: "story", text: "First story" });
+  await createTestPost(mira.user, { kind: "story", text: "Second story" });
   const page = await openCampus(openDevice, asha);
 
   await pressButton(page, "New story by Mira Kapoor");
@@ -110,4 +112,48 @@ test("stepping through a classmate's stories marks them as seen", async ({ openD
   await expect(
     page.getByRole("button", { name: "Story by Mira Kapoor", exact: true }),
   ).toBeVisible();
+});
+
+test("a reply to a new story starts a DM with its author", async ({ openDevice }) => {
+  const { asha, mira } = await createClassmates();
+  const ashaPhone = await openCampus(openDevice, asha);
+  const miraPhone = await openCampus(openDevice, mira);
+  await pressButton(miraPhone, "Add story");
+  await fillField(miraPhone, "Your story", "Portfolio handed in");
+  await pressButton(miraPhone, "Share for 24 hours");
+
+  await pressButton(ashaPhone, "New story by Mira Kapoor");
+  await fillField(ashaPhone, "Reply to Mira…", "Well done");
+  await pressButton(ashaPhone, "Send reply");
+
+  await openChat(miraPhone, "Asha Rao");
+  await expect(getBubbles(miraPhone)).toHaveText([/Replying to your story: Well done/]);
+});
+
+test("a vibe that its author deletes leaves a classmate's feed", async ({ openDevice }) => {
+  const { asha, mira } = await createClassmates();
+  await createTestPost(asha.user, { text: "Vibe by Asha" });
+  const ashaPhone = await openCampus(openDevice, asha);
+  const miraPhone = await openCampus(openDevice, mira);
+  await getVisibleText(miraPhone, "Vibe by Asha").waitFor();
+
+  await pressButton(ashaPhone, "More for the post by Asha Rao");
+  await pressButton(ashaPhone, "Delete");
+  await pressButton(ashaPhone.getByRole("dialog", { name: "Delete this vibe?" }), "Delete");
+
+  await expect(getVisibleText(miraPhone, "Your campus is quiet")).toBeVisible();
+});
+
+test("a vibe queued before a suspension says why it was refused", async ({ openDevice }) => {
+  const { asha } = await createClassmates();
+  const page = await openCampus(openDevice, asha);
+  await pressButton(page, "Post the first vibe");
+  await setAirplaneMode(page, true);
+  await fillField(page, "Your vibe", "Hello");
+  await pressButton(page, "Post");
+
+  await suspendUser(asha.id);
+  await setAirplaneMode(page, false);
+
+  await expect(getVisibleText(page, "while your account is suspended")).toBeVisible();
 });

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 import { buildMessage } from "../../dev/fixtures/buildChats";
 import { buildSubject, buildTerm } from "../../dev/fixtures/buildRecords";
@@ -7,7 +6,6 @@ import {
   createTestMessage,
   writeTestMessages,
 } from "../../dev/fixtures/chatFixtures";
-import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import { getMessageCollection, parseMessage } from "../../server/src/chats/chatDocuments";
 import { writeSyncedRecords } from "../../server/src/records/writeSyncedRecords";
 import { getDownloadStatus } from "../../server/test/mediaClients";
@@ -22,16 +20,10 @@ import {
   openMessageMenu,
   sendText,
 } from "../support/chats";
+import { createClassmates } from "../support/classmates";
 import { expect, test } from "../support/fixtures";
+import { holdQueries } from "../support/holdQueries";
 import { choosePhotoFile } from "../support/media";
-
-async function createClassmates() {
-  const collegeId = randomUUID();
-  return {
-    asha: await createTestAccount({ collegeId, displayName: "Asha Rao" }),
-    mira: await createTestAccount({ collegeId, displayName: "Mira Kapoor" }),
-  };
-}
 
 async function createDirectChat() {
   const { asha, mira } = await createClassmates();
@@ -52,14 +44,6 @@ async function createLongChat() {
   );
   await writeTestMessages(conversationId, messages);
   return { asha, mira, conversationId };
-}
-
-/** Delays new Firestore queries until the returned function is called. */
-async function holdQueries(page: Page): Promise<() => void> {
-  let releaseQueries = () => {};
-  const release = new Promise<void>((resolve) => (releaseQueries = resolve));
-  await page.route(/\/Listen\/channel/, (route) => release.then(() => route.continue()));
-  return releaseQueries;
 }
 
 async function listStoredMessages(conversationId: string) {
@@ -155,6 +139,8 @@ test("acceptance check 11: every kind of message survives a restart in airplane 
   await sendPhoto(ashaPage, "Photo library");
   await pressButton(ashaPage, "Record a voice note");
   await pressButton(ashaPage, "Send voice note");
+  // A message with a file is queued only after the file is copied.
+  await ashaPage.getByRole("button", { name: "Play voice note" }).waitFor();
   await pressButton(ashaPage, "Send a GIF");
   await pressButton(ashaPage, /Chai\?/);
   await sendText(ashaPage, "My treat");

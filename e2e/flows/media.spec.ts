@@ -1,7 +1,17 @@
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+import { ROOT_DIRECTORY } from "../../dev/backend/profiles";
+import { blobStore } from "../../server/src/media/blobStore";
+import { listOwnerMedia } from "../../server/src/media/mediaFiles";
 import { getVisibleText, pressButton } from "../support/actions";
-import { getBubbles, openChat } from "../support/chats";
+import { getBubbles, getStatusIcon, openChat } from "../support/chats";
 import { expect, test } from "../support/fixtures";
-import { chooseGifFile, choosePhotoFile, denyPermission } from "../support/media";
+import {
+  answerFileChooser,
+  chooseGifFile,
+  choosePhotoFile,
+  denyPermission,
+} from "../support/media";
 import { createMediaChat, MEDIA_REQUEST_PATTERN } from "../support/mediaChat";
 
 test("a photo whose upload is cut arrives at its aspect ratio, and zooms", async ({
@@ -24,6 +34,24 @@ test("a photo whose upload is cut arrives at its aspect ratio, and zooms", async
   const photo = recipient.getByAltText("Full-screen photo");
   await photo.dblclick({ force: true, delay: 50 });
   await expect.poll(async () => (await photo.boundingBox())?.width).toBeCloseTo(390 * 2.5);
+});
+
+test("a geotagged photo is stored without its EXIF data", async ({ openDevice }) => {
+  const { ashaId } = await createMediaChat();
+  const page = await openDevice(ashaId);
+  const filePath = path.join(ROOT_DIRECTORY, "dev/assets/geotagged.jpg");
+  await openChat(page, "Mira Kapoor");
+
+  await answerFileChooser(page, () => pressButton(page, "Take a photo"), filePath);
+  await pressButton(page, "Send photo");
+  await getStatusIcon(page, "", "Sent").waitFor();
+
+  const files = await listOwnerMedia(ashaId, Date.now());
+  const contents = await Promise.all([
+    readFile(filePath),
+    ...files.map(({ blobId }) => blobStore.read(blobId)),
+  ]);
+  expect(contents.map((bytes) => bytes.includes("Exif"))).toEqual([true, false]);
 });
 
 test("a voice note is recorded, sent and played from where it is tapped", async ({

@@ -7,15 +7,11 @@ import {
   REPORTED_TEXT,
 } from "../../dev/fixtures/reportFixtures";
 import { removeMessage } from "../../server/src/chats/removeMessage";
+import { pressSettingsRow } from "../support/accountActions";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { expect, test } from "../support/fixtures";
-import {
-  createModerationAccounts,
-  getReportCard,
-  moveReportsToFront,
-  openSettingsRow,
-} from "../support/moderation";
+import { createModerationAccounts, getReportCard, moveReportsToFront } from "../support/moderation";
 
 type Accounts = Awaited<ReturnType<typeof createModerationAccounts>>;
 
@@ -29,7 +25,7 @@ async function openConsole(
 ) {
   await moveReportsToFront(author.id);
   const moderatorPhone = await openDevice(moderator.id);
-  await openSettingsRow(moderatorPhone, "Moderation");
+  await pressSettingsRow(moderatorPhone, "Moderation");
   return { moderatorPhone, card: getReportCard(moderatorPhone, author.displayName) };
 }
 
@@ -90,7 +86,7 @@ test("a suspension shows on the author's open app until a moderator reinstates t
     openDevice(accounts.author.id),
     openConsole(openDevice, accounts),
   ]);
-  await openSettingsRow(authorPhone, "Edit profile");
+  await pressSettingsRow(authorPhone, "Edit profile");
   const saveButton = authorPhone.getByRole("button", { name: "Save" });
 
   await pressButton(card, "Suspend");
@@ -131,7 +127,7 @@ test("the console downloads a reported photo that its sender has deleted", async
   await moveReportsToFront(author.id);
   const moderatorPhone = await openDevice(moderator.id);
 
-  await openSettingsRow(moderatorPhone, "Moderation");
+  await pressSettingsRow(moderatorPhone, "Moderation");
 
   const image = getReportCard(moderatorPhone, author.displayName).locator("img");
   await expect

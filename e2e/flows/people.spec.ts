@@ -1,18 +1,16 @@
-import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
-import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import { createTestPost } from "../../dev/fixtures/createTestPost";
 import { profilesCollection } from "../../server/src/people/mirrorProfile";
+import { pressSettingsRow } from "../support/accountActions";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
+import { getStatusIcon, sendText } from "../support/chats";
+import { createClassmates } from "../support/classmates";
 import { expect, test } from "../support/fixtures";
 import { choosePhotoFile } from "../support/media";
-import { openSettingsRow } from "../support/moderation";
 
 async function createClassmatesWithPost() {
-  const collegeId = randomUUID();
-  const asha = await createTestAccount({ collegeId });
-  const mira = await createTestAccount({ collegeId, displayName: "Mira Kapoor" });
+  const { asha, mira } = await createClassmates();
   await createTestPost(mira.user, { text: "Vibe by Mira" });
   return { asha, mira };
 }
@@ -27,7 +25,7 @@ test("an edited name and photo reach a classmate", async ({ openDevice }) => {
   const { asha, mira } = await createClassmatesWithPost();
   const [ashaPhone, miraPhone] = await Promise.all([openDevice(asha.id), openDevice(mira.id)]);
 
-  await openSettingsRow(miraPhone, "Edit profile");
+  await pressSettingsRow(miraPhone, "Edit profile");
   await pressButton(miraPhone, "Add photo");
   await choosePhotoFile(miraPhone, () => pressButton(miraPhone, "Choose from library"));
   await miraPhone.getByRole("button", { name: "Change photo" }).waitFor();
@@ -62,11 +60,21 @@ test("a block made offline outlasts a restart, until it is lifted in Settings", 
   await expect(getVisibleText(page, "Your campus is quiet")).toBeVisible();
 
   await setAirplaneMode(page, false);
-  await openSettingsRow(page, "Blocked people");
+  await pressSettingsRow(page, "Blocked people");
   await pressButton(page, "Unblock Mira Kapoor");
   await pressButton(page, "Unblock");
   await getVisibleText(page, "You haven’t blocked anyone").waitFor();
   await page.reload();
   await selectTab(page, "Campus");
   await expect(getVisibleText(page, "Vibe by Mira")).toBeVisible();
+});
+
+test("a profile's Message button opens a new DM", async ({ openDevice }) => {
+  const page = await openDevice((await createClassmatesWithPost()).asha.id);
+  await openAuthorProfile(page);
+
+  await pressButton(page, "Message");
+  await sendText(page, "Hello");
+
+  await expect(getStatusIcon(page, "Hello", "Sent")).toBeVisible();
 });

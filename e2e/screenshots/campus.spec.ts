@@ -5,6 +5,7 @@ import { createTestPost } from "../../dev/fixtures/createTestPost";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { captureScreen } from "../support/captureScreen";
+import { suspendUser } from "../support/classmates";
 import { test } from "../support/fixtures";
 import { choosePhotoFile } from "../support/media";
 
@@ -73,6 +74,11 @@ test("new campus", async ({ openDevice }) => {
   await setAirplaneMode(page, true);
   await pressButton(page, "Post");
   await captureScreen(page, "campus-offline-queued");
+
+  await suspendUser(id);
+  await setAirplaneMode(page, false);
+  await getVisibleText(page, "Not posted").scrollIntoViewIfNeeded();
+  await captureScreen(page, "campus-post-refused");
 });
 
 test("suspended user", async ({ openDevice }) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { DAY_MS, MINUTE_MS } from "@quadmate/common/dates/durations";
+import { MINUTE_MS } from "@quadmate/common/dates/durations";
 import type { User } from "@quadmate/common/users/user";
 import { buildMessage } from "../../dev/fixtures/buildChats";
 import {
@@ -12,11 +12,11 @@ import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import { seedVoiceNote } from "../../dev/seed/seedMedia";
 import { conversations } from "../../server/src/chats/chatDocuments";
 import { removeMember } from "../../server/src/chats/removeMember";
-import { getUserReference } from "../../server/src/users/userDocuments";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { captureScreen } from "../support/captureScreen";
 import { getBubbles, getChatRow, openChat, openMessageMenu, sendText } from "../support/chats";
+import { suspendUser } from "../support/classmates";
 import { test } from "../support/fixtures";
 import { choosePhotoFile } from "../support/media";
 
@@ -177,11 +177,7 @@ test("refused message", async ({ openDevice }) => {
   await getBubbles(page, "Canteen").waitFor();
   await setAirplaneMode(page, true);
   await sendText(page, "My treat");
-  await getUserReference(userId).update({
-    status: "suspended",
-    statusReason: "spam",
-    suspendedUntil: Date.now() + DAY_MS,
-  });
+  await suspendUser(userId);
   await setAirplaneMode(page, false);
   await page.getByRole("button", { name: "Retry" }).waitFor();
   await captureScreen(page, "chats-suspended");

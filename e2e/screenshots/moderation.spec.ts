@@ -1,19 +1,15 @@
 import { createMessageTarget, createTestReport } from "../../dev/fixtures/reportFixtures";
 import { resolveReport } from "../../server/src/moderation/resolveReport";
+import { pressSettingsRow } from "../support/accountActions";
 import { getVisibleText, pressButton, selectTab } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
-import {
-  createModerationAccounts,
-  getReportCard,
-  moveReportsToFront,
-  openSettingsRow,
-} from "../support/moderation";
+import { createModerationAccounts, getReportCard, moveReportsToFront } from "../support/moderation";
 
 test("the seeded console", async ({ openDevice }) => {
   const page = await openDevice("moderator");
-  await openSettingsRow(page, "Moderation");
+  await pressSettingsRow(page, "Moderation");
   const card = getReportCard(page, "Quick Essays");
   await card.waitFor();
   await captureScreen(page, "moderation-open");
@@ -24,7 +20,7 @@ test("the seeded console", async ({ openDevice }) => {
   await pressButton(page, "Cancel");
   await setAirplaneMode(page, true);
   await selectTab(page, "Resolved");
-  await getVisibleText(page, "Reports load when you’re back").waitFor();
+  await getVisibleText(page, "Not on this phone yet").waitFor();
   await captureScreen(page, "moderation-offline");
 });
 
@@ -39,7 +35,7 @@ test("media evidence, decisions and an account's history", async ({ openDevice }
     if (kind === "photo") await moveReportsToFront(author.id);
   }
   const page = await openDevice(moderator.id);
-  await openSettingsRow(page, "Moderation");
+  await pressSettingsRow(page, "Moderation");
   await getReportCard(page, author.displayName).locator("img").waitFor();
   await captureScreen(page, "moderation-photo");
 

@@ -4,10 +4,13 @@ import { DAY_MS } from "@quadmate/common/dates/durations";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import { createTestPost } from "../../dev/fixtures/createTestPost";
 import { setBlock } from "../../server/src/people/blocks";
+import { mirrorProfile } from "../../server/src/people/mirrorProfile";
+import { getUserReference } from "../../server/src/users/userDocuments";
+import { pressSettingsRow } from "../support/accountActions";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
+import { createClassmates } from "../support/classmates";
 import { test } from "../support/fixtures";
-import { openSettingsRow } from "../support/moderation";
 
 const LONG_NAME = "Venkatanarasimha Raju Subrahmanyam Iyer";
 
@@ -34,7 +37,7 @@ test("profile and report", async ({ openDevice }) => {
 
 test("edit profile", async ({ openDevice }) => {
   const page = await openDevice("mira");
-  await openSettingsRow(page, "Edit profile");
+  await pressSettingsRow(page, "Edit profile");
   await captureScreen(page, "people-edit-profile");
 });
 
@@ -46,7 +49,7 @@ test("edit profile while suspended", async ({ openDevice }) => {
     suspendedUntil: Date.now() + 7 * DAY_MS,
   });
   const page = await openDevice(id);
-  await openSettingsRow(page, "Edit profile");
+  await pressSettingsRow(page, "Edit profile");
   await captureScreen(page, "people-suspended");
 });
 
@@ -80,7 +83,7 @@ test("blocking", async ({ openDevice }) => {
   });
   await createTestPost(author.user);
   const page = await openDevice(viewer.id);
-  await openSettingsRow(page, "Blocked people");
+  await pressSettingsRow(page, "Blocked people");
   await getVisibleText(page, "You haven’t blocked anyone").waitFor();
   await captureScreen(page, "people-blocked-empty");
 
@@ -99,7 +102,24 @@ test("blocking", async ({ openDevice }) => {
     await setBlock({ userId, isBlocked: true }, { user: viewer.user, now: Date.now() });
   }
   await page.reload();
-  await openSettingsRow(page, "Blocked people");
+  await pressSettingsRow(page, "Blocked people");
   await getVisibleText(page, "रोहन मेहता").waitFor();
   await captureScreen(page, "people-blocked");
+});
+
+test("own and deleted profiles", async ({ openDevice }) => {
+  const { asha, mira } = await createClassmates();
+  await Promise.all([createTestPost(asha.user), createTestPost(mira.user)]);
+  const page = await openDevice(asha.id);
+  await selectTab(page, "Campus");
+
+  await pressButton(page, /^Asha Rao/);
+  await captureScreen(page, "people-profile-own");
+  await pressButton(page, "Back");
+
+  await getUserReference(mira.id).update({ status: "deleted" });
+  await mirrorProfile(mira.id);
+  await pressButton(page, /^Mira Kapoor/);
+  await getVisibleText(page, "This account no longer exists.").waitFor();
+  await captureScreen(page, "people-profile-deleted");
 });

@@ -12,6 +12,12 @@ interface Fixtures {
 
 const LAUNCH_TIMEOUT_MS = 90_000;
 
+/** A phone draws the scripts that our fonts lack in a sans-serif, and Chromium in a serif. */
+async function setFallbackFont(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Page.setFontFamilies", { fontFamilies: { standard: "Arial" } });
+}
+
 export const test = base.extend<Fixtures>({
   openDevice: async ({ browser }, provideFixture) => {
     const contexts: BrowserContext[] = [];
@@ -23,6 +29,7 @@ export const test = base.extend<Fixtures>({
       const page = await context.newPage();
       page.on("pageerror", (error) => uncaughtErrors.push(error.stack ?? error.message));
       await installAirplaneMode(page);
+      await setFallbackFont(page);
       // Keeps a running Metro from reloading the page during a test.
       await page.routeWebSocket(/\/(hot|message)/, () => undefined);
 

@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { expect, type Locator, type Page } from "@playwright/test";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import { parseReport, reportsCollection } from "../../server/src/moderation/moderationDocuments";
-import { pressButton } from "./actions";
 
 /** A reporter, an author and a moderator at a college of their own. */
 export async function createModerationAccounts(authorName: string) {
@@ -13,11 +12,6 @@ export async function createModerationAccounts(authorName: string) {
     createTestAccount({ collegeId, displayName: "Noor Haddad", role: "moderator" }),
   ]);
   return { reporter: reporter.user, author: author.user, moderator: moderator.user };
-}
-
-export async function openSettingsRow(page: Page, name: string): Promise<void> {
-  await pressButton(page, "Profile and settings");
-  await pressButton(page, name);
 }
 
 /** Waits for the reports on a user and backdates them, because all tests share one queue. */
