@@ -144,6 +144,7 @@ test("the first group", async ({ openDevice }) => {
   await pressButton(page, "Add to group");
   await getVisibleText(page, "Added Ravi").click();
   await pressButton(page, "Back");
+  await pressButton(page, "Discard");
   await captureScreen(page, "splits-group-empty");
 });
 

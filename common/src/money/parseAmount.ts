@@ -14,7 +14,7 @@ export type AmountErrorCode =
   | "tooManyDecimals"
   | "tooLarge";
 
-export type AmountResult = { ok: true; amount: number } | { ok: false; errorCode: AmountErrorCode };
+type AmountResult = { ok: true; amount: number } | { ok: false; errorCode: AmountErrorCode };
 
 /** Captures the text before the first digit, the number, and the text after it. */
 const PARTS_PATTERN = /^(\D*)(\d(?:[\d., '٫٬]*\d)?[.,٫]?)(\D*)$/;

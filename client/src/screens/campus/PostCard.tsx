@@ -52,6 +52,7 @@ export function PostCard({ post }: { post: Post }) {
           onPress={() => showMenu({ title: name, items: listMenuItems() })}
         />
       </View>
+      {outboxItem && <DeliveryBanner item={outboxItem} onRetry={retrySend} />}
       {text !== "" && <Text selectable>{text}</Text>}
       {mediaUrl !== null && mediaW !== null && mediaH !== null && (
         <MediaImage
@@ -62,7 +63,6 @@ export function PostCard({ post }: { post: Post }) {
           label={t("post.photo", { name })}
         />
       )}
-      {outboxItem && <DeliveryBanner item={outboxItem} onRetry={retrySend} />}
     </Card>
   );
 }

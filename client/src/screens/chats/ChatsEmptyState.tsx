@@ -6,7 +6,6 @@ import { EmptyState } from "../../components/feedback/EmptyState";
 import { LoadingFallback } from "../../components/feedback/LoadingFallback";
 import { ListSkeleton } from "../../components/feedback/Skeleton";
 import type { IconName } from "../../components/icons/Icon";
-import { useIsConnected } from "../../hooks/useIsConnected";
 import { useSession } from "../../providers/SessionProvider";
 import { getChatStore } from "../../services/chats/chatStore";
 import type { ConversationFilter } from "./conversationFilters";
@@ -22,7 +21,6 @@ const FILTER_ICONS: Record<ConversationFilter, IconName> = {
 export function ChatsEmptyState({ filter }: { filter: ConversationFilter }) {
   const { t } = useTranslation("chats");
   const navigation = useNavigation();
-  const isConnected = useIsConnected();
   const { conversations, error, retry } = useStore(getChatStore(useSession()));
 
   if (error || !conversations) {

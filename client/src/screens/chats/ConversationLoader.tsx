@@ -8,7 +8,6 @@ import { LoadingFallback } from "../../components/feedback/LoadingFallback";
 import { ListSkeleton } from "../../components/feedback/Skeleton";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
-import { useIsConnected } from "../../hooks/useIsConnected";
 import { useConversation } from "./useConversation";
 import { useLectureSubjects } from "./useLectureSubjects";
 
@@ -26,7 +25,6 @@ export function ConversationLoader({
 }: ConversationLoaderProps) {
   const { t } = useTranslation(["chats", "common"]);
   const navigation = useNavigation();
-  const isConnected = useIsConnected();
   const subject = useLectureSubjects().get(conversationId);
   const { conversation, error, retry } = useConversation(conversationId);
   if (conversation) return children(conversation);

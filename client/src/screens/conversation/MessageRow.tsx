@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { dequal } from "dequal/lite";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
+import { AnonymousAvatar } from "../../components/avatars/AnonymousAvatar";
 import { Avatar } from "../../components/avatars/Avatar";
 import { Text } from "../../components/text/Text";
 import { useProfile } from "../../hooks/useProfiles";
@@ -75,8 +76,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
 function SenderAvatar({ senderId }: { senderId: string | null }) {
   const navigation = useNavigation();
   const { displayName, photoUrl } = useProfile(senderId);
-  const avatar = <Avatar name={displayName} photoUrl={photoUrl} size={32} />;
-  if (senderId === null) return avatar;
+  if (senderId === null) return <AnonymousAvatar size={32} />;
   return (
     <Pressable
       role="button"
@@ -85,7 +85,7 @@ function SenderAvatar({ senderId }: { senderId: string | null }) {
       onPress={() => navigation.navigate("Profile", { userId: senderId })}
       className="active:opacity-70"
     >
-      {avatar}
+      <Avatar name={displayName} photoUrl={photoUrl} size={32} />
     </Pressable>
   );
 }

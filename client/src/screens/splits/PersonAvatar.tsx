@@ -1,19 +1,8 @@
-import { View } from "react-native";
+import { AnonymousAvatar } from "../../components/avatars/AnonymousAvatar";
 import { Avatar } from "../../components/avatars/Avatar";
-import { Icon } from "../../components/icons/Icon";
 import type { GroupPerson } from "./GroupProvider";
 
-/** A blocked or deleted user gets a silhouette, since their placeholder name has no initials. */
 export function PersonAvatar({ person, size = 40 }: { person: GroupPerson; size?: number }) {
-  if (person.isGuest || person.profileId) {
-    return <Avatar name={person.fullName} photoUrl={person.photoUrl} size={size} />;
-  }
-  return (
-    <View
-      className="items-center justify-center rounded-full bg-surface-muted"
-      style={{ width: size, height: size }}
-    >
-      <Icon name="account" size={size * 0.6} color="text-muted" />
-    </View>
-  );
+  if (!person.isGuest && person.profileId === null) return <AnonymousAvatar size={size} />;
+  return <Avatar name={person.fullName} photoUrl={person.photoUrl} size={size} />;
 }
