@@ -26,6 +26,11 @@ test("voice notes", async ({ openDevice }) => {
   await pressButton(page, "Listen to recording");
   await captureScreen(page, "media-recorded");
 
+  await pressButton(page, "Back");
+  await getVisibleText(page, "Discard this voice note?").waitFor();
+  await captureScreen(page, "media-discard-recording");
+  await pressButton(page, "Keep it");
+
   await pressButton(page, "Send voice note");
   await pressButton(page, "Play voice note");
   await captureScreen(page, "media-playing");
