@@ -11,10 +11,6 @@ export const STATUS_COLORS: Record<AttendanceStatus, { onSurface: ColorName; onH
     unreachable: { onSurface: "danger", onHero: "hero-danger" },
   };
 
-export function formatPercentage(percentage: number | null): string {
-  return percentage === null ? "—" : `${percentage}%`;
-}
-
 /** `advice` is a fragment ("can skip 2"); `headline` is a sentence ("You can skip 2"). */
 export function formatAdvice(
   attendance: Attendance,

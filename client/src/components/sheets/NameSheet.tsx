@@ -14,11 +14,11 @@ interface NameSheetProps {
   initialName?: string;
   nameSchema: z.ZodType<string, string>;
   /** A rejection is shown under the field. */
-  onSubmit: (name: string) => Promise<void>;
+  onSubmit: (name: string) => Promise<void> | void;
   onClose: () => void;
 }
 
-/** Asks for the name of a group or a guest. */
+/** Asks for one name, such as that of a group or a term. */
 export function NameSheet({ initialName = "", ...props }: NameSheetProps) {
   const form = useSchemaForm(z.object({ name: props.nameSchema }), { name: initialName });
 

@@ -4,6 +4,7 @@ import { openBrowserAsync } from "expo-web-browser";
 import { Button } from "react-native";
 import { TEST_COLLEGE } from "../../../../dev/fixtures/buildUser";
 import { createTestServices } from "../../../test/createTestServices";
+import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 import type { DateTimeDialogProps } from "../../interfaces/CoreServices";
 import { AccountProvider } from "../../providers/AccountProvider";
@@ -34,22 +35,16 @@ function renderAccount(state: AccountState = { status: "signedOut", notice: null
   return jest.spyOn(services.backend, "callApi").mockResolvedValue(undefined);
 }
 
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole("button", { name });
-  // The handler is not awaited, because it may be waiting for a confirmation sheet.
-  await act(async () => void fireEvent.press(button));
-}
-
 async function fillField(label: string, text: string) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
 }
 
 async function submitNewAccount(email = EMAIL) {
-  await pressButton("Create an account");
+  await pressControl("button", "Create an account");
   await fillField("E-mail", email);
   await fillField("Password", "a long password");
-  await pressButton("Continue");
+  await pressControl("button", "Continue");
 }
 
 it("explains a ban on Welcome", async () => {
@@ -104,17 +99,17 @@ it("keeps the form's values on going back from the code", async () => {
   renderAccount();
   await submitNewAccount();
 
-  await pressButton("Back");
+  await pressControl("button", "Back");
 
   expect(screen.getByLabelText("E-mail")).toHaveDisplayValue(EMAIL);
 });
 
 it("carries the typed address to the password reset", async () => {
   renderAccount();
-  await pressButton("Sign in");
+  await pressControl("button", "Sign in");
   await fillField("E-mail", EMAIL);
 
-  await pressButton("Forgot password?");
+  await pressControl("button", "Forgot password?");
 
   expect(screen.getByText("Reset your password")).toBeOnTheScreen();
   expect(screen.getByLabelText("E-mail")).toHaveDisplayValue(EMAIL);
@@ -123,14 +118,14 @@ it("carries the typed address to the password reset", async () => {
 it("completes sign-up with the answers of all three steps", async () => {
   const callApi = renderAccount({ status: "onboarding", email: EMAIL });
 
-  await pressButton(/^Date of birth/);
-  await pressButton(/Pick 17 May 2004/i);
-  await pressButton("Continue");
-  await pressButton("Yes, that’s right");
+  await pressControl("button", /^Date of birth/);
+  await pressControl("button", /Pick 17 May 2004/i);
+  await pressControl("button", "Continue");
+  await pressControl("button", "Yes, that’s right");
   fireEvent.press(await screen.findByRole("radio", { name: /Matches your e-mail/ }));
-  await pressButton("Continue");
+  await pressControl("button", "Continue");
   await fillField("Name", "Asha Rao");
-  await pressButton("Start using Quadmate");
+  await pressControl("button", "Start using Quadmate");
 
   await waitFor(() =>
     expect(callApi).toHaveBeenLastCalledWith("completeSignUp", {
@@ -146,7 +141,7 @@ it("completes sign-up with the answers of all three steps", async () => {
 it("offers sign-out when a first sign-in cannot reach the server", async () => {
   renderAccount({ status: "failed", cause: "network" });
 
-  await pressButton("Sign out");
+  await pressControl("button", "Sign out");
 
   expect(await screen.findByText("Create an account")).toBeOnTheScreen();
 });
@@ -155,7 +150,7 @@ it("rejects a short new password", async () => {
   await renderApp({ route: { name: "ChangePassword" } });
 
   await fillField("New password", "short");
-  await pressButton("Send code");
+  await pressControl("button", "Send code");
 
   expect(screen.getByText("Use at least 8 characters.")).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import type { Attendance, AttendanceCounts } from "@quadmate/common/attendance/calculateAttendance";
+import { formatPercentage } from "@quadmate/common/attendance/formatPercentage";
 import {
   listProjectionSteps,
   projectAttendance,
 } from "@quadmate/common/attendance/projectAttendance";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { formatPercentage } from "../../components/attendance/attendanceText";
 import { LineChart } from "../../components/charts/LineChart";
 import { Icon } from "../../components/icons/Icon";
 import { Card } from "../../components/layout/Card";

@@ -1,4 +1,5 @@
 import { sortByUrgency } from "@quadmate/common/attendance/calculateSubjectAttendance";
+import { formatPercentage } from "@quadmate/common/attendance/formatPercentage";
 import {
   projectSkippedClasses,
   type SkipProjection,
@@ -7,7 +8,6 @@ import { addDaysToDate, type DateRange } from "@quadmate/common/dates/localDate"
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { formatPercentage } from "../../components/attendance/attendanceText";
 import { Chip, ChipRow } from "../../components/buttons/Chip";
 import { Badge } from "../../components/feedback/Badge";
 import { EmptyState } from "../../components/feedback/EmptyState";

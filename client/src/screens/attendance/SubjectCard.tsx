@@ -1,13 +1,10 @@
+import { formatPercentage } from "@quadmate/common/attendance/formatPercentage";
 import type { Subject } from "@quadmate/common/timetable/timetableRecords";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import {
-  formatAdvice,
-  formatPercentage,
-  STATUS_COLORS,
-} from "../../components/attendance/attendanceText";
+import { formatAdvice, STATUS_COLORS } from "../../components/attendance/attendanceText";
 import { SubjectIcon } from "../../components/icons/SubjectIcon";
 import { Text } from "../../components/text/Text";
 import { useSubjectAttendance } from "../../hooks/useAttendance";

@@ -1,8 +1,9 @@
+import { formatPercentage } from "@quadmate/common/attendance/formatPercentage";
 import type { Subject } from "@quadmate/common/timetable/timetableRecords";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { formatAdvice, formatPercentage } from "../../components/attendance/attendanceText";
+import { formatAdvice } from "../../components/attendance/attendanceText";
 import { Button } from "../../components/buttons/Button";
 import { ProgressRing } from "../../components/charts/ProgressRing";
 import { Card } from "../../components/layout/Card";

@@ -2,8 +2,8 @@ import {
   calculateOverallAttendance,
   sortByUrgency,
 } from "@quadmate/common/attendance/calculateSubjectAttendance";
+import { formatPercentage } from "@quadmate/common/attendance/formatPercentage";
 import { useTranslation } from "react-i18next";
-import { formatPercentage } from "../../components/attendance/attendanceText";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { HeroCard } from "../../components/layout/Card";
 import { Screen } from "../../components/layout/Screen";

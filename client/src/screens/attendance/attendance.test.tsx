@@ -6,6 +6,7 @@ import {
   buildSubject,
   buildTerm,
 } from "../../../../dev/fixtures/buildRecords";
+import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 
 const SUBJECT_ROUTE = { name: "SubjectDetail", params: { subjectId: "subject-1" } };
@@ -25,7 +26,6 @@ function renderSemester(route, records = {}) {
   });
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 const listMarkValues = ({ records }) =>
   records.listRecords("attendanceMarks").map(({ value }) => value);
 
@@ -33,7 +33,7 @@ describe("Today", () => {
   it("marks a class with one press", async () => {
     const session = await renderSemester();
 
-    pressButton("Went, Algorithms");
+    await pressControl("button", "Went, Algorithms");
 
     expect(listMarkValues(session)).toEqual(["went"]);
   });
@@ -50,8 +50,8 @@ describe("Today", () => {
   it("marks the whole day from its menu", async () => {
     const session = await renderSemester();
 
-    pressButton("Mark the whole day");
-    pressButton("Mark all as Cancelled");
+    await pressControl("button", "Mark the whole day");
+    await pressControl("button", "Mark all as Cancelled");
 
     expect(listMarkValues(session)).toEqual(["cancelled"]);
   });
@@ -70,8 +70,8 @@ describe("Today", () => {
 it("marks every past class from the catch-up list", async () => {
   const session = await renderSemester({ name: "CatchUp" });
 
-  pressButton("Mark the rest");
-  pressButton("Mark all as Went");
+  await pressControl("button", "Mark the rest");
+  await pressControl("button", "Mark all as Went");
 
   expect(listMarkValues(session)).toEqual(["went", "went", "went"]);
 });
@@ -88,8 +88,8 @@ describe("Subject detail", () => {
       attendanceMarks: { save: [buildMark({ value: "cancelled" })] },
     });
 
-    pressButton(/Cancelled/);
-    pressButton("Clear mark");
+    await pressControl("button", /Cancelled/);
+    await pressControl("button", "Clear mark");
 
     expect(listMarkValues(session)).toEqual([]);
   });
@@ -97,10 +97,10 @@ describe("Subject detail", () => {
   it("applies initial counts of 8 of 12", async () => {
     await renderSemester(SUBJECT_ROUTE);
 
-    pressButton(/Earlier classes/);
+    await pressControl("button", /Earlier classes/);
     fireEvent.changeText(screen.getByLabelText("Classes attended"), "8");
     fireEvent.changeText(screen.getByLabelText("Classes held"), "12");
-    pressButton("Save");
+    await pressControl("button", "Save");
 
     expect(await screen.findByText("You need to attend 4 more")).toBeOnTheScreen();
   });
@@ -108,20 +108,20 @@ describe("Subject detail", () => {
   it("reads initial counts from an Arabic keypad", async () => {
     await renderSemester(SUBJECT_ROUTE);
 
-    pressButton(/Earlier classes/);
+    await pressControl("button", /Earlier classes/);
     fireEvent.changeText(screen.getByLabelText("Classes held"), "١٢");
-    pressButton("Save");
+    await pressControl("button", "Save");
 
     expect(await screen.findByText("6 of 12")).toBeOnTheScreen();
   });
 
   it("keeps typed counts when the student dismisses the sheet and keeps editing", async () => {
     await renderSemester(SUBJECT_ROUTE);
-    pressButton(/Earlier classes/);
+    await pressControl("button", /Earlier classes/);
     fireEvent.changeText(screen.getByLabelText("Classes held"), "12");
 
     fireEvent(screen.getByLabelText("Classes held"), "accessibilityEscape");
-    pressButton("Keep editing");
+    await pressControl("button", "Keep editing");
 
     expect(screen.getByLabelText("Classes held")).toHaveDisplayValue("12");
   });
@@ -129,9 +129,9 @@ describe("Subject detail", () => {
   it("applies a new target", async () => {
     await renderSemester(SUBJECT_ROUTE);
 
-    pressButton(/Attendance target/);
+    await pressControl("button", /Attendance target/);
     fireEvent.press(screen.getByRole("radio", { name: "50%" }));
-    pressButton("Save");
+    await pressControl("button", "Save");
 
     expect(screen.getByText("You can skip 2")).toBeOnTheScreen();
   });

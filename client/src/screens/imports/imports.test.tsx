@@ -10,6 +10,7 @@ import {
 } from "../../../../dev/fixtures/buildCalendar";
 import { buildSlot, buildSubject, buildTerm } from "../../../../dev/fixtures/buildRecords";
 import { createTestServices } from "../../../test/createTestServices";
+import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 import type { PermissionState } from "../../interfaces/MediaServices";
 
@@ -29,11 +30,6 @@ function renderScanner(state: PermissionState, answer = state, response: unknown
   });
 }
 
-async function pressButton(name: string) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function scanQr(data: string) {
   const camera = await waitFor(() => screen.UNSAFE_getByType(CameraView));
   await act(async () => camera.props.onBarcodeScanned({ data }));
@@ -45,7 +41,7 @@ async function chooseCalendarFile(text: string) {
     route: { name: "CalendarImport" },
     services: { pickCalendarFile },
   });
-  await pressButton("Choose a file");
+  await pressControl("button", "Choose a file");
   return session;
 }
 
@@ -62,7 +58,7 @@ describe("sharing", () => {
       services: { backend: createBackend({ code: "K7QM4XWD", expiresAt: Date.now() }) },
     });
 
-    await pressButton("Send the code");
+    await pressControl("button", "Send the code");
 
     expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/K7QM-4XWD$/) });
   });
@@ -73,7 +69,7 @@ describe("scanning", () => {
     const { records } = await renderScanner("undetermined", "granted");
 
     await scanQr("K7QM-4XWD");
-    await pressButton("Add to my timetable");
+    await pressControl("button", "Add to my timetable");
 
     expect(records.listRecords("subjects")).toMatchObject([{ name: "Algorithms" }]);
   });
@@ -81,7 +77,7 @@ describe("scanning", () => {
   it("asks again for a denied camera", async () => {
     await renderScanner("denied", "granted");
 
-    await pressButton("Allow the camera");
+    await pressControl("button", "Allow the camera");
 
     expect(screen.UNSAFE_queryByType(CameraView)).not.toBeNull();
   });
@@ -90,7 +86,7 @@ describe("scanning", () => {
     const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
     await renderScanner("blocked");
 
-    await pressButton("Open phone settings");
+    await pressControl("button", "Open phone settings");
 
     expect(openSettings).toHaveBeenCalled();
   });
@@ -99,7 +95,7 @@ describe("scanning", () => {
     jest.mocked(getStringAsync).mockResolvedValue("Get my timetable on Quadmate. Code: K7QM-4XWD");
     await renderScanner("blocked");
 
-    await pressButton("Paste");
+    await pressControl("button", "Paste");
 
     expect(screen.getByLabelText("Timetable code")).toHaveDisplayValue("K7QM-4XWD");
   });
@@ -123,9 +119,9 @@ describe("calendar import", () => {
     );
 
     fireEvent.press(await screen.findByRole("tab", { name: "Tasks and days off" }));
-    await pressButton("Change the type of Pongal");
+    await pressControl("button", "Change the type of Pongal");
     fireEvent.press(await screen.findByRole("radio", { name: /Day off/ }));
-    await pressButton("Import");
+    await pressControl("button", "Import");
 
     expect(records.listRecords("holidays")).toMatchObject([{ date: "2027-01-15", name: "Pongal" }]);
   });

@@ -1,25 +1,18 @@
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect } from "react";
 import { showErrorToast } from "../../components/feedback/showToast";
-import type { PermissionState } from "../../interfaces/MediaServices";
-import { useIsForeground, useServices } from "../../providers/ServicesProvider";
+import { usePermission } from "../../hooks/usePermission";
+import { useServices } from "../../providers/ServicesProvider";
 
-/** Asks on first use, and reads the permission again on return from the phone's settings. */
+/** Asks for the permission on first use. */
 export function useCameraPermission() {
-  const { cameraPermission } = useServices();
-  const isForeground = useIsForeground();
-  const [permissionState, setPermissionState] = useState<PermissionState>();
+  const { permissionState, requestPermission } = usePermission(useServices().cameraPermission);
+  const requestCamera = useCallback(() => {
+    requestPermission().catch(showErrorToast);
+  }, [requestPermission]);
 
   useEffect(() => {
-    if (isForeground) cameraPermission.getState().then(setPermissionState, showErrorToast);
-  }, [cameraPermission, isForeground]);
+    if (permissionState === "undetermined") requestCamera();
+  }, [permissionState, requestCamera]);
 
-  const requestPermission = useCallback(() => {
-    cameraPermission.request().then(setPermissionState, showErrorToast);
-  }, [cameraPermission]);
-
-  useEffect(() => {
-    if (permissionState === "undetermined") requestPermission();
-  }, [permissionState, requestPermission]);
-
-  return { permissionState, requestPermission };
+  return { permissionState, requestPermission: requestCamera };
 }

@@ -148,6 +148,44 @@ describe("terms", () => {
 
     expect(screen.getByRole("button", { name: /^Algorithms · Tuesday/ })).toBeOnTheScreen();
   });
+
+  describe("a past term", () => {
+    const currentSubject = buildSubject({ id: "subject-2", termId: "term-2" });
+
+    async function openTermOptions() {
+      const { records } = await renderApp({
+        route: { name: "PastTerm", params: { termId: "term-1" } },
+        records: {
+          ...RECORDS,
+          terms: { save: [buildTerm({ archived: true }), buildTerm({ id: "term-2" })] },
+          subjects: { save: [buildSubject(), currentSubject] },
+        },
+      });
+      await pressControl("button", "Term options");
+      return records;
+    }
+
+    it("is deleted with only its own subjects, classes and marks", async () => {
+      const records = await openTermOptions();
+
+      await pressControl("button", /Delete term/);
+      await pressControl("button", "Delete term");
+
+      const collectionNames = ["terms", "subjects", "classSlots", "attendanceMarks"] as const;
+      const remainingRecords = collectionNames.flatMap((name) => records.listRecords(name));
+      expect(remainingRecords.map(({ id }) => id)).toEqual(["term-2", "subject-2"]);
+    });
+
+    it("archives the current term when it is made current again", async () => {
+      const records = await openTermOptions();
+
+      await pressControl("button", /Make this the current term/);
+
+      expect(records.listRecords("terms").filter(({ archived }) => !archived)).toMatchObject([
+        { id: "term-1" },
+      ]);
+    });
+  });
 });
 
 describe("holidays", () => {
@@ -175,6 +213,14 @@ describe("holidays", () => {
     await pressControl("button", "Clear and continue");
 
     expect(records.listRecords("attendanceMarks")).toEqual([]);
+  });
+
+  it("finds a country by its short name", async () => {
+    await renderRoute("HolidayArea", { level: "country", parentCode: null });
+
+    fireEvent.changeText(await screen.findByLabelText("Search"), "uk");
+
+    expect(screen.getByText("United Kingdom")).toBeOnTheScreen();
   });
 
   it("remembers the chosen region", async () => {

@@ -1,9 +1,9 @@
 import { calculateOverallAttendance } from "@quadmate/common/attendance/calculateSubjectAttendance";
+import { formatPercentage } from "@quadmate/common/attendance/formatPercentage";
 import type { Subject } from "@quadmate/common/timetable/timetableRecords";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { formatPercentage } from "../../components/attendance/attendanceText";
 import { ProgressRing } from "../../components/charts/ProgressRing";
 import { Text } from "../../components/text/Text";
 import { useAttendanceList } from "../../hooks/useAttendance";

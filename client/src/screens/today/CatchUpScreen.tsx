@@ -83,7 +83,7 @@ export function CatchUpScreen({ navigation }: ScreenProps<"CatchUp">) {
               {title}
             </Text>
             <Text variant="small" color="on-hero-muted">
-              {t("catchUp.message")}
+              {t(isComplete ? "catchUp.doneMessage" : "catchUp.message")}
             </Text>
           </HeroCard>
         }

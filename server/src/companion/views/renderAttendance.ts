@@ -3,11 +3,8 @@ import {
   calculateOverallAttendance,
   type SubjectAttendance,
 } from "@quadmate/common/attendance/calculateSubjectAttendance";
+import { formatPercentage } from "@quadmate/common/attendance/formatPercentage";
 import { html, type Html } from "../../pages/html";
-
-function formatPercentage(percentage: number | null): string {
-  return percentage === null ? "—" : `${percentage}%`;
-}
 
 function formatAdvice({ status, skippableCount, requiredCount }: Attendance): string {
   return {

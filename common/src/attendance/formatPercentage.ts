@@ -1,0 +1,3 @@
+export function formatPercentage(percentage: number | null): string {
+  return percentage === null ? "—" : `${percentage}%`;
+}
