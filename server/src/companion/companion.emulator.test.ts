@@ -1,9 +1,14 @@
+import { createHash } from "node:crypto";
 import { DAY_MS } from "@quadmate/common/dates/durations";
 import { Timestamp } from "firebase-admin/firestore";
 import { buildMark, buildSlot, buildSubject, buildTerm } from "../../../dev/fixtures/buildRecords";
 import { buildTask } from "../../../dev/fixtures/buildTask";
 import { createTestAccount } from "../../../dev/fixtures/createTestAccount";
-import { COMPANION_URL, createTestPairing } from "../../../dev/fixtures/pairingFixtures";
+import {
+  COMPANION_URL,
+  createMalformedSession,
+  createTestPairing,
+} from "../../../dev/fixtures/pairingFixtures";
 import { CompanionClient } from "../../test/CompanionClient";
 import { writeSyncedRecords } from "../records/writeSyncedRecords";
 import { getUserReference } from "../users/userDocuments";
@@ -186,6 +191,23 @@ describe("HTTP responses", () => {
     });
 
     expect(headers.get("set-cookie")).toContain("; Secure");
+  });
+
+  it("shows an error page when the server fails", async () => {
+    const computer = new CompanionClient();
+    computer.cookie = `__session=${await createMalformedSession()}`;
+
+    const { status, text } = await computer.requestPage();
+
+    expect(status).toBe(500);
+    expect(text).toContain("That didn’t load");
+  });
+
+  it("validates an asset by its content, not by its modification time", async () => {
+    const { headers, text } = await new CompanionClient().requestPage("?asset=dashboard.js");
+
+    expect(headers.get("etag")).toBe(`"${createHash("sha256").update(text).digest("hex")}"`);
+    expect(headers.has("last-modified")).toBe(false);
   });
 
   it.each([

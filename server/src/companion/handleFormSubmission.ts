@@ -60,8 +60,9 @@ async function handleTaskChange(
 
   if (values.intent === "addTask") {
     const result = parseTaskForm(values, now, context.clock);
-    if (!("task" in result))
+    if ("invalidFields" in result) {
       return sendPage(response.status(422), await loadTaskPage(context, result));
+    }
     await writeSyncedRecords(session.user.id, "tasks", [result.task], now);
   } else {
     const taskId = idSchema.safeParse(values.taskId).data;

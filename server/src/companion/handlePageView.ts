@@ -31,11 +31,9 @@ export async function handlePageView({
     sendPage(response, createCodePage({ csrfToken, notice, isScanning: view === "scan" }));
   } else if (session.device.state === "pending") {
     sendPage(response, createApprovalPage(session.device.label, csrfToken));
+  } else if (view === "tasks") {
+    sendPage(response, await loadTaskPage(createViewContext(session, csrfToken, now)));
   } else {
-    const context = createViewContext(session, csrfToken, now);
-    sendPage(
-      response,
-      await (view === "tasks" ? loadTaskPage(context) : loadDashboardPage(context, week)),
-    );
+    sendPage(response, await loadDashboardPage(createViewContext(session, csrfToken, now), week));
   }
 }

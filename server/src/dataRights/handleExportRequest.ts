@@ -1,28 +1,19 @@
 import { EXPORT_LIFETIME_DAYS } from "@quadmate/common/dataRights/exportJob";
 import { onRequest } from "firebase-functions/https";
 import { sendBlob } from "../media/sendBlob";
-import { WORDMARK } from "../pages/brand";
-import { html } from "../pages/html";
+import { createNoticePage } from "../pages/createNoticePage";
 import { withPageAssets } from "../pages/pageAssets";
-import { sendPage, type Page } from "../pages/sendPage";
+import { sendPage } from "../pages/sendPage";
 import { parseExportLink } from "./exportLinks";
 import { findExportDownload } from "./findExportDownload";
 
 /** A request holds a few copies of an archive of up to 31 MB, on an instance of 512 MiB. */
 const MAX_CONCURRENT_REQUESTS = 4;
 
-const EXPIRED_LINK_PAGE: Page = {
-  title: "This link no longer works",
-  stylesheets: ["policy.css"],
-  body: html`<header>${WORDMARK}</header>
-    <main>
-      <h1>This link no longer works</h1>
-      <p class="card">
-        Links last up to ${EXPORT_LIFETIME_DAYS} days. For a new one, open Settings in the Quadmate
-        app and choose Download my data.
-      </p>
-    </main>`,
-};
+const EXPIRED_LINK_PAGE = createNoticePage(
+  "This link no longer works",
+  `Links last up to ${EXPORT_LIFETIME_DAYS} days. For a new one, open Settings in the Quadmate app and choose Download my data.`,
+);
 
 /** Serves export links. They open in any browser, so their signature replaces the ID token. */
 export const handleExportRequest = onRequest(

@@ -4,7 +4,7 @@ export class Html {
 }
 
 /** `null` and `false` render nothing, as in JSX. */
-export type HtmlValue = Html | string | number | null | false | readonly HtmlValue[];
+type HtmlValue = Html | string | number | null | false | readonly HtmlValue[];
 
 function escapeText(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);

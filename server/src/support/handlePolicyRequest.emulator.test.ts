@@ -1,7 +1,7 @@
 import { policyNameSchema } from "@quadmate/common/support/policyName";
 import { SERVER_SETTINGS } from "../../../dev/backend/backendEnvironment";
 import { createSignedOutClient } from "../../test/testClients";
-import { renderPolicyPage } from "./renderPolicyPage";
+import { createPolicyPage } from "./createPolicyPage";
 
 function fetchPage(pageName: string): Promise<Response> {
   return fetch(`${createSignedOutClient().functionsUrl}/handlePolicyRequest/${pageName}`);
@@ -20,7 +20,7 @@ describe("handlePolicyRequest", () => {
   });
 
   it("escapes the operator's name", () => {
-    const { body } = renderPolicyPage("terms", { name: "<b>Quad</b>", email: "a@example.com" });
+    const { body } = createPolicyPage("terms", { name: "<b>Quad</b>", email: "a@example.com" });
 
     expect(body.markup).not.toContain("<b>");
   });

@@ -1,9 +1,15 @@
 import { policyNameSchema } from "@quadmate/common/support/policyName";
 import { onRequest } from "firebase-functions/https";
 import { getEnvironmentVariable } from "../config/environment";
+import { createNoticePage } from "../pages/createNoticePage";
 import { withPageAssets } from "../pages/pageAssets";
 import { sendPage } from "../pages/sendPage";
-import { NOT_FOUND_PAGE, renderPolicyPage } from "./renderPolicyPage";
+import { createPolicyPage } from "./createPolicyPage";
+
+const NOT_FOUND_PAGE = createNoticePage(
+  "Page not found",
+  "You’ll find our policies in the Quadmate app, in Settings under Policies.",
+);
 
 /** Serves `/privacy`, `/terms` and `/community` without sign-in. */
 export const handlePolicyRequest = onRequest(
@@ -15,6 +21,6 @@ export const handlePolicyRequest = onRequest(
       name: getEnvironmentVariable("OPERATOR_NAME"),
       email: getEnvironmentVariable("OPERATOR_EMAIL"),
     };
-    sendPage(response, renderPolicyPage(policyName, operator));
+    sendPage(response, createPolicyPage(policyName, operator));
   }),
 );

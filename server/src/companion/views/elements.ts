@@ -13,7 +13,7 @@ const ICON_PATHS = {
 };
 
 export type IconName = keyof typeof ICON_PATHS;
-export type FormIntent = "pair" | "unpair" | "addTask" | "setTaskDone";
+type FormIntent = "pair" | "unpair" | "addTask" | "setTaskDone";
 
 export function renderIcon(name: IconName): Html {
   return html`<svg class="icon" viewBox="0 0 24 24" aria-hidden="true">

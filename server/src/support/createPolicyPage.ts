@@ -12,17 +12,6 @@ const POLICIES: Record<PolicyName, Policy> = {
   terms: termsOfUse,
   community: communityRules,
 };
-const STYLESHEETS = ["policy.css"];
-
-export const NOT_FOUND_PAGE: Page = {
-  title: "Page not found",
-  stylesheets: STYLESHEETS,
-  body: html`<header>${WORDMARK}</header>
-    <main>
-      <h1>Page not found</h1>
-      <p class="card">You’ll find our policies in the Quadmate app, in Settings under Policies.</p>
-    </main>`,
-};
 
 /** The pages are siblings, so a bare name links to one under any path prefix. */
 function renderTab(name: PolicyName, isCurrent: boolean) {
@@ -30,7 +19,7 @@ function renderTab(name: PolicyName, isCurrent: boolean) {
   return html`<a href="${name}" aria-current="${isCurrent ? "page" : "false"}">${tabLabel}</a>`;
 }
 
-export function renderPolicyPage(
+export function createPolicyPage(
   policyName: PolicyName,
   operator: { name: string; email: string },
 ): Page {
@@ -58,5 +47,5 @@ export function renderPolicyPage(
     </main>
     <footer class="muted small">${operator.name}<br />${emailLink}</footer>`;
 
-  return { title: policy.title, stylesheets: STYLESHEETS, body };
+  return { title: policy.title, stylesheets: ["textPage.css"], body };
 }
