@@ -2,10 +2,17 @@ import { ApiError } from "@quadmate/common/api/ApiError";
 import type { ParsedRequests } from "@quadmate/common/api/operations";
 import type { RequestContext } from "../api/handlerTypes";
 import { auth } from "../database/firebaseAdmin";
+import { deleteUserPairings } from "../pairing/removePairings";
 import { findUser } from "../users/userDocuments";
 import { deleteAuthUser, findAuthUserByEmail } from "./authUsers";
 import { startSignUp } from "./pendingSignUps";
 import { consumeSignInCode } from "./signInCodes";
+
+/** Auth ends the sessions of phones. Those of paired computers are ours to end. */
+async function replacePassword(userId: string, password: string): Promise<void> {
+  await auth.updateUser(userId, { password });
+  await deleteUserPairings(userId);
+}
 
 /** Returns the id of the account that belongs to the proven `email`, creating it if necessary. */
 async function claimAccount(email: string, password: string | null, now: number): Promise<string> {
@@ -22,7 +29,7 @@ async function claimAccount(email: string, password: string | null, now: number)
   if (authUser.disabled || user?.status === "banned") {
     throw new ApiError("banned", "the account of email is banned");
   }
-  if (password !== null) await auth.updateUser(authUser.uid, { password });
+  if (password !== null) await replacePassword(authUser.uid, password);
   return authUser.uid;
 }
 

@@ -9,6 +9,7 @@ import { createTestAccount } from "../../../dev/fixtures/createTestAccount";
 import { createTestPairing, REGIONAL_SETTINGS } from "../../../dev/fixtures/pairingFixtures";
 import { createTestReport } from "../../../dev/fixtures/reportFixtures";
 import { CompanionClient } from "../../test/CompanionClient";
+import { signInByCode } from "../../test/signUpClients";
 import { createSignedInClient } from "../../test/testClients";
 import { resolveReport } from "../moderation/resolveReport";
 import { enforceRateLimit } from "../security/rateLimits";
@@ -30,6 +31,13 @@ async function completePairing() {
   await pairing.computer.enterCode(pairing.code);
   await pairing.phone.callApi("approvePairing", { deviceId: pairing.deviceId });
   return pairing;
+}
+
+async function createExpiredPairing() {
+  const { user } = await createTestAccount();
+  const pairedAt = Date.now() - PAIRING_LIFETIME_DAYS * DAY_MS;
+  const { token } = await createTestPairing(user, "Safari on macOS", pairedAt);
+  return { userId: user.id, token };
 }
 
 async function listPairingDocuments(userId: string) {
@@ -152,9 +160,9 @@ describe("approval", () => {
     const { computer, code } = await startPairing();
     await computer.enterCode(code);
 
-    expect((await computer.submitForm({ intent: "addTask", id: "a", title: "Essay" })).status).toBe(
-      403,
-    );
+    const { status } = await computer.submitForm({ intent: "addTask", id: "a", title: "Essay" });
+
+    expect(status).toBe(403);
   });
 
   it("cannot be given by another user", async () => {
@@ -256,14 +264,34 @@ describe("session", () => {
     expect(await resumeSession(token, Date.now() + TEMPORARY_SESSION_LIFETIME_MS)).toBeNull();
   });
 
-  it("expires after 30 days and is then purged", async () => {
-    const { user } = await createTestAccount();
-    const pairedAt = Date.now() - PAIRING_LIFETIME_DAYS * DAY_MS;
-    const { token } = await createTestPairing(user, "Safari on macOS", pairedAt);
+  it("expires after 30 days", async () => {
+    const { token } = await createExpiredPairing();
 
     expect(await resumeSession(token, Date.now())).toBeNull();
+  });
+
+  it("is purged once it has expired", async () => {
+    const { userId } = await createExpiredPairing();
+
     await purgeExpiredPairings(Date.now());
-    expect(await listPairingDocuments(user.id)).toEqual([]);
+
+    expect(await listPairingDocuments(userId)).toEqual([]);
+  });
+
+  it("ends when its user sets a new password", async () => {
+    const { phone, computer } = await completePairing();
+
+    await signInByCode(phone.email, "a new password");
+
+    expect(await computer.getState()).toBe("unpaired");
+  });
+
+  it("continues when its user signs in by code", async () => {
+    const { phone, computer } = await completePairing();
+
+    await signInByCode(phone.email);
+
+    expect(await computer.getState()).toBe("approved");
   });
 
   it("is removed by deleteUserPairings, together with an unused code", async () => {
