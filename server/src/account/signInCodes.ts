@@ -1,10 +1,11 @@
-import { randomInt, timingSafeEqual } from "node:crypto";
+import { randomInt } from "node:crypto";
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@quadmate/common/account/credentials";
 import { ApiError } from "@quadmate/common/api/ApiError";
 import { MINUTE_MS } from "@quadmate/common/dates/durations";
 import { z } from "zod";
 import { deleteQueryResults } from "../database/deleteQueryResults";
 import { firestore } from "../database/firebaseAdmin";
+import { areHashesEqual } from "../security/areHashesEqual";
 import { createKeyedHash } from "../security/createKeyedHash";
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -49,7 +50,7 @@ export async function consumeSignInCode(email: string, code: string, now: number
     const lockedError = new ApiError("codeLocked", `all ${MAX_ATTEMPT_COUNT} attempts are used`);
     if (stored.remainingAttemptCount === 0) return lockedError;
 
-    if (timingSafeEqual(Buffer.from(stored.codeHash), Buffer.from(hashCode(email, code)))) {
+    if (areHashesEqual(hashCode(email, code), stored.codeHash)) {
       transaction.delete(reference);
       return null;
     }

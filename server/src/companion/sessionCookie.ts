@@ -1,8 +1,8 @@
-import { timingSafeEqual } from "node:crypto";
 import { DAY_MS } from "@quadmate/common/dates/durations";
 import { PAIRING_LIFETIME_DAYS } from "@quadmate/common/pairing/pairedDevice";
 import { parseCookie } from "cookie";
 import type { Request, Response } from "express";
+import { areHashesEqual } from "../security/areHashesEqual";
 import { createKeyedHash } from "../security/createKeyedHash";
 
 /** The only cookie that Firebase Hosting forwards to a function. */
@@ -28,7 +28,5 @@ export function createCsrfToken(sessionToken: string): string {
 }
 
 export function isValidCsrfToken(csrfToken: string, sessionToken: string): boolean {
-  const actual = Buffer.from(csrfToken);
-  const expected = Buffer.from(createCsrfToken(sessionToken));
-  return actual.length === expected.length && timingSafeEqual(actual, expected);
+  return areHashesEqual(csrfToken, createCsrfToken(sessionToken));
 }

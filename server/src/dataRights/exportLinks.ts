@@ -1,4 +1,4 @@
-import { timingSafeEqual } from "node:crypto";
+import { areHashesEqual } from "../security/areHashesEqual";
 import { createKeyedHash } from "../security/createKeyedHash";
 
 export const ARCHIVE_RESOURCE = "archive";
@@ -27,5 +27,5 @@ export function parseExportLink(path: string): ExportLink | null {
   if (!jobId || !signature || !resource) return null;
 
   const link = { jobId, resource };
-  return timingSafeEqual(Buffer.from(signature), Buffer.from(signLink(link))) ? link : null;
+  return areHashesEqual(signature, signLink(link)) ? link : null;
 }
