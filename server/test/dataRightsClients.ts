@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { readArchive, type Archive } from "../../dev/fixtures/readArchive";
 import { getExportJobs, parseExportJob } from "../src/dataRights/exportJobs";
 import { findUser } from "../src/users/userDocuments";
@@ -21,6 +22,11 @@ export async function fetchBytes(url: string): Promise<Buffer> {
 
 export async function fetchArchive(url: string): Promise<Archive> {
   return readArchive(await fetchBytes(url));
+}
+
+/** The link to the first upload. */
+export function getMediaLink(archive: Archive): string {
+  return z.url().parse(archive.readRecords("media.json")[0]?.mediaUrl);
 }
 
 export async function fetchStatus(url: string): Promise<number> {

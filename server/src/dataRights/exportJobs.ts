@@ -4,6 +4,7 @@ import type { CollectionReference, DocumentSnapshot, Query } from "firebase-admi
 import { z } from "zod";
 import { drainQuery } from "../database/drainQuery";
 import { firestore } from "../database/firebaseAdmin";
+import { parseDocument } from "../database/parseDocument";
 import { blobStore } from "../media/blobStore";
 import { getUserReference } from "../users/userDocuments";
 
@@ -44,7 +45,7 @@ export function createExportJob(
 }
 
 export function parseExportJob(snapshot: DocumentSnapshot): StoredExportJob | null {
-  return snapshot.exists ? storedExportJobSchema.parse(snapshot.data()) : null;
+  return parseDocument(snapshot, storedExportJobSchema);
 }
 
 export async function findExportJob(jobId: string): Promise<StoredExportJob | null> {

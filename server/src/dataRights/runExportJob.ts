@@ -50,7 +50,7 @@ async function finishJob(reference: DocumentReference, result: Partial<ExportJob
   if (wasRemoved) await blobStore.remove(getArchiveBlobId(reference.id));
 }
 
-/** Builds the archive of a queued job, which replaces the user's earlier exports. */
+/** Builds the archive of a queued job. Once stored, it replaces the user's earlier exports. */
 export async function runExportJob(userId: string, jobId: string, now: number): Promise<void> {
   const jobs = getExportJobs(userId);
   const reference = jobs.doc(jobId);
@@ -58,8 +58,9 @@ export async function runExportJob(userId: string, jobId: string, now: number): 
   if (!job) return;
 
   try {
-    await removeExports(jobs.where("createdAt", "<", job.createdAt));
-    await finishJob(reference, await storeArchive(job, now));
+    const result = await storeArchive(job, now);
+    if (result.state === "ready") await removeExports(jobs.where("createdAt", "<", job.createdAt));
+    await finishJob(reference, result);
   } catch (error) {
     await finishJob(reference, { state: "failed" });
     throw error;

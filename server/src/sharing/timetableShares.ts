@@ -6,6 +6,7 @@ import {
   type SharedTimetable,
 } from "@quadmate/common/sharing/sharedTimetable";
 import { sharingOperations } from "@quadmate/common/sharing/sharingOperations";
+import type { Query } from "firebase-admin/firestore";
 import { z } from "zod";
 import type { UserContext } from "../api/handlerTypes";
 import { deleteQueryResults } from "../database/deleteQueryResults";
@@ -35,11 +36,12 @@ export const shareSchema = z.object({
 /** The id of each document is its code. */
 const shares = firestore.collection("timetableShares");
 
+export function queryUserShares(userId: string): Query {
+  return shares.where("ownerId", "==", userId);
+}
+
 async function findReusableShare(ownerId: string, contentHash: string, now: number) {
-  const { docs } = await shares
-    .where("ownerId", "==", ownerId)
-    .where("contentHash", "==", contentHash)
-    .get();
+  const { docs } = await queryUserShares(ownerId).where("contentHash", "==", contentHash).get();
   return docs
     .map((snapshot) => ({
       code: snapshot.id,
@@ -81,5 +83,5 @@ export function purgeExpiredShares(now: number): Promise<void> {
 }
 
 export function deleteUserShares(userId: string): Promise<void> {
-  return deleteQueryResults(shares.where("ownerId", "==", userId));
+  return deleteQueryResults(queryUserShares(userId));
 }

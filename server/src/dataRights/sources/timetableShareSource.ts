@@ -1,7 +1,6 @@
 import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
 import { z } from "zod";
-import { firestore } from "../../database/firebaseAdmin";
-import { deleteUserShares } from "../../sharing/timetableShares";
+import { deleteUserShares, queryUserShares } from "../../sharing/timetableShares";
 import { streamRecords } from "./streamRecords";
 import type { UserDataSource } from "./userDataSource";
 
@@ -20,11 +19,7 @@ export const timetableShareSource: UserDataSource = {
     {
       name: "timetableShares",
       description: "Timetables you shared by code",
-      readRecords: ({ user }) =>
-        streamRecords(
-          firestore.collection("timetableShares").where("ownerId", "==", user.id),
-          toRecord,
-        ),
+      readRecords: ({ user }) => streamRecords(queryUserShares(user.id), toRecord),
     },
   ],
   removeData: deleteUserShares,
