@@ -6,7 +6,7 @@ import type {
 } from "../../client/src/services/support/licenseCatalog";
 import { ROOT_DIRECTORY } from "../backend/profiles";
 import { extractMarkdownSection, splitParagraphs } from "./licenseText";
-import { listRuntimePackages } from "./listRuntimePackages";
+import { listRuntimePackages, readPackage } from "./listRuntimePackages";
 import { readPackageNotice, readStandardText, type Notice } from "./readPackageNotice";
 
 const APP_DIRECTORIES = ["client", "common"].map((name) => path.join(ROOT_DIRECTORY, name));
@@ -59,7 +59,9 @@ function listFontNotices(): Notice[] {
 
 function listLibraryNotices(): Notice[] {
   const getSortKey = ({ name }: Notice) => name.replace("@", "");
-  return listRuntimePackages(APP_DIRECTORIES)
+  // The only package of the server that reaches users: the companion page scans with it.
+  const scannerPackage = readPackage(path.join(ROOT_DIRECTORY, "node_modules/jsqr"));
+  return [...listRuntimePackages(APP_DIRECTORIES), scannerPackage]
     .map(readPackageNotice)
     .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second), "en"));
 }

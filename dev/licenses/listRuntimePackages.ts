@@ -25,7 +25,7 @@ const EXCLUDED_NAME_PATTERNS = [
   /^@firebase\/(?!(app|auth|firestore|functions|component|logger|util|webchannel-wrapper)$)/,
 ];
 
-function readPackage(directory: string): InstalledPackage {
+export function readPackage(directory: string): InstalledPackage {
   const text = readFileSync(path.join(directory, "package.json"), "utf8");
   return { ...manifestSchema.parse(JSON.parse(text)), directory };
 }

@@ -18,7 +18,7 @@ import { enforceRateLimit } from "../security/rateLimits";
 import { parseGroup, requireMembership, splitGroups, splitInvites } from "./splitDocuments";
 import { enforceGroupCountLimit, GROUP_CHANGE_LIMIT, INVITE_LOOKUP_LIMIT } from "./splitLimits";
 
-const INVITE_LIFETIME_MS = 7 * DAY_MS;
+export const INVITE_LIFETIME_MS = 7 * DAY_MS;
 
 /** `splitInvites/{code}`. `inviterId` is a participant id. */
 export const inviteSchema = z.object({

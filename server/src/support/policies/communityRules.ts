@@ -79,13 +79,14 @@ export const communityRules: Policy = {
         <dt>Suspend for up to ${MAX_SUSPENSION_DAYS} days</dt>
         <dd>
           You see why and until when. You can still read, block, report, and keep your timetable,
-          attendance, tasks, grades and budget. You can’t post, message, react, upload, edit your
-          profile, or add groups and bills.
+          attendance, tasks, grades and budget. You can’t post, message, react, upload, change your
+          profile or college, show as free, share your timetable, or add groups and bills.
         </dd>
         <dt>Ban</dt>
         <dd>
-          For serious or repeated breaches. You are signed out and can’t sign in again. Don’t create
-          another account to get around a suspension or ban.
+          For serious or repeated breaches. You are signed out and can’t sign in again, and your
+          posts and stories are deleted. Don’t create another account to get around a suspension or
+          ban.
         </dd>
       </dl>
     </section>

@@ -1,7 +1,7 @@
 import { DAY_MS } from "@quadmate/common/dates/durations";
 import type { Html } from "../../pages/html";
 
-export interface Operator {
+interface Operator {
   name: string;
   emailLink: Html;
 }

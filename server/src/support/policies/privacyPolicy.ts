@@ -9,6 +9,7 @@ import { MAX_CRASH_RECORD_COUNT } from "@quadmate/common/support/crashRecord";
 import { EMPTY_CONVERSATION_RETENTION_MS } from "../../chats/purgeEmptyConversations";
 import { EVIDENCE_RETENTION_MS } from "../../moderation/resolveReport";
 import { html } from "../../pages/html";
+import { INVITE_LIFETIME_MS } from "../../splits/manageInvites";
 import { formatDays, type Policy } from "./policy";
 
 const STORED_DATA_SECTION = html`<section>
@@ -37,8 +38,8 @@ const STORED_DATA_SECTION = html`<section>
     <dt>Reports</dt>
     <dd>
       When you report something: your reason, your note and a copy of the reported item, though
-      never of a view-once photo. When you report a bug: your description, the app and system
-      version, and a screenshot or crash records only if you add them.
+      never of a view-once photo. When you report a bug: your description, your account, the app and
+      system version, and a screenshot or crash records only if you add them.
     </dd>
     <dt>Your devices</dt>
     <dd>
@@ -91,8 +92,9 @@ const AUDIENCE_SECTION = html`<section>
     <dd>Its members, bills, payments and balances. Anyone with a current invite code can join.</dd>
     <dt>Whoever has your code or link</dt>
     <dd>
-      A timetable code shows your subjects and class times to anyone signed in, without your
-      attendance. The links of a data download work without signing in, so keep them to yourself.
+      A timetable code shows your term, subjects, class times and rooms to anyone signed in, without
+      your name or attendance. A split group’s invite code shows its name and its guests’ names. The
+      links of a data download work without signing in, so keep them to yourself.
     </dd>
     <dt>Moderators</dt>
     <dd>
@@ -112,6 +114,7 @@ const RETENTION_PERIODS: [subject: string, period: string][] = [
   ["Stories", "24 hours"],
   ["Unfinished sign-ups, unsent uploads and request counts", "Within 24 hours"],
   ["Timetable codes", `${SHARE_LIFETIME_DAYS} days`],
+  ["Split group invite codes", formatDays(INVITE_LIFETIME_MS)],
   ["Data downloads", formatDays(EXPORT_LIFETIME_MS)],
   ["View-once photos", `Once all have opened them, or ${formatDays(VIEW_ONCE_LIFETIME_MS)}`],
   ["Paired computers", `Up to ${PAIRING_LIFETIME_DAYS} days`],
@@ -119,6 +122,7 @@ const RETENTION_PERIODS: [subject: string, period: string][] = [
     "Chats that everyone has left",
     `${formatDays(EMPTY_CONVERSATION_RETENTION_MS)} after the last message`,
   ],
+  ["Split groups", "When the last member with an account leaves"],
   [
     "Copies of reported items, and report notes",
     `${formatDays(EVIDENCE_RETENTION_MS)} after the decision`,
