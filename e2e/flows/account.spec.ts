@@ -122,6 +122,18 @@ test("a student signs in by code after mistyping it once", async ({ openDevice }
   await expect(getTodayTab(page)).toBeVisible();
 });
 
+test("creating an account with a registered address signs in and says so", async ({
+  openDevice,
+}) => {
+  const { email } = await createTestAccount();
+  const page = await openDevice();
+
+  await submitNewAccount(page, email);
+  await enterMailedCode(page, email);
+
+  await expect(getVisibleText(page, "You already had an account")).toBeVisible();
+});
+
 test("a student replaces a forgotten password", async ({ openDevice }) => {
   const { email } = await createTestAccount();
   const page = await openDevice();

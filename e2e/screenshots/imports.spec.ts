@@ -119,3 +119,16 @@ test("calendar import", async ({ openDevice }) => {
   await getVisibleText(page, "線形代数学").scrollIntoViewIfNeeded();
   await captureScreen(page, "imports-calendar-long-names");
 });
+
+test("calendar with unreadable events", async ({ openDevice }) => {
+  const calendar = buildCalendar([
+    buildWeeklyLines("GEO210 Climate", 0, "09:00", "10:30", "North 4"),
+    ["SUMMARY:GEO210 Field trip", "DTSTART:TBA"],
+    ["SUMMARY:Guest lecture", "DTSTART:TBA"],
+  ]);
+  const page = await openDevice((await createTestAccount()).id);
+  await pressButton(page, "Import a calendar file");
+  await chooseCalendarFile(page, "spring-timetable.ics", calendar);
+  await getVisibleText(page, "left out").waitFor();
+  await captureScreen(page, "imports-calendar-invalid-events");
+});

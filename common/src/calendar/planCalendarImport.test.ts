@@ -217,6 +217,34 @@ describe("a first import", () => {
 });
 
 describe("a repeated import", () => {
+  it("expands to exactly the meetings of the second file", async () => {
+    const formatMeeting = ({ date, start, room }: Omit<MeetingFields, "title">) =>
+      `${date} ${start} ${room}`;
+    const meeting = fc.record({
+      title: fc.constant("Algorithms"),
+      date: fc.nat(40).map((dayCount) => addDaysToDate(TODAY, dayCount)),
+      start: fc.constantFrom("09:00", "09:30"),
+      room: fc.constantFrom("B12", "C01", null),
+    });
+    const file = fc.uniqueArray(meeting, {
+      selector: ({ date, start }) => date + start,
+      minLength: 1,
+      maxLength: 50,
+      size: "max",
+    });
+
+    const property = fc.asyncProperty(file, file, async (firstFile, secondFile) => {
+      await resetRecords();
+      importEvents(firstFile.map(buildMeetingLines));
+
+      importEvents(secondFile.map(buildMeetingLines));
+
+      const actual = listClasses().map(({ date, slot }) => formatMeeting({ ...slot, date }));
+      expect(actual.sort()).toEqual(secondFile.map(formatMeeting).sort());
+    });
+    await fc.assert(property, { seed: 4, numRuns: 50 });
+  });
+
   it("changes nothing after a merge", () => {
     const events = [...LECTURES_AND_LABS, buildAllDayLines("Essay", "2027-02-05")];
     importEvents(events, mergeAllGroups);

@@ -1,4 +1,4 @@
-import { useState, type ComponentProps } from "react";
+import { useEffect, useEffectEvent, useState, type ComponentProps } from "react";
 import { ConfirmSheet } from "./ConfirmSheet";
 import { getDiscardOptions } from "./getDiscardOptions";
 import { Sheet } from "./Sheet";
@@ -7,15 +7,21 @@ type FormSheetProps = ComponentProps<typeof Sheet> & { isDirty: boolean };
 
 /** A `Sheet` that asks before an edit is dismissed. The parent must hold the form's values. */
 export function FormSheet({ isDirty, onClose, ...sheetProps }: FormSheetProps) {
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDismissed, setIsDismissed] = useState(false);
+  const closeSheet = useEffectEvent(onClose);
 
-  if (isConfirming) {
+  // `isDirty` is read here because the sheet's closing animation can hold an outdated callback.
+  useEffect(() => {
+    if (isDismissed && !isDirty) closeSheet();
+  }, [isDirty, isDismissed]);
+
+  if (isDismissed && isDirty) {
     return (
       <ConfirmSheet
         {...getDiscardOptions()}
-        onResult={(isConfirmed) => (isConfirmed ? onClose() : setIsConfirming(false))}
+        onResult={(isConfirmed) => (isConfirmed ? onClose() : setIsDismissed(false))}
       />
     );
   }
-  return <Sheet {...sheetProps} onClose={isDirty ? () => setIsConfirming(true) : onClose} />;
+  return <Sheet {...sheetProps} onClose={() => setIsDismissed(true)} />;
 }

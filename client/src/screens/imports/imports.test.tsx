@@ -134,7 +134,7 @@ describe("calendar import", () => {
       ]),
     );
 
-    expect(await screen.findByText("1 event couldn’t be read and is left out")).toBeOnTheScreen();
+    expect(await screen.findByText("1 unreadable event left out")).toBeOnTheScreen();
     expect(screen.getByText("Optics")).toBeOnTheScreen();
   });
 
