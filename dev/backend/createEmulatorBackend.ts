@@ -1,5 +1,6 @@
 import { connectAuthEmulator, type Persistence } from "firebase/auth";
 import { connectFirestoreEmulator } from "firebase/firestore";
+import * as firestoreLite from "firebase/firestore/lite";
 import { createBackend, type Backend } from "../../client/src/services/backend/createBackend";
 import { getFunctionsUrl, PROJECT_ID, type Ports } from "./ports";
 
@@ -18,5 +19,7 @@ export function createEmulatorBackend({ host, ports, ...config }: EmulatorConnec
   });
   connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(backend.firestore, host, ports.firestore);
+  const liteFirestore = firestoreLite.getFirestore(backend.firestore.app);
+  firestoreLite.connectFirestoreEmulator(liteFirestore, host, ports.firestore);
   return backend;
 }

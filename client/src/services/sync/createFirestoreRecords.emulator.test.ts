@@ -43,6 +43,18 @@ it("pulls more than a page of records that share one syncedAt", async () => {
   await waitUntil(() => expect(store.listRecords("attendanceMarks")).toHaveLength(620));
 });
 
+it("follows later edits after it has fetched several pages", async () => {
+  const client = await createSignedInClient();
+  await writeSyncedRecords(client.id, "attendanceMarks", buildMarks(1100), 1);
+  const { store, engine } = await createDevice(client);
+  engine.resume();
+  await waitUntil(() => expect(store.listRecords("attendanceMarks")).toHaveLength(1100));
+
+  await writeSyncedRecords(client.id, "attendanceMarks", [buildMark({ seriesId: "later" })], 2);
+
+  await waitUntil(() => expect(store.listRecords("attendanceMarks")).toHaveLength(1101));
+});
+
 it("delivers more than a batch of edits to a device that is already open", async () => {
   const client = await createSignedInClient();
   const writer = await createDevice(client);
