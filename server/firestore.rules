@@ -373,6 +373,13 @@ service cloud.firestore {
           && !isBlockedDirectChat(getConversation());
       }
 
+      // Saves the lookup of the conversation, unless the caller has a block to check it against.
+      function isReader() {
+        return isMember()
+          && ((conversationId in getCaller().get('cachedChatIds', []) && getCaller().hiddenUserIds == [])
+            || isParticipant());
+      }
+
       allow read: if isMember() && request.auth.uid in resource.data.memberIds;
 
       match /messages/{messageId} {
@@ -444,7 +451,7 @@ service cloud.firestore {
           return conversation.type != 'dm' || conversation.memberIds.size() == 2;
         }
 
-        allow read: if isParticipant();
+        allow read: if isReader();
         // No update: a resend must not undo a reaction, an opening or a removal.
         allow create: if isActive() && !isThrottled() && isParticipant()
           && hasRecipient(getConversation())
@@ -453,7 +460,7 @@ service cloud.firestore {
 
       match /readReceipts/{userId} {
         function sharesReceipts() {
-          return isParticipant() && getCaller().readReceipts;
+          return isReader() && getCaller().readReceipts;
         }
 
         function isReadReceipt(data) {

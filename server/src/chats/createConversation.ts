@@ -4,6 +4,7 @@ import type { UserContext } from "../api/handlerTypes";
 import { enforceRateLimit, type RateLimit } from "../security/rateLimits";
 import { conversations, findConversation } from "./chatDocuments";
 import { hasErrorCode } from "../database/hasErrorCode";
+import { cacheMemberships } from "./membershipCache";
 
 type NewConversation = Pick<Conversation, "id" | "type" | "name" | "ownerId" | "memberIds">;
 
@@ -22,4 +23,5 @@ export async function createConversation(
   } catch (error) {
     if (!hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)) throw error;
   }
+  await cacheMemberships(id);
 }

@@ -9,6 +9,7 @@ import { createKeyedHash } from "../security/createKeyedHash";
 import { enforceRateLimit } from "../security/rateLimits";
 import { conversations, findConversation, parseConversation } from "./chatDocuments";
 import { createConversation } from "./createConversation";
+import { cacheMemberships } from "./membershipCache";
 import { removeMember } from "./removeMember";
 
 export const NEW_GROUP_LIMIT = { name: "newGroupChats", maxCount: 10, windowMs: HOUR_MS };
@@ -68,6 +69,7 @@ export async function addGroupChatMembers(
     }
     transaction.update(reference, { memberIds });
   });
+  await cacheMemberships(conversationId);
 }
 
 export async function removeGroupChatMember(

@@ -1,6 +1,7 @@
 import { firestore } from "../database/firebaseAdmin";
 import { removeViewOnceAccess } from "../media/viewOnceRecipients";
 import { conversations, parseConversation } from "./chatDocuments";
+import { evictMembership } from "./membershipCache";
 
 /** If `userId` owns the conversation, the member who joined first takes it over. Idempotent. */
 export async function removeMember(conversationId: string, userId: string): Promise<void> {
@@ -11,6 +12,7 @@ export async function removeMember(conversationId: string, userId: string): Prom
 
     const memberIds = conversation.memberIds.filter((memberId) => memberId !== userId);
     const ownerId = conversation.ownerId === userId ? (memberIds[0] ?? null) : conversation.ownerId;
+    await evictMembership(transaction, conversationId, userId);
     transaction.update(reference, { memberIds, ownerId });
     transaction.delete(reference.collection("readReceipts").doc(userId));
   });
