@@ -20,7 +20,7 @@ test("the seeded console", async ({ openDevice }) => {
   await pressButton(page, "Cancel");
   await setAirplaneMode(page, true);
   await selectTab(page, "Resolved");
-  await getVisibleText(page, "Not on this phone yet").waitFor();
+  await getVisibleText(page, "No connection").waitFor();
   await captureScreen(page, "moderation-offline");
 });
 
@@ -58,7 +58,10 @@ test("media evidence, decisions and an account's history", async ({ openDevice }
   await getVisibleText(page, /^Suspended Александра/).waitFor();
   await captureScreen(page, "moderation-audit-log");
 
-  await pressButton(page, /^Suspended Александра/);
+  await page
+    .getByRole("button", { name: /^Suspended Александра/ })
+    .first()
+    .click();
   await page.getByRole("button", { name: "Reinstate" }).waitFor();
   await captureScreen(page, "moderation-account");
 });

@@ -2,7 +2,6 @@ import type { PostScope } from "@quadmate/common/campus/post";
 import { useNavigationState } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SuspendedBanner } from "../../components/feedback/SuspendedBanner";
 import { SegmentedControl } from "../../components/inputs/SegmentedControl";
 import { TabScreen } from "../../components/layout/TabScreen";
 import { useIsForeground } from "../../providers/ServicesProvider";
@@ -27,8 +26,7 @@ export function CampusScreen({ route, navigation }: TabScreenProps<"Campus">) {
 
   return (
     <TabScreen title={t("common:tabs.Campus")} caption={collegeName} offlineMessage={t("offline")}>
-      <View className="gap-3 px-4 pb-3">
-        <SuspendedBanner />
+      <View className="px-4 pb-3">
         <SegmentedControl
           options={SCOPES.map((value) => ({ value, label: t(`scopes.${value}`) }))}
           value={source.scope}

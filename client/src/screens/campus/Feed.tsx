@@ -8,6 +8,7 @@ import { Button } from "../../components/buttons/Button";
 import { FLOATING_BUTTON_INSET, FloatingButton } from "../../components/buttons/FloatingButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { LoadingFallback } from "../../components/feedback/LoadingFallback";
+import { SuspendedBanner } from "../../components/feedback/SuspendedBanner";
 import { Text } from "../../components/text/Text";
 import { useIsConnected } from "../../hooks/useIsConnected";
 import { useIsSuspended } from "../../hooks/useIsSuspended";
@@ -90,6 +91,7 @@ export function Feed({ source, isLive, onSelectGlobal }: FeedProps) {
         onEndReached={isConnected ? feed.loadOlderPosts : undefined}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
+            <SuspendedBanner />
             <StoriesRow source={source} isLive={isLive} />
             {scope === "campus" && <FreeNowBanner isLive={isLive} />}
           </View>

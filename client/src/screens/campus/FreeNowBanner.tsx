@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 import { Icon } from "../../components/icons/Icon";
 import { Text } from "../../components/text/Text";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useFreeStatuses } from "./useFreeStatuses";
 
 const MAX_COUNTED_STATUSES = 10;
@@ -10,6 +11,7 @@ const MAX_COUNTED_STATUSES = 10;
 export function FreeNowBanner({ isLive }: { isLive: boolean }) {
   const { t } = useTranslation("campus");
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const { statuses = [], isTruncated } = useFreeStatuses(MAX_COUNTED_STATUSES, isLive);
   const count = statuses.length;
 
@@ -20,7 +22,7 @@ export function FreeNowBanner({ isLive }: { isLive: boolean }) {
       className="min-h-12 flex-row items-center gap-2.5 rounded-card bg-success-soft px-4 py-2 active:opacity-70"
     >
       <Icon name="coffee-outline" color="success" />
-      <Text bold color="success" className="flex-1">
+      <Text variant={isNarrow ? "small" : "body"} bold color="success" className="flex-1">
         {isTruncated && count > 0 ? t("free.bannerMany") : t("free.banner", { count })}
       </Text>
       <Icon name="chevron-right" size={22} color="success" />

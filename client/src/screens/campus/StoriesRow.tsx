@@ -24,6 +24,7 @@ export function StoriesRow({ source, isLive }: { source: FeedSource; isLive: boo
   const groups = useStoryGroups(source, isLive);
   const authorIds = groups.map(({ authorId }) => authorId);
 
+  if (isSuspended && groups.length === 0) return null;
   return (
     <ScrollView
       horizontal

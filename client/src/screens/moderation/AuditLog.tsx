@@ -8,6 +8,7 @@ import { IconTile } from "../../components/icons/IconTile";
 import { ListCell } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
 import { joinDetails } from "../../components/text/joinDetails";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useLocale } from "../../providers/LocaleProvider";
 import { useTheme } from "../../providers/ThemeProvider";
 import { createAuditLogQuery } from "../../services/moderation/moderationQueries";
@@ -55,6 +56,7 @@ function AuditEntryRow({ entry, opensAccount }: { entry: AuditEntry; opensAccoun
   const { t } = useTranslation("moderation");
   const navigation = useNavigation();
   const { tones } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const { formatDate, formatTime } = useLocale();
   const { icon, tone } = ACTION_APPEARANCE[entry.action];
 
@@ -75,7 +77,7 @@ function AuditEntryRow({ entry, opensAccount }: { entry: AuditEntry; opensAccoun
     <ListRow
       title={t(`audit.actions.${entry.action}`, { name: entry.targetName ?? t("deletedUser") })}
       subtitle={cause ? `${cause}\n${attribution}` : attribution}
-      leading={<IconTile icon={icon} colors={tones[tone]} />}
+      leading={!isNarrow && <IconTile icon={icon} colors={tones[tone]} />}
       onPress={opensAccount ? openAccount : undefined}
     />
   );

@@ -9,6 +9,7 @@ import { Screen } from "../../components/layout/Screen";
 import { ListCell } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
 import { Text } from "../../components/text/Text";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useSafetyActions } from "../../hooks/useSafetyActions";
 import { useLocale } from "../../providers/LocaleProvider";
 import type { BlockedUser } from "../../services/people/blocks";
@@ -62,12 +63,13 @@ export function BlockedUsersScreen() {
 function BlockedUserRow({ user: { blockedId, displayName, createdAt } }: { user: BlockedUser }) {
   const { t } = useTranslation("people");
   const { formatDate } = useLocale();
+  const isNarrow = useIsNarrowLayout();
   const { unblockUser } = useSafetyActions();
   return (
     <ListRow
       title={displayName}
       subtitle={t("blockedUsers.since", { date: formatDate(createdAt, "short") })}
-      leading={<Avatar name={displayName} />}
+      leading={!isNarrow && <Avatar name={displayName} />}
       action={
         <Button
           isCompact
