@@ -41,9 +41,6 @@ export function DeletionScope() {
           ))}
         </View>
       </ListCard>
-      <Text variant="small" color="text-muted" className="px-1.5">
-        {t("delete.note")}
-      </Text>
     </>
   );
 }

@@ -26,7 +26,9 @@ export function ExportDataScreen() {
   if (error) {
     return (
       <Screen title={t("export.title")}>
-        <ErrorState error={error} onRetry={retry} />
+        <ScrollContent>
+          <ErrorState error={error} onRetry={retry} />
+        </ScrollContent>
       </Screen>
     );
   }

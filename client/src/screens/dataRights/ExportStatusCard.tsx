@@ -7,10 +7,10 @@ import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon, type IconName } from "../../components/icons/Icon";
+import { SummaryCard } from "../../components/layout/SummaryCard";
 import { Text } from "../../components/text/Text";
 import { useLocale } from "../../providers/LocaleProvider";
 import type { ColorName } from "../../theme/theme";
-import { SummaryCard } from "./SummaryCard";
 
 const KILOBYTE = 1000;
 const MEGABYTE = 1000 * KILOBYTE;

@@ -2,12 +2,11 @@ import { policyNameSchema, type PolicyName } from "@quadmate/common/support/poli
 import { useTranslation } from "react-i18next";
 import { Icon, type IconName } from "../../components/icons/Icon";
 import { StatusBanner } from "../../components/feedback/StatusBanner";
-import { HeroCard } from "../../components/layout/Card";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
+import { SummaryCard } from "../../components/layout/SummaryCard";
 import { ListCard } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
-import { Text } from "../../components/text/Text";
 import { useOpenPolicy } from "../../hooks/useOpenPolicy";
 
 const POLICY_ICONS: Record<PolicyName, IconName> = {
@@ -24,13 +23,11 @@ export function PoliciesScreen() {
     <Screen title={t("policies.title")}>
       <StatusBanner offlineMessage={t("policies.offline")} />
       <ScrollContent>
-        <HeroCard className="gap-2">
-          <Icon name="shield-check-outline" size={32} color="hero-success" />
-          <Text variant="title" color="on-hero">
-            {t("policies.headline")}
-          </Text>
-          <Text color="on-hero-muted">{t("policies.summary")}</Text>
-        </HeroCard>
+        <SummaryCard
+          header={<Icon name="shield-check-outline" size={32} color="hero-success" />}
+          title={t("policies.headline")}
+          message={t("policies.summary")}
+        />
         <ListCard>
           {policyNameSchema.options.map((name) => (
             <ListRow

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
-import { HeroCard } from "../../components/layout/Card";
-import { Text } from "../../components/text/Text";
+import { Text } from "../text/Text";
+import { HeroCard } from "./Card";
 
 interface SummaryCardProps {
   header?: ReactNode;
