@@ -1,14 +1,18 @@
 import { MAX_ARCHIVE_BYTES } from "@quadmate/common/dataRights/exportJob";
-import { DAY_MS } from "@quadmate/common/dates/durations";
+import { getFunctionsUrl } from "../../dev/backend/ports";
+import { TEST_PROFILE } from "../../dev/backend/profiles";
 import { buildExportJob } from "../../dev/fixtures/buildExportJob";
+import { SUSPENSION } from "../../dev/fixtures/buildUser";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import { createTestSplitGroup } from "../../dev/fixtures/createTestSplitGroup";
 import { getExportJobs } from "../../server/src/dataRights/exportJobs";
+import { getUserReference } from "../../server/src/users/userDocuments";
 import { pressSettingsRow } from "../support/accountActions";
 import { fillField, getVisibleText, pressButton } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
+import { holdQueries } from "../support/holdQueries";
 
 test("download my data", async ({ openDevice }) => {
   const { id: userId } = await createTestAccount();
@@ -41,6 +45,30 @@ test("download my data", async ({ openDevice }) => {
   await captureScreen(page, "export-offline");
 });
 
+test("download my data while loading, and after a load error", async ({ openDevice }) => {
+  const { id: userId } = await createTestAccount();
+  const page = await openDevice(userId);
+  await getVisibleText(page, "No deadlines this week").waitFor();
+  const releaseQueries = await holdQueries(page);
+  await pressSettingsRow(page, "Download my data");
+  await captureScreen(page, "export-loading");
+
+  // The rules deny every query to a status that they do not know, and the app stays signed in.
+  await getUserReference(userId).update({ status: "unknown" });
+  releaseQueries();
+  await getVisibleText(page, "That didn’t load").waitFor();
+  await getUserReference(userId).update({ status: "active" });
+  await captureScreen(page, "export-load-error");
+});
+
+test("an expired export link", async ({ page }) => {
+  await page.goto(
+    `${getFunctionsUrl("127.0.0.1", TEST_PROFILE.ports)}/${buildExportJob().fileUrl}`,
+  );
+  await page.getByRole("heading", { name: "This link no longer works" }).waitFor();
+  await captureScreen(page, "export-expired-link");
+});
+
 test("delete my data", async ({ openDevice }) => {
   const page = await openDevice("asha");
   await pressSettingsRow(page, "Delete my data");
@@ -49,23 +77,21 @@ test("delete my data", async ({ openDevice }) => {
 
   await setAirplaneMode(page, true);
   await getVisibleText(page, "Connect to delete your data.").waitFor();
-  await getVisibleText(page, "Removal usually takes").scrollIntoViewIfNeeded();
   await captureScreen(page, "deletion-offline");
 });
 
 test("delete my data while suspended and owed money", async ({ openDevice }) => {
-  const { user } = await createTestAccount({
-    status: "suspended",
-    statusReason: "spam",
-    suspendedUntil: Date.now() + 5 * DAY_MS,
-  });
+  const { user } = await createTestAccount(SUSPENSION);
   await (await createTestSplitGroup(user, { guestNames: ["Ravi"] })).addBill(user);
   const page = await openDevice(user.id);
   await pressSettingsRow(page, "Delete my data");
   await getVisibleText(page, "open balances").waitFor();
+  await captureScreen(page, "deletion-warnings");
+
   await fillField(page, "Type DELETE to confirm", "DELET");
   await pressButton(page, "Delete my account and data");
-  await captureScreen(page, "deletion-warnings");
+  await getVisibleText(page, "Removal usually takes").scrollIntoViewIfNeeded();
+  await captureScreen(page, "deletion-mismatch");
 
   await fillField(page, "Type DELETE to confirm", "DELETE");
   await pressButton(page, "Delete my account and data");

@@ -1,17 +1,17 @@
-import path from "node:path";
-import AxeBuilder from "@axe-core/playwright";
-import type { Page } from "@playwright/test";
 import { DAY_MS } from "@quadmate/common/dates/durations";
 import { PAIRING_CODE_LIFETIME_MS } from "@quadmate/common/pairing/pairedDevice";
-import { ROOT_DIRECTORY } from "../../dev/backend/profiles";
 import { buildMark, buildSlot, buildSubject, buildTerm } from "../../dev/fixtures/buildRecords";
 import { buildTask } from "../../dev/fixtures/buildTask";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
-import { COMPANION_URL, createTestPairing } from "../../dev/fixtures/pairingFixtures";
+import {
+  COMPANION_URL,
+  createMalformedSession,
+  createTestPairing,
+} from "../../dev/fixtures/pairingFixtures";
 import { writeSyncedRecords } from "../../server/src/records/writeSyncedRecords";
 import { fillField, getVisibleText, pressButton } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
-import { captureScreen } from "../support/captureScreen";
+import { capturePage, captureScreen } from "../support/captureScreen";
 import { expect } from "../support/fixtures";
 import {
   enterPairingCode,
@@ -23,67 +23,51 @@ import {
 
 const LONG_NAME = "Thermodynamics and Statistical Mechanics of Non-Equilibrium Systems";
 
-const PAGE_VARIANTS = [
-  { name: "narrow", colorScheme: "light", width: 390 },
-  { name: "laptop", colorScheme: "light", width: 1200 },
-  { name: "dark", colorScheme: "dark", width: 1440 },
-  { name: "light", colorScheme: "light", width: 1440 },
-] as const;
-
-async function capturePage(page: Page, pageName: string): Promise<void> {
-  for (const { name, colorScheme, width } of PAGE_VARIANTS) {
-    await page.setViewportSize({ width, height: 900 });
-    await page.emulateMedia({ colorScheme });
-    const fileName = `companion-${pageName}.${name}.png`;
-    await page.screenshot({
-      path: path.join(ROOT_DIRECTORY, "screenshots", fileName),
-      fullPage: true,
-    });
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(["wcag2a", "wcag2aa"])
-      .setLegacyMode()
-      .analyze();
-    expect
-      .soft(
-        violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id} ${node.html}`)),
-        fileName,
-      )
-      .toEqual([]);
-  }
-}
-
 test("pairing in mid-term", async ({ openDevice, computer }) => {
   const phone = await openDevice("asha");
   const code = await showPairingCode(phone);
   await captureScreen(phone, "pairing-code");
   await enterPairingCode(computer, code);
   await phone.getByRole("button", { name: "Approve" }).waitFor();
-  await capturePage(computer, "waiting");
+  await capturePage(computer, "companion-waiting");
   await captureScreen(phone, "pairing-approval");
   await pressButton(phone, "Approve");
   await computer.getByRole("region", { name: "Tasks" }).waitFor();
   await captureScreen(phone, "pairing-paired");
-  await capturePage(computer, "week");
+  await capturePage(computer, "companion-week");
   await pressButton(computer, "Unpair");
   await getVisibleText(phone, "That code has been used").waitFor();
   await captureScreen(phone, "pairing-used");
 });
 
 test("code entry", async ({ computer }) => {
-  await capturePage(computer, "code");
+  await capturePage(computer, "companion-code");
   await enterPairingCode(computer, "K7QM-2XRD");
   await computer.getByRole("alert").waitFor();
-  await capturePage(computer, "code-error");
+  await capturePage(computer, "companion-code-error");
   await computer.getByRole("link", { name: "Scan the QR code" }).click();
   await computer.getByText("We can’t use your camera").waitFor();
-  await capturePage(computer, "no-camera");
+  await capturePage(computer, "companion-no-camera");
   await showQrToWebcam(computer, "K7QM-2XRD");
   await computer.addInitScript(() => {
     HTMLFormElement.prototype.submit = () => undefined;
   });
   await computer.reload();
   await expect(computer.getByLabel("Code")).toHaveValue("K7QM-2XRD");
-  await capturePage(computer, "scan");
+  await capturePage(computer, "companion-scan");
+});
+
+test("error pages", async ({ computer }) => {
+  await computer.context().clearCookies();
+  await enterPairingCode(computer, "K7QM-2XRD");
+  await computer.getByText("This page is out of date").waitFor();
+  await capturePage(computer, "companion-stale-form");
+
+  const cookie = { name: "__session", value: await createMalformedSession(), url: COMPANION_URL };
+  await computer.context().addCookies([cookie]);
+  await computer.getByRole("link", { name: "Reload" }).click();
+  await computer.getByText("That didn’t load").waitFor();
+  await capturePage(computer, "companion-server-error");
 });
 
 test("empty and crowded weeks", async ({ openDevice, computer }) => {
@@ -91,7 +75,7 @@ test("empty and crowded weeks", async ({ openDevice, computer }) => {
     displayName: "Venkatanarasimharajuvaripeta Subramaniam",
   });
   await pairComputer(await openDevice(id), computer);
-  await capturePage(computer, "empty");
+  await capturePage(computer, "companion-empty");
 
   const subjects = [
     buildSubject({ name: LONG_NAME, initialSkippedCount: 4 }),
@@ -104,28 +88,20 @@ test("empty and crowded weeks", async ({ openDevice, computer }) => {
     buildSlot({ id: "short", subjectId: "arabic", weekday: 2, end: "09:20" }),
     buildSlot({ id: "weekend", weekday: 6, start: "13:00", end: "16:00", room: LONG_NAME }),
   ];
+  const holiday = { id: "2027-01-06", date: "2027-01-06", name: "Founders’ Day" };
+  const task = buildTask({ title: LONG_NAME, subjectId: "subject-1", type: "exam" });
   await writeSyncedRecords(id, "terms", [buildTerm()], 0);
   await writeSyncedRecords(id, "subjects", subjects, 0);
   await writeSyncedRecords(id, "classSlots", slots, 0);
   await writeSyncedRecords(id, "attendanceMarks", [buildMark()], 0);
-  await writeSyncedRecords(
-    id,
-    "holidays",
-    [{ id: "2027-01-06", date: "2027-01-06", name: "Founders’ Day" }],
-    0,
-  );
-  await writeSyncedRecords(
-    id,
-    "tasks",
-    [buildTask({ title: LONG_NAME, subjectId: "subject-1", type: "exam" })],
-    0,
-  );
+  await writeSyncedRecords(id, "holidays", [holiday], 0);
+  await writeSyncedRecords(id, "tasks", [task], 0);
   await computer.goto(`${COMPANION_URL}?week=2027-01-04`);
   await fillField(computer, "New task", "Read chapter 4");
   await computer.getByLabel("Reminder").selectOption("1 week before");
   await pressButton(computer, "Add task");
   await computer.getByRole("alert").waitFor();
-  await capturePage(computer, "crowded");
+  await capturePage(computer, "companion-crowded");
 });
 
 test("several computers, expiry, failure and offline", async ({ openDevice }) => {

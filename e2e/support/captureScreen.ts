@@ -1,21 +1,35 @@
 import path from "node:path";
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Page, type ViewportSize } from "@playwright/test";
 import { ROOT_DIRECTORY } from "../../dev/backend/profiles";
+
+interface Variant {
+  name: string;
+  colorScheme: "light" | "dark";
+  size: ViewportSize;
+}
 
 const STANDARD_SIZE = { width: 390, height: 844 };
 const SMALL_SIZE = { width: 320, height: 568 };
+export const DESKTOP_SIZE = { width: 1440, height: 900 };
 const TRANSITION_DURATION_MS = 500;
 
-/** The last variant is the one that tests continue in. */
-const VARIANTS = [
+// Tests continue in the last variant of a list.
+const PHONE_VARIANTS: Variant[] = [
   { name: "small-light", colorScheme: "light", size: SMALL_SIZE },
   { name: "small-dark", colorScheme: "dark", size: SMALL_SIZE },
   { name: "dark", colorScheme: "dark", size: STANDARD_SIZE },
   { name: "light", colorScheme: "light", size: STANDARD_SIZE },
-] as const;
+];
+const COMPUTER_VARIANTS: Variant[] = [
+  { name: "narrow", colorScheme: "light", size: STANDARD_SIZE },
+  { name: "laptop", colorScheme: "light", size: { width: 1200, height: 900 } },
+  { name: "dark", colorScheme: "dark", size: DESKTOP_SIZE },
+  { name: "light", colorScheme: "light", size: DESKTOP_SIZE },
+];
 
-const ACCESSIBILITY_RULES = [
+/** The rules that also hold for a native app. */
+const PHONE_ACCESSIBILITY_RULES = [
   "color-contrast",
   "button-name",
   "link-name",
@@ -25,26 +39,44 @@ const ACCESSIBILITY_RULES = [
   "aria-toggle-field-name",
 ];
 
-async function listAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .withRules(ACCESSIBILITY_RULES)
-    .setLegacyMode()
-    .analyze();
-  return violations.flatMap(({ nodes }) =>
+async function applyVariant(page: Page, { size, colorScheme }: Variant): Promise<void> {
+  await page.setViewportSize(size);
+  await page.emulateMedia({ colorScheme });
+}
+
+function getScreenshotPath(name: string, variant: Variant): string {
+  return path.join(ROOT_DIRECTORY, "screenshots", `${name}.${variant.name}.png`);
+}
+
+async function expectNoViolations(axeBuilder: AxeBuilder, screenshotPath: string): Promise<void> {
+  const { violations } = await axeBuilder.setLegacyMode().analyze();
+  const descriptions = violations.flatMap(({ nodes }) =>
     nodes.map((node) => `${node.failureSummary} ${node.html}`),
   );
+  expect.soft(descriptions, path.basename(screenshotPath)).toEqual([]);
 }
 
 /** Saves `screenshots/<name>.<variant>.png` for each variant, and checks labels and contrast. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const variant of VARIANTS) {
-    await page.setViewportSize(variant.size);
-    await page.emulateMedia({ colorScheme: variant.colorScheme });
+  for (const variant of PHONE_VARIANTS) {
+    const screenshotPath = getScreenshotPath(name, variant);
+    await applyVariant(page, variant);
     await page.waitForTimeout(TRANSITION_DURATION_MS);
-    const fileName = `${name}.${variant.name}.png`;
-    await page.screenshot({ path: path.join(ROOT_DIRECTORY, "screenshots", fileName) });
+    await page.screenshot({ path: screenshotPath });
     if (variant.size === STANDARD_SIZE) {
-      expect.soft(await listAccessibilityViolations(page), fileName).toEqual([]);
+      const axeBuilder = new AxeBuilder({ page }).withRules(PHONE_ACCESSIBILITY_RULES);
+      await expectNoViolations(axeBuilder, screenshotPath);
     }
+  }
+}
+
+/** Saves a web page at its full height, and checks it against WCAG 2 AA. */
+export async function capturePage(page: Page, name: string): Promise<void> {
+  for (const variant of COMPUTER_VARIANTS) {
+    const screenshotPath = getScreenshotPath(name, variant);
+    await applyVariant(page, variant);
+    await page.screenshot({ path: screenshotPath, fullPage: true });
+    const axeBuilder = new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]);
+    await expectNoViolations(axeBuilder, screenshotPath);
   }
 }

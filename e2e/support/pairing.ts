@@ -3,12 +3,13 @@ import { toDataURL } from "qrcode";
 import { COMPANION_URL } from "../../dev/fixtures/pairingFixtures";
 import { pressSettingsRow } from "./accountActions";
 import { fillField, pressButton } from "./actions";
+import { DESKTOP_SIZE } from "./captureScreen";
 import { expect, test as base } from "./fixtures";
 
 /** `computer` shows the companion page in its own browser context. A CSP violation fails the test. */
 export const test = base.extend<{ computer: Page }>({
   computer: async ({ browser }, provideFixture) => {
-    const context = await browser.newContext({ viewport: { width: 1440, height: 900 } });
+    const context = await browser.newContext({ viewport: DESKTOP_SIZE });
     const page = await context.newPage();
     const errors: string[] = [];
     page.on("pageerror", (error) => errors.push(error.message));
