@@ -1,12 +1,10 @@
 import type { Page } from "@playwright/test";
 import { pressButton, selectTab } from "./actions";
+import { answerFileChooser } from "./media";
 
-export async function chooseCalendarFile(page: Page, name: string, text: string): Promise<void> {
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, /^Choose a(nother)? file$/);
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: "text/calendar", buffer: Buffer.from(text) });
+export function chooseCalendarFile(page: Page, name: string, text: string): Promise<void> {
+  const file = { name, mimeType: "text/calendar", buffer: Buffer.from(text) };
+  return answerFileChooser(page, () => pressButton(page, /^Choose a(nother)? file$/), file);
 }
 
 export async function openShareScreen(page: Page): Promise<void> {

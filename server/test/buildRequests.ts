@@ -4,6 +4,7 @@ import { createSharedTimetable } from "@quadmate/common/sharing/sharedTimetable"
 import { buildBugReportRequest, buildCrashRecord } from "../../dev/fixtures/buildBugReport";
 import { buildBill, buildEqualSplit, buildSettlement } from "../../dev/fixtures/buildMoney";
 import { buildSlot, buildSubject, buildTerm } from "../../dev/fixtures/buildRecords";
+import { REGIONAL_SETTINGS } from "../../dev/fixtures/pairingFixtures";
 import { getTestEmail } from "../../dev/fixtures/testLogins";
 
 type IdName =
@@ -71,12 +72,7 @@ export function buildRequests({
       crashRecords: [buildCrashRecord()],
     }),
     deleteBugReport: { bugReportId: id },
-    createPairingCode: {
-      languageTag: "en-IN",
-      timeZone: "Asia/Kolkata",
-      firstWeekday: 1,
-      uses24HourClock: null,
-    },
+    createPairingCode: REGIONAL_SETTINGS,
     approvePairing: { deviceId: id },
     revokePairing: { deviceId: id },
     requestExport: { functionsUrl: "http://127.0.0.1/functions" },

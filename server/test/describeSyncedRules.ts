@@ -2,6 +2,7 @@ import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import type { CollectionName, SyncedRecord } from "@quadmate/common/records/syncedCollections";
 import type { User } from "@quadmate/common/users/user";
 import { deleteDoc, doc, getDoc, serverTimestamp, setDoc, Timestamp } from "firebase/firestore";
+import { SUSPENSION } from "../../dev/fixtures/buildUser";
 import type { RulesEnvironment } from "./rulesEnvironment";
 
 /**
@@ -37,10 +38,7 @@ export function describeSyncedRules<Name extends CollectionName>(
     });
 
     it("allows a suspended owner to write", async () => {
-      const reference = await createOwnedReference({
-        status: "suspended",
-        suspendedUntil: Number.MAX_SAFE_INTEGER,
-      });
+      const reference = await createOwnedReference(SUSPENSION);
 
       await assertSucceeds(setDoc(reference, validDocument));
     });

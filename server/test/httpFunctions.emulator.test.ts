@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { replaceLoneSurrogates } from "@quadmate/common/text/replaceLoneSurrogates";
 import fc from "fast-check";
 import { malformedTextArbitrary } from "../../dev/fixtures/malformedValues";
 import { createSignedInClient } from "./testClients";
@@ -13,12 +14,22 @@ const PATHS_BY_FUNCTION = {
 };
 
 const encodedTextArbitrary = malformedTextArbitrary.map((text) =>
-  encodeURIComponent(text.slice(0, 200).toWellFormed()).replaceAll(".", "_"),
+  encodeURIComponent(replaceLoneSurrogates(text.slice(0, 200))).replaceAll(".", "_"),
 );
 
 const parametersArbitrary = fc
   .dictionary(
-    fc.constantFrom("kind", "conversationId", "collegeId", "asset", "code", "code[]", "action"),
+    fc.constantFrom(
+      "kind",
+      "conversationId",
+      "collegeId",
+      "asset",
+      "code",
+      "code[]",
+      "intent",
+      "view",
+      "week",
+    ),
     fc.oneof(fc.constantFrom("profile", "post", "conversation", "viewOnce"), encodedTextArbitrary),
     { maxKeys: 3 },
   )
@@ -59,7 +70,7 @@ it.each(Object.entries(PATHS_BY_FUNCTION))(
   "%s answers malformed requests with no internal error",
   async (functionName, paths) => {
     const { auth, functionsUrl } = await createSignedInClient();
-    const validToken = { Authorization: `Bearer ${await auth.currentUser.getIdToken()}` };
+    const validToken = { Authorization: `Bearer ${await auth.currentUser?.getIdToken()}` };
 
     const property = fc.asyncProperty(
       fc.constantFrom(...paths),
@@ -72,7 +83,6 @@ it.each(Object.entries(PATHS_BY_FUNCTION))(
             ...headers,
             ...(hasValidToken && validToken),
             "Content-Type": content.type,
-            "Sec-Fetch-Site": "same-origin",
           },
           body: method === "GET" ? null : content.body,
           redirect: "manual",

@@ -1,5 +1,4 @@
-import { DAY_MS } from "@quadmate/common/dates/durations";
-import { TEST_COLLEGE } from "../../../dev/fixtures/buildUser";
+import { SUSPENSION, TEST_COLLEGE } from "../../../dev/fixtures/buildUser";
 import { createSignedInClient, type TestClient } from "../../test/testClients";
 import { firestore } from "../database/firebaseAdmin";
 import { findUser } from "../users/userDocuments";
@@ -58,10 +57,7 @@ it("does not count choosing the current college as a change", async () => {
 });
 
 it("refuses a suspended user", async () => {
-  const client = await createSignedInClient({
-    status: "suspended",
-    suspendedUntil: Date.now() + DAY_MS,
-  });
+  const client = await createSignedInClient(SUSPENSION);
 
   await expect(changeCollege(client, OTHER_COLLEGE)).rejects.toMatchObject({ reason: "suspended" });
 });

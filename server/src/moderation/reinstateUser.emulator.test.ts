@@ -1,4 +1,5 @@
 import type { User } from "@quadmate/common/users/user";
+import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { createTestAccount } from "../../../dev/fixtures/createTestAccount";
 import { readAuditEntries } from "../../test/moderationRecords";
 import { createSignedInClient, type TestClient } from "../../test/testClients";
@@ -6,11 +7,6 @@ import { auth } from "../database/firebaseAdmin";
 import { findUser } from "../users/userDocuments";
 import { resetEndedSuspensions } from "./reinstateUser";
 
-const SUSPENDED: Partial<User> = {
-  status: "suspended",
-  statusReason: "spam",
-  suspendedUntil: Number.MAX_SAFE_INTEGER,
-};
 const ACTIVE: Partial<User> = { status: "active", statusReason: null, suspendedUntil: null };
 
 describe("reinstateUser", () => {
@@ -21,7 +17,7 @@ describe("reinstateUser", () => {
   });
 
   it("lifts a suspension", async () => {
-    const { id: userId } = await createTestAccount(SUSPENDED);
+    const { id: userId } = await createTestAccount(SUSPENSION);
 
     await moderator.callApi("reinstateUser", { userId });
 
@@ -38,7 +34,7 @@ describe("reinstateUser", () => {
   });
 
   it("logs the action", async () => {
-    const { id: userId } = await createTestAccount(SUSPENDED);
+    const { id: userId } = await createTestAccount(SUSPENSION);
 
     await moderator.callApi("reinstateUser", { userId });
 
@@ -56,7 +52,7 @@ describe("reinstateUser", () => {
   });
 
   it("refuses a suspended moderator's own reinstatement", async () => {
-    const client = await createSignedInClient({ ...SUSPENDED, role: "moderator" });
+    const client = await createSignedInClient({ ...SUSPENSION, role: "moderator" });
 
     await expect(client.callApi("reinstateUser", { userId: client.id })).rejects.toMatchObject({
       reason: "suspended",
@@ -66,7 +62,7 @@ describe("reinstateUser", () => {
 
 describe("resetEndedSuspensions", () => {
   it("activates a user whose suspension has ended", async () => {
-    const { id } = await createTestAccount({ ...SUSPENDED, suspendedUntil: 1 });
+    const { id } = await createTestAccount({ ...SUSPENSION, suspendedUntil: 1 });
 
     await resetEndedSuspensions(Date.now());
 
@@ -74,10 +70,10 @@ describe("resetEndedSuspensions", () => {
   });
 
   it("keeps a running suspension", async () => {
-    const { id } = await createTestAccount(SUSPENDED);
+    const { id } = await createTestAccount(SUSPENSION);
 
     await resetEndedSuspensions(Date.now());
 
-    expect(await findUser(id)).toMatchObject(SUSPENDED);
+    expect(await findUser(id)).toMatchObject(SUSPENSION);
   });
 });

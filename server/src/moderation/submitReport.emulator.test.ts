@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { ReportTarget } from "@quadmate/common/moderation/report";
+import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { createTestAccount, type TestAccount } from "../../../dev/fixtures/createTestAccount";
 import { createTestPost } from "../../../dev/fixtures/createTestPost";
 import {
@@ -97,10 +98,7 @@ describe("submitReport", () => {
   });
 
   it("accepts a suspended reporter", async () => {
-    await getUserReference(reporter.id).update({
-      status: "suspended",
-      suspendedUntil: Number.MAX_SAFE_INTEGER,
-    });
+    await getUserReference(reporter.id).update(SUSPENSION);
 
     expect((await submitReport({ type: "user", userId: author.id })).state).toBe("open");
   });

@@ -1,4 +1,4 @@
-import { buildUser } from "../../../dev/fixtures/buildUser";
+import { buildUser, SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { createTestAccount } from "../../../dev/fixtures/createTestAccount";
 import { createMessageTarget } from "../../../dev/fixtures/reportFixtures";
 import { createSignedInClient, type TestClient } from "../../test/testClients";
@@ -80,10 +80,7 @@ describe("setBlock", () => {
   });
 
   it("accepts a suspended caller", async () => {
-    await getUserReference(asha.id).update({
-      status: "suspended",
-      suspendedUntil: Number.MAX_SAFE_INTEGER,
-    });
+    await getUserReference(asha.id).update(SUSPENSION);
 
     await requestBlock(asha, dev);
 

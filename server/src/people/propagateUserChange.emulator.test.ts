@@ -1,6 +1,7 @@
 import type { MediaAudience } from "@quadmate/common/media/mediaAudience";
 import { getMediaId } from "@quadmate/common/media/mediaUrl";
 import type { User } from "@quadmate/common/users/user";
+import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { createTestConversation } from "../../../dev/fixtures/chatFixtures";
 import { createTestAccount } from "../../../dev/fixtures/createTestAccount";
 import { seedScene } from "../../../dev/seed/seedMedia";
@@ -77,18 +78,17 @@ describe("the users/{uid} trigger", () => {
     await waitUntil(async () => expect(await findFile(photoUrl)).toBeNull());
   });
 
-  it.each<Partial<User>>([
-    { shareFree: false },
-    { status: "suspended", suspendedUntil: Number.MAX_SAFE_INTEGER },
-    { status: "banned" },
-  ])("deletes the free status on %j", async (fields) => {
-    const reference = firestore.doc(`freeStatuses/${user.id}`);
-    await reference.set({ collegeId: user.collegeId, until: Number.MAX_SAFE_INTEGER });
+  it.each<Partial<User>>([{ shareFree: false }, SUSPENSION, { status: "banned" }])(
+    "deletes the free status on %j",
+    async (fields) => {
+      const reference = firestore.doc(`freeStatuses/${user.id}`);
+      await reference.set({ collegeId: user.collegeId, until: Number.MAX_SAFE_INTEGER });
 
-    await updateUser(fields);
+      await updateUser(fields);
 
-    await waitUntil(async () => expect((await reference.get()).exists).toBe(false));
-  });
+      await waitUntil(async () => expect((await reference.get()).exists).toBe(false));
+    },
+  );
 
   it("leaves the lecture chats of the previous college", async () => {
     const { id } = await createTestConversation({ type: "lecture", memberIds: [user.id, "mira"] });

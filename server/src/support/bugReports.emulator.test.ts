@@ -1,5 +1,6 @@
 import { BUG_REPORT_RETENTION_MS, MAX_BUG_REPORT_LENGTH } from "@quadmate/common/support/bugReport";
 import { buildBugReportRequest, buildCrashRecord } from "../../../dev/fixtures/buildBugReport";
+import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { getDownloadStatus, uploadMedia } from "../../test/mediaClients";
 import { createSignedInClient, type TestClient } from "../../test/testClients";
 import {
@@ -33,10 +34,7 @@ describe("submitBugReport", () => {
   });
 
   it("accepts a suspended user", async () => {
-    const client = await createSignedInClient({
-      status: "suspended",
-      suspendedUntil: Number.MAX_SAFE_INTEGER,
-    });
+    const client = await createSignedInClient(SUSPENSION);
 
     await client.callApi("submitBugReport", buildBugReportRequest());
 

@@ -14,7 +14,7 @@ import {
   setLogLevel,
 } from "firebase/firestore/lite";
 import { TEST_PROFILE } from "../../../dev/backend/profiles";
-import { buildUser } from "../../../dev/fixtures/buildUser";
+import { buildUser, SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { ALL_COLLECTION_NAMES } from "../allCollectionNames";
 import { RULES_PROJECT_ID, setUpRulesEnvironment } from "../rulesEnvironment";
 import { ACCESS_TABLE, ROLES, type Role } from "./accessTable";
@@ -23,7 +23,7 @@ import { ACCESS_TABLE, ROLES, type Role } from "./accessTable";
 const ADMIN_TOKEN = "owner";
 
 const OWNER_OVERRIDES = {
-  suspended: { status: "suspended", suspendedUntil: Number.MAX_SAFE_INTEGER },
+  suspended: SUSPENSION,
   banned: { status: "banned" },
 };
 

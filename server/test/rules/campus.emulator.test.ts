@@ -14,12 +14,11 @@ import {
   where,
 } from "firebase/firestore";
 import { buildPost } from "../../../dev/fixtures/buildPost";
-import { TEST_COLLEGE } from "../../../dev/fixtures/buildUser";
+import { SUSPENSION, TEST_COLLEGE } from "../../../dev/fixtures/buildUser";
 import { setUpRulesEnvironment } from "../rulesEnvironment";
 
 const rules = setUpRulesEnvironment();
 const { collegeId } = TEST_COLLEGE;
-const SUSPENSION = { status: "suspended", suspendedUntil: Number.MAX_SAFE_INTEGER };
 
 describe("posts", () => {
   async function createPost(fields = {}, userOverrides = {}) {

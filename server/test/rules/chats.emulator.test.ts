@@ -18,13 +18,13 @@ import {
   where,
 } from "firebase/firestore";
 import { buildConversation, buildMessage } from "../../../dev/fixtures/buildChats";
+import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { describeSyncedRules } from "../describeSyncedRules";
 import { setUpRulesEnvironment } from "../rulesEnvironment";
 
 const rules = setUpRulesEnvironment();
 
 const PEER_ID = "peer";
-const SUSPENDED: Partial<User> = { status: "suspended", suspendedUntil: Number.MAX_SAFE_INTEGER };
 const BLOCKED: Partial<User> = { hiddenUserIds: [PEER_ID] };
 const WITHOUT_CALLER: Partial<Conversation> = { memberIds: [PEER_ID, "third"] };
 const IMAGE = { body: null, mediaUrl: "media/own", w: 1600, h: MAX_IMAGE_DIMENSION };
@@ -107,7 +107,7 @@ describe("conversations", () => {
 describe("messages", () => {
   it.each<Scenario>([
     ["a member", {}, {}],
-    ["a suspended member", SUSPENDED, {}],
+    ["a suspended member", SUSPENSION, {}],
     ["a group member who blocked another member", BLOCKED, { type: "group" }],
   ])("allows a read by %s", async (_name, user, conversation) => {
     await assertSucceeds(getDocs((await setUpConversation(user, conversation)).messages));
@@ -163,7 +163,7 @@ describe("messages", () => {
 
   it.each<Scenario>([
     ["a non-member", {}, WITHOUT_CALLER],
-    ["a suspended member", SUSPENDED, {}],
+    ["a suspended member", SUSPENSION, {}],
     ["a banned member", { status: "banned" }, {}],
     ["a throttled member", { throttledUntil: Number.MAX_SAFE_INTEGER }, {}],
     ["a member of a blocked DM", BLOCKED, {}],

@@ -11,6 +11,7 @@ import {
   updateDoc,
   where,
 } from "firebase/firestore";
+import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { setUpRulesEnvironment } from "../rulesEnvironment";
 
 const rules = setUpRulesEnvironment();
@@ -53,7 +54,7 @@ describe.each(["reports", "auditLog"])("%s/{id}", (collectionName) => {
 
   it.each<Partial<User>>([
     { role: "student" },
-    { ...MODERATOR, status: "suspended", suspendedUntil: Number.MAX_SAFE_INTEGER },
+    { ...MODERATOR, ...SUSPENSION },
     { ...MODERATOR, status: "banned" },
   ])("denies a read by %j", async (callerFields) => {
     await assertFails(getDoc(await seedReference(callerFields)));

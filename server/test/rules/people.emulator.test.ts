@@ -1,6 +1,7 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import type { User } from "@quadmate/common/users/user";
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc } from "firebase/firestore";
+import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { setUpRulesEnvironment } from "../rulesEnvironment";
 
 const rules = setUpRulesEnvironment();
@@ -18,9 +19,7 @@ describe("profiles/{uid}", () => {
   });
 
   it("allows a suspended user to read", async () => {
-    await assertSucceeds(
-      readProfile({ status: "suspended", suspendedUntil: Number.MAX_SAFE_INTEGER }),
-    );
+    await assertSucceeds(readProfile(SUSPENSION));
   });
 
   it("allows learning that a profile is gone", async () => {

@@ -1,6 +1,7 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import type { User } from "@quadmate/common/users/user";
 import { deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from "firebase/firestore";
+import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { setUpRulesEnvironment } from "../rulesEnvironment";
 
 const rules = setUpRulesEnvironment();
@@ -21,7 +22,7 @@ describe("bugReports/{id}", () => {
 
   it.each<Partial<User>>([
     { role: "student" },
-    { ...MODERATOR, status: "suspended", suspendedUntil: Number.MAX_SAFE_INTEGER },
+    { ...MODERATOR, ...SUSPENSION },
     { ...MODERATOR, status: "banned" },
   ])("denies a read by %j", async (callerFields) => {
     await assertFails(getDoc(await seedReference(callerFields)));

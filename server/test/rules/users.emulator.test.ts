@@ -1,10 +1,10 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from "firebase/firestore";
+import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { describeSyncedRules } from "../describeSyncedRules";
 import { setUpRulesEnvironment } from "../rulesEnvironment";
 
 const rules = setUpRulesEnvironment();
-const SUSPENSION = { status: "suspended", suspendedUntil: Number.MAX_SAFE_INTEGER };
 
 async function createOwnReference(overrides = {}) {
   const caller = await rules.createCaller(overrides);

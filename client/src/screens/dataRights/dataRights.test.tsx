@@ -1,10 +1,10 @@
-import { DAY_MS } from "@quadmate/common/dates/durations";
 import { MAX_ARCHIVE_BYTES, type ExportJob } from "@quadmate/common/dataRights/exportJob";
 import type { User } from "@quadmate/common/users/user";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createStore } from "zustand";
 import { buildExportJob } from "../../../../dev/fixtures/buildExportJob";
 import { buildTask } from "../../../../dev/fixtures/buildTask";
+import { SUSPENSION } from "../../../../dev/fixtures/buildUser";
 import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 
@@ -130,8 +130,7 @@ describe("Delete my data", () => {
   });
 
   it("tells a suspended user that the suspension continues", async () => {
-    const user = { status: "suspended", suspendedUntil: Date.now() + DAY_MS } as const;
-    await renderScreen("DeleteData", { user });
+    await renderScreen("DeleteData", { user: SUSPENSION });
 
     expect(screen.getByText(/Deleting doesn’t end your suspension/)).toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
 import { ApiError } from "@quadmate/common/api/ApiError";
 import { DAY_MS } from "@quadmate/common/dates/durations";
 import { PAIRING_CODE_LIFETIME_MS, type PairedDevice } from "@quadmate/common/pairing/pairedDevice";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { createStore } from "zustand/vanilla";
 import { createTestServices } from "../../../test/createTestServices";
+import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 import type { DeviceState } from "../../interfaces/CoreServices";
 
@@ -33,13 +34,6 @@ async function renderScreen(devices: PairedDevice[] = [], isOnline = true) {
   return deviceState;
 }
 
-async function pressButton(name: string) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
-
 describe("PairComputerScreen", () => {
   it("shows the code with its countdown", async () => {
     await renderScreen();
@@ -58,7 +52,7 @@ describe("PairComputerScreen", () => {
       .spyOn(Date, "now")
       .mockReturnValue(new Date().getTime() + PAIRING_CODE_LIFETIME_MS);
     act(() => deviceState.setState({ isForeground: true }));
-    await pressButton("Get a new code");
+    await pressControl("button", "Get a new code");
     nowSpy.mockRestore();
 
     expect(await screen.findByText("AAAA-1111")).toBeOnTheScreen();
@@ -70,7 +64,7 @@ describe("PairComputerScreen", () => {
     await screen.findByText(/took too long/);
     callApi.mockResolvedValue({ code: "AAAA1111", deviceId: "device-3" });
 
-    await pressButton("Try again");
+    await pressControl("button", "Try again");
 
     expect(await screen.findByText("AAAA-1111")).toBeOnTheScreen();
   });
@@ -89,7 +83,7 @@ describe("PairComputerScreen", () => {
     await renderScreen([{ ...DEVICE, state: "pending" }]);
     await screen.findByText("Pair Safari on macOS?");
 
-    await pressButton(label);
+    await pressControl("button", label);
 
     expect(callApi).toHaveBeenCalledWith(operation, { deviceId: DEVICE.id });
   });
@@ -97,8 +91,8 @@ describe("PairComputerScreen", () => {
   it("revokes a computer after confirmation", async () => {
     await renderScreen([DEVICE]);
 
-    await pressButton("Unpair Safari on macOS");
-    await pressButton("Unpair");
+    await pressControl("button", "Unpair Safari on macOS");
+    await pressControl("button", "Unpair");
 
     expect(callApi).toHaveBeenCalledWith("revokePairing", { deviceId: DEVICE.id });
   });

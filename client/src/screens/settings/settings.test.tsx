@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { MemoryStorage } from "../../../../dev/fakes/MemoryStorage";
 import { buildCrashRecord } from "../../../../dev/fixtures/buildBugReport";
+import { SUSPENSION } from "../../../../dev/fixtures/buildUser";
 import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 import { renderScreenLayout, Stack } from "../../routes/stack";
@@ -94,7 +95,7 @@ describe("ReportBug", () => {
   it("offers no screenshot to a suspended user, who cannot upload", async () => {
     await renderApp({
       route: { name: "ReportBug" },
-      user: { status: "suspended", suspendedUntil: Date.now() + 60_000 },
+      user: SUSPENSION,
     });
 
     expect(screen.getByRole("button", { name: "Send report" })).toBeEnabled();
