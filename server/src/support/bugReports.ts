@@ -15,7 +15,7 @@ import { enforceRateLimit } from "../security/rateLimits";
 
 export const BUG_REPORT_RATE_LIMIT = { name: "submitBugReport", maxCount: 5, windowMs: HOUR_MS };
 
-export const bugReportsCollection = firestore.collection("bugReports");
+const bugReportsCollection = firestore.collection("bugReports");
 
 export function queryUserBugReports(userId: string): Query {
   return bugReportsCollection.where("userId", "==", userId);

@@ -11,7 +11,7 @@ import type { Session } from "../session/Session";
 const payloadSchema = bugReportSchema
   .pick({ text: true, appVersion: true, systemVersion: true, crashRecords: true })
   .extend({ attachment: attachmentSchema.nullable() });
-export type BugReportPayload = z.infer<typeof payloadSchema>;
+type BugReportPayload = z.infer<typeof payloadSchema>;
 
 export const bugReportHandler: OutboxHandler<BugReportPayload> = {
   name: "bugReport",
