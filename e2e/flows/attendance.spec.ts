@@ -72,3 +72,19 @@ test("a mark made offline survives a restart and reaches a second device", async
 
   await expect(getVisibleText(tablet, "90% · can skip 2")).toBeVisible();
 });
+
+test("a tap outside an edited sheet asks first and can return to it", async ({ openDevice }) => {
+  const page = await openDevice(await createStudentWithMarks(3, 1));
+  const totalField = page.getByRole("textbox", { name: "Classes held" });
+  await openSubject(page, "Algorithms");
+  await pressButton(page, /^Earlier classes/);
+  await totalField.fill("12");
+  await expect(totalField).toBeInViewport();
+
+  await page.mouse.click(20, 100);
+  await expect(page.getByRole("button", { name: "Keep editing" })).toBeInViewport();
+  await pressButton(page, "Keep editing");
+
+  await expect(totalField).toBeInViewport();
+  await expect(totalField).toHaveValue("12");
+});

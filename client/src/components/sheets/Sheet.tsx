@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
-import { createContext, useEffect, useEffectEvent, type PropsWithChildren } from "react";
+import { createContext, useEffect, useEffectEvent, useId, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -30,6 +30,7 @@ interface SheetProps {
  */
 export function Sheet({ title, message, onClose, ...props }: PropsWithChildren<SheetProps>) {
   useSheetRegistration();
+  const sheetId = useId();
   const insets = useSafeAreaInsets();
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -46,6 +47,8 @@ export function Sheet({ title, message, onClose, ...props }: PropsWithChildren<S
   return (
     <Portal>
       <View
+        // The portal sets no keys, so a new sheet would reuse the closed one that it replaces.
+        key={sheetId}
         role="dialog"
         aria-modal
         // A native `View` ignores `aria-modal`.
