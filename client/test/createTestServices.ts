@@ -7,6 +7,7 @@ import { createEmulatorBackend } from "../../dev/backend/createEmulatorBackend";
 import { TEST_PROFILE } from "../../dev/backend/profiles";
 import { FakePushService } from "../../dev/fakes/FakePushService";
 import { MemoryStorage } from "../../dev/fakes/MemoryStorage";
+import { importHolidayRules } from "../../dev/fixtures/importHolidayRules";
 import type { AppServices } from "../src/interfaces/AppServices";
 import type { DeviceState } from "../src/interfaces/CoreServices";
 import { createPlatformServices } from "../src/platform/createPlatformServices";
@@ -28,6 +29,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     deviceState: createStore<DeviceState>(() => ({ isOnline: false, isForeground: true })),
     pushService: new FakePushService(),
     loadColleges: importColleges,
+    loadHolidayRules: importHolidayRules,
     generateId: randomUUID,
     applyColorScheme: () => undefined,
     ...overrides,

@@ -8,6 +8,7 @@ import { generateId } from "../../client/src/platform/generateId";
 import type { Backend } from "../../client/src/services/backend/createBackend";
 import { createEmulatorBackend } from "../backend/createEmulatorBackend";
 import { DEV_BASE_PORT, getPorts } from "../backend/ports";
+import { importHolidayRules } from "../fixtures/importHolidayRules";
 import { getTestEmail, TEST_PASSWORD } from "../fixtures/testLogins";
 import { PreviewDateTimeDialog } from "./PreviewDateTimeDialog";
 
@@ -46,6 +47,7 @@ export function createPreviewCoreServices(): CoreServices {
     deviceState: createPreviewDeviceState(),
     generateId,
     loadColleges: importColleges,
+    loadHolidayRules: importHolidayRules,
     // react-native-web always reports a screen reader.
     useIsScreenReaderEnabled: () => false,
     applyColorScheme: (_preference, resolvedScheme) =>

@@ -31,6 +31,8 @@ export interface CoreServices {
   generateId: () => string;
   /** Reads the bundled college directory. */
   loadColleges: () => Promise<College[]>;
+  /** Reads the bundled data of date-holidays, which only its parser interprets. */
+  loadHolidayRules: () => Promise<unknown>;
   applyColorScheme: (preference: ThemePreference, resolvedScheme: ColorSchemeName) => void;
   useIsScreenReaderEnabled: () => boolean;
   /** The platform's date or time picker. It is open while mounted. */

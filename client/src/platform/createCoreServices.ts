@@ -4,9 +4,9 @@ import { colorScheme } from "nativewind";
 import type { CoreServices } from "../interfaces/CoreServices";
 import type { Backend } from "../services/backend/createBackend";
 import { createDeviceState } from "./createDeviceState";
+import { loadCollegeAsset, loadHolidayAsset } from "./dataAssets";
 import { DateTimeDialog } from "./DateTimeDialog";
 import { generateId } from "./generateId";
-import { loadCollegeAsset } from "./loadCollegeAsset";
 import { useIsScreenReaderEnabled } from "./useIsScreenReaderEnabled";
 
 export function createCoreServices(backend: Backend): CoreServices {
@@ -16,6 +16,7 @@ export function createCoreServices(backend: Backend): CoreServices {
     deviceState: createDeviceState(),
     generateId,
     loadColleges: loadCollegeAsset,
+    loadHolidayRules: loadHolidayAsset,
     applyColorScheme: (preference) => colorScheme.set(preference),
     useIsScreenReaderEnabled,
     DateTimeDialog,

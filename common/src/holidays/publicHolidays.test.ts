@@ -1,4 +1,7 @@
-import { listAreas, listPublicHolidays } from "./publicHolidays";
+import { data } from "date-holidays/data";
+import { createHolidayLibrary } from "./publicHolidays";
+
+const { listAreas, listPublicHolidays } = createHolidayLibrary(data);
 
 function listDates(areaCode: string, startDate: string, endDate: string): string[] {
   return listPublicHolidays(areaCode, { startDate, endDate }).map(({ date }) => date);
@@ -48,6 +51,13 @@ describe("listPublicHolidays", () => {
 });
 
 describe("listAreas", () => {
+  it("names every country, state and region", () => {
+    const listAllAreas = (parentCode) =>
+      listAreas(parentCode).flatMap((area) => [area, ...listAllAreas(area.code)]);
+
+    expect(listAllAreas(null).filter(({ name }) => !name)).toEqual([]);
+  });
+
   it.each([
     [null, { code: "DE", name: "Germany" }],
     ["DE", { code: "DE.BY", name: "Bayern" }],

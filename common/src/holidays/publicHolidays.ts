@@ -1,9 +1,9 @@
-import Holidays, { type HolidaysTypes } from "date-holidays";
+import Holidays, { type Holiday as CalendarEntry } from "date-holidays-parser";
 import { isDateInRange, listRangeDates } from "../dates/dateRanges";
 import type { DateRange, LocalDate } from "../dates/localDate";
 import type { Holiday } from "../timetable/timetableRecords";
 
-// date-holidays is slow to evaluate: load this module with `import()`, on first use.
+// The parser is slow to evaluate: load this module with `import()`, on first use.
 
 /** A country, state or region. `code` joins the levels with dots, as in `DE.BY.A`. */
 export interface HolidayArea {
@@ -13,24 +13,41 @@ export interface HolidayArea {
 
 const LANGUAGE = "en";
 
+/** `rules` is the data of date-holidays. */
+export function createHolidayLibrary(rules: unknown) {
+  return {
+    listAreas: (parentCode: string | null) => listAreas(rules, parentCode),
+    listPublicHolidays: (areaCode: string, range: DateRange) =>
+      listPublicHolidays(rules, areaCode, range),
+  };
+}
+
 /** Lists the subdivisions of `parentCode` by name, or the countries if it is null. */
-export function listAreas(parentCode: string | null): HolidayArea[] {
+function listAreas(rules: unknown, parentCode: string | null): HolidayArea[] {
   const parentParts = parentCode?.split(".") ?? [];
-  return Object.entries(queryAreaNames(parentParts) ?? {})
+  return Object.entries(queryAreaNames(rules, parentParts) ?? {})
     .map(([code, name]) => ({ code: [...parentParts, code].join("."), name }))
     .sort((left, right) => left.name.localeCompare(right.name));
 }
 
-function queryAreaNames([country, state, region]: string[]): Record<string, string> | undefined {
-  if (country === undefined) return new Holidays().getCountries(LANGUAGE);
-  if (state === undefined) return new Holidays().getStates(country, LANGUAGE);
-  return region === undefined ? new Holidays().getRegions(country, state, LANGUAGE) : undefined;
+function queryAreaNames(
+  rules: unknown,
+  [country, state, region]: string[],
+): Record<string, string> | undefined {
+  const calendar = new Holidays(rules);
+  if (country === undefined) return calendar.getCountries(LANGUAGE);
+  if (state === undefined) return calendar.getStates(country, LANGUAGE);
+  return region === undefined ? calendar.getRegions(country, state, LANGUAGE) : undefined;
 }
 
 /** Lists one holiday for each day of `range` that is a public holiday in the area. */
-export function listPublicHolidays(areaCode: string, range: DateRange): Holiday[] {
+function listPublicHolidays(rules: unknown, areaCode: string, range: DateRange): Holiday[] {
   const [country = "", state, region] = areaCode.split(".");
-  const calendar = new Holidays({ country, state, region }, { types: ["public"], timezone: "UTC" });
+  const calendar = new Holidays(
+    rules,
+    { country, state, region },
+    { types: ["public"], timezone: "UTC" },
+  );
   // A holiday of several days can begin in the previous year.
   const firstYear = Number(range.startDate.slice(0, 4)) - 1;
   const lastYear = Number(range.endDate.slice(0, 4));
@@ -49,7 +66,7 @@ export function listPublicHolidays(areaCode: string, range: DateRange): Holiday[
 }
 
 /** A day counts when the holiday spans its noon, which leaves out eves and half days. */
-function listFullDays({ start, end }: HolidaysTypes.Holiday): LocalDate[] {
+function listFullDays({ start, end }: CalendarEntry): LocalDate[] {
   const startDate = start.toISOString().slice(0, 10);
   const endDate = end.toISOString().slice(0, 10);
   return listRangeDates({ startDate, endDate }).filter((date) => {

@@ -1,6 +1,6 @@
 import { Asset } from "expo-asset";
 import { File } from "expo-file-system";
-import { loadCollegeAsset } from "./loadCollegeAsset";
+import { loadCollegeAsset } from "./dataAssets";
 
 jest.mock("../../assets/colleges.txt", () => 1, { virtual: true });
 jest.mock("expo-asset", () => ({ Asset: { fromModule: jest.fn() } }));
