@@ -7,7 +7,7 @@ import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Button } from "../../components/buttons/Button";
-import { IconButton } from "../../components/buttons/IconButton";
+import { DeleteButton } from "../../components/buttons/DeleteButton";
 import { showUndoToast } from "../../components/feedback/showToast";
 import { DateField } from "../../components/inputs/DateTimeFields";
 import { TextField } from "../../components/inputs/TextField";
@@ -84,16 +84,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<"ExpenseForm">) {
     <Screen
       isModal
       title={t(route.params?.expenseId ? "expense.edit" : "expense.add")}
-      actions={
-        expense && (
-          <IconButton
-            icon="trash-can-outline"
-            color="danger"
-            label={t("expense.delete")}
-            onPress={deleteAndLeave}
-          />
-        )
-      }
+      actions={expense && <DeleteButton label={t("expense.delete")} onPress={deleteAndLeave} />}
       footer={<Button label={t("expense.save")} onPress={saveExpense} />}
     >
       <ScrollContent>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Chip, ChipRow } from "../../components/buttons/Chip";
-import { IconButton } from "../../components/buttons/IconButton";
+import { DeleteButton } from "../../components/buttons/DeleteButton";
 import { Field } from "../../components/inputs/Field";
 import { SegmentedControl } from "../../components/inputs/SegmentedControl";
 import { TextField } from "../../components/inputs/TextField";
@@ -34,12 +34,7 @@ export function GradeFormScreen({ route }: ScreenProps<"GradeForm">) {
       title={t(savedGrade ? "form.editTitle" : "add")}
       actions={
         savedGrade && (
-          <IconButton
-            icon="trash-can-outline"
-            color="danger"
-            label={t("form.delete")}
-            onPress={() => actions.deleteGrade(savedGrade)}
-          />
+          <DeleteButton label={t("form.delete")} onPress={() => actions.deleteGrade(savedGrade)} />
         )
       }
       footer={

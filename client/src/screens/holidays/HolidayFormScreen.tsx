@@ -13,7 +13,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
-import { IconButton } from "../../components/buttons/IconButton";
+import { DeleteButton } from "../../components/buttons/DeleteButton";
 import { Banner } from "../../components/feedback/Banner";
 import { DateField } from "../../components/inputs/DateTimeFields";
 import { TextField } from "../../components/inputs/TextField";
@@ -82,9 +82,7 @@ export function HolidayFormScreen({ route }: ScreenProps<"HolidayForm">) {
       title={t(editedPeriod ? "form.editTitle" : "form.addTitle")}
       actions={
         editedPeriod && (
-          <IconButton
-            icon="trash-can-outline"
-            color="danger"
+          <DeleteButton
             label={t("form.delete")}
             onPress={() => replaceHolidays([], t("form.deleted", { name: editedPeriod.name }))}
           />

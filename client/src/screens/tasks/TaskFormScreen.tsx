@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
-import { IconButton } from "../../components/buttons/IconButton";
+import { DeleteButton } from "../../components/buttons/DeleteButton";
 import { MissingRecordScreen } from "../../components/feedback/MissingRecordScreen";
 import { SegmentedControl } from "../../components/inputs/SegmentedControl";
 import { TextField } from "../../components/inputs/TextField";
@@ -53,9 +53,7 @@ function TaskForm({ initialDraft, savedTask }: { initialDraft: TaskDraft; savedT
       title={t(savedTask ? "form.editTitle" : "add")}
       actions={
         savedTask && (
-          <IconButton
-            icon="trash-can-outline"
-            color="danger"
+          <DeleteButton
             label={t("menu.delete")}
             onPress={() => {
               deleteTask(savedTask);

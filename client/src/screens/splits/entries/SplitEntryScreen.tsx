@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
-import { IconButton } from "../../../components/buttons/IconButton";
+import { DeleteButton } from "../../../components/buttons/DeleteButton";
 import { Banner } from "../../../components/feedback/Banner";
 import { HeroCard } from "../../../components/layout/Card";
 import { Screen } from "../../../components/layout/Screen";
@@ -51,7 +51,7 @@ function EntryDetails({ entry, pendingItem }: ListedEntry) {
   return (
     <Screen
       title={t(`entry.titles.${entry.kind}`)}
-      actions={canChange && !failure && <DeleteButton entry={entry} />}
+      actions={canChange && !failure && <DeleteEntryButton entry={entry} />}
       footer={editButton}
     >
       <ScrollContent>
@@ -137,7 +137,7 @@ function EditButton({ billId }: { billId: string }) {
   );
 }
 
-function DeleteButton({ entry }: { entry: SplitEntry }) {
+function DeleteEntryButton({ entry }: { entry: SplitEntry }) {
   const { t } = useTranslation("splits");
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
@@ -156,7 +156,7 @@ function DeleteButton({ entry }: { entry: SplitEntry }) {
     navigation.goBack();
   }
 
-  return <IconButton icon="trash-can-outline" color="danger" label={label} onPress={deleteEntry} />;
+  return <DeleteButton label={label} onPress={deleteEntry} />;
 }
 
 function FailureActions({ itemId }: { itemId: string }) {

@@ -7,7 +7,7 @@ import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
-import { IconButton } from "../../../components/buttons/IconButton";
+import { DeleteButton } from "../../../components/buttons/DeleteButton";
 import { Screen } from "../../../components/layout/Screen";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
@@ -61,9 +61,7 @@ export function SubjectFormScreen({ route, navigation }: ScreenProps<"SubjectFor
       title={t(editedSubject ? "subjectForm.editTitle" : "subjectForm.addTitle")}
       actions={
         editedSubject && (
-          <IconButton
-            icon="trash-can-outline"
-            color="danger"
+          <DeleteButton
             label={t("subjectForm.delete")}
             onPress={() => deleteSubject(editedSubject)}
           />
