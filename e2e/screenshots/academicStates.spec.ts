@@ -79,7 +79,7 @@ test("discarding counts and a deleted subject", async ({ openDevice }) => {
   await openSubject(page, "Algorithms");
   await pressButton(page, /^Earlier classes/);
   await fillField(page, "Classes held", "12");
-  await page.mouse.click(20, 100);
+  await page.getByRole("button", { name: "Dismiss" }).click({ position: { x: 20, y: 100 } });
   await getVisibleText(page, "Keep editing").waitFor();
   await captureScreen(page, "attendance-discard-counts");
   await pressButton(page, "Discard");

@@ -1,7 +1,7 @@
-import Holidays, { type Holiday as CalendarEntry } from "date-holidays-parser";
 import { isDateInRange, listRangeDates } from "../dates/dateRanges";
 import type { DateRange, LocalDate } from "../dates/localDate";
 import type { Holiday } from "../timetable/timetableRecords";
+import Holidays, { type Holiday as CalendarEntry } from "./holidayParser";
 
 // The parser is slow to evaluate: load this module with `import()`, on first use.
 

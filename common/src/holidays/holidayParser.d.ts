@@ -1,6 +1,3 @@
-// The declarations that date-holidays-parser 3.7 ships have a syntax error, so tsconfig.json
-// points the compiler here instead.
-
 export interface Holiday {
   name: string;
   start: Date;
