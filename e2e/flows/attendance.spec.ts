@@ -81,7 +81,7 @@ test("a tap outside an edited sheet asks first and can return to it", async ({ o
   await totalField.fill("12");
   await expect(totalField).toBeInViewport();
 
-  await page.mouse.click(20, 100);
+  await dismissSheet(page);
   await expect(page.getByRole("button", { name: "Keep editing" })).toBeInViewport();
   await pressButton(page, "Keep editing");
 

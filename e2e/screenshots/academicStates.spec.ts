@@ -4,7 +4,13 @@ import { getAccountPrefix } from "../../client/src/services/storage/storageKeys"
 import { buildSlot, buildSubject, buildTerm } from "../../dev/fixtures/buildRecords";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import { writeSyncedRecords } from "../../server/src/records/writeSyncedRecords";
-import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
+import {
+  dismissSheet,
+  fillField,
+  getVisibleText,
+  pressButton,
+  selectTab,
+} from "../support/actions";
 import { createStudentWithMarks, openSubject } from "../support/attendanceFixtures";
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
@@ -79,7 +85,7 @@ test("discarding counts and a deleted subject", async ({ openDevice }) => {
   await openSubject(page, "Algorithms");
   await pressButton(page, /^Earlier classes/);
   await fillField(page, "Classes held", "12");
-  await page.getByRole("button", { name: "Dismiss" }).click({ position: { x: 20, y: 100 } });
+  await dismissSheet(page);
   await getVisibleText(page, "Keep editing").waitFor();
   await captureScreen(page, "attendance-discard-counts");
   await pressButton(page, "Discard");

@@ -33,3 +33,8 @@ export async function pickDateOrTime(page: Page, label: string, value: string): 
   await pressButton(page, new RegExp(`^${label},`));
   await answerPicker(page, value);
 }
+
+/** Presses the backdrop above the open sheet. */
+export function dismissSheet(page: Page): Promise<void> {
+  return page.getByRole("button", { name: "Dismiss" }).click({ position: { x: 20, y: 20 } });
+}
