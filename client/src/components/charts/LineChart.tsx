@@ -70,6 +70,8 @@ function Plot({ points, width, height, threshold, ...props }: LineChartProps & {
   );
   const coordinates = points.map(({ value }, index) => `${getX(index)},${getY(value)}`).join(" ");
   const labelInterval = lastIndex > 0 ? Math.ceil(MIN_LABEL_SPACING / (getX(1) - getX(0))) : 1;
+  const hasLabelBelow = (point: ChartPoint, index: number) =>
+    isLocalMinimum(points, index) || (threshold !== undefined && point.value < threshold.value);
 
   return (
     <Svg width={width} height={height}>
@@ -83,7 +85,11 @@ function Plot({ points, width, height, threshold, ...props }: LineChartProps & {
       {threshold && (
         <G transform={`translate(0 ${getY(threshold.value)})`}>
           <Line x2={width} stroke={props.mutedColor} strokeDasharray={[4, 4]} />
-          <SvgText {...LABEL_FONT} y={17} fill={props.mutedColor}>
+          <SvgText
+            {...LABEL_FONT}
+            y={(points[0]?.value ?? 0) < threshold.value ? -7 : 17}
+            fill={props.mutedColor}
+          >
             {threshold.label}
           </SvgText>
         </G>
@@ -104,7 +110,7 @@ function Plot({ points, width, height, threshold, ...props }: LineChartProps & {
               <SvgText
                 {...LABEL_FONT}
                 textAnchor="middle"
-                y={getY(point.value) + (isLocalMinimum(points, index) ? 19 : -11)}
+                y={getY(point.value) + (hasLabelBelow(point, index) ? 19 : -11)}
                 fill={point.color ?? props.labelColor}
               >
                 {point.label}
