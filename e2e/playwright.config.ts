@@ -8,6 +8,7 @@ import { PREVIEW_URL } from "./support/previewServer";
 function findChromium(): string {
   const executablePath = [
     process.env.CHROMIUM_PATH,
+    "chromium-headless-shell",
     "chromium",
     "chromium-browser",
     "google-chrome",

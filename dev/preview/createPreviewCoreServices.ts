@@ -46,6 +46,7 @@ export function createPreviewCoreServices(): CoreServices {
     keyValueStorage: AsyncStorage,
     deviceState: createPreviewDeviceState(),
     generateId,
+    backHandler: { addEventListener: () => ({ remove: () => undefined }) },
     loadColleges: importColleges,
     loadHolidayRules: importHolidayRules,
     // react-native-web always reports a screen reader.

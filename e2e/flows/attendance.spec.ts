@@ -1,5 +1,5 @@
 import { getUserReference } from "../../server/src/users/userDocuments";
-import { getVisibleText, pressButton } from "../support/actions";
+import { dismissSheet, getVisibleText, pressButton } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { createStudentWithMarks, openSubject } from "../support/attendanceFixtures";
 import { expect, test } from "../support/fixtures";

@@ -10,6 +10,8 @@ interface Fixtures {
   openDevice: (userId?: string) => Promise<Page>;
 }
 
+/** react-native-web can report the layout of a FlashList row after the row has been unmounted. */
+const LATE_LAYOUT_MESSAGE = "index out of bounds, not enough layouts";
 const LAUNCH_TIMEOUT_MS = 90_000;
 
 /** A phone draws the scripts that our fonts lack in a sans-serif, and Chromium in a serif. */
@@ -27,7 +29,10 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext();
       contexts.push(context);
       const page = await context.newPage();
-      page.on("pageerror", (error) => uncaughtErrors.push(error.stack ?? error.message));
+      page.on("pageerror", (error) => {
+        if (error.message !== LATE_LAYOUT_MESSAGE)
+          uncaughtErrors.push(error.stack ?? error.message);
+      });
       await installAirplaneMode(page);
       await setFallbackFont(page);
       // Keeps a running Metro from reloading the page during a test.

@@ -1,6 +1,6 @@
 import type { College } from "@quadmate/common/colleges/college";
 import type { ComponentType } from "react";
-import type { TextInputProps } from "react-native";
+import type { BackHandlerStatic, TextInputProps } from "react-native";
 import type { StoreApi } from "zustand/vanilla";
 import type { Backend } from "../services/backend/createBackend";
 import type { ColorSchemeName, ThemePreference } from "../theme/theme";
@@ -34,6 +34,7 @@ export interface CoreServices {
   /** Reads the bundled data of date-holidays, which only its parser interprets. */
   loadHolidayRules: () => Promise<unknown>;
   applyColorScheme: (preference: ThemePreference, resolvedScheme: ColorSchemeName) => void;
+  backHandler: Pick<BackHandlerStatic, "addEventListener">;
   useIsScreenReaderEnabled: () => boolean;
   /** The platform's date or time picker. It is open while mounted. */
   DateTimeDialog: ComponentType<DateTimeDialogProps>;

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { colorScheme } from "nativewind";
+import { BackHandler } from "react-native";
 import type { CoreServices } from "../interfaces/CoreServices";
 import type { Backend } from "../services/backend/createBackend";
 import { createDeviceState } from "./createDeviceState";
@@ -18,6 +19,7 @@ export function createCoreServices(backend: Backend): CoreServices {
     loadColleges: loadCollegeAsset,
     loadHolidayRules: loadHolidayAsset,
     applyColorScheme: (preference) => colorScheme.set(preference),
+    backHandler: BackHandler,
     useIsScreenReaderEnabled,
     DateTimeDialog,
     SheetTextInput: BottomSheetTextInput,

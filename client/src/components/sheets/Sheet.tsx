@@ -7,9 +7,10 @@ import BottomSheet, {
 import { Portal } from "@gorhom/portal";
 import { createContext, useEffect, useEffectEvent, useId, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
+import { useServices } from "../../providers/ServicesProvider";
 import { Text } from "../text/Text";
 import { useSheetRegistration } from "./SheetHost";
 
@@ -30,6 +31,7 @@ interface SheetProps {
  */
 export function Sheet({ title, message, onClose, ...props }: PropsWithChildren<SheetProps>) {
   useSheetRegistration();
+  const { backHandler } = useServices();
   const sheetId = useId();
   const insets = useSafeAreaInsets();
   const handleBackPress = useEffectEvent(() => {
@@ -40,9 +42,9 @@ export function Sheet({ title, message, onClose, ...props }: PropsWithChildren<S
   useEffect(() => {
     Keyboard.dismiss();
     Toast.hide();
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
+    const subscription = backHandler.addEventListener("hardwareBackPress", () => handleBackPress());
     return () => subscription.remove();
-  }, []);
+  }, [backHandler]);
 
   return (
     <Portal>
