@@ -8,10 +8,9 @@ import { openDirectChat } from "../../server/src/chats/openDirectChat";
 import { reconcileLectureMemberships } from "../../server/src/chats/reconcileLectureMemberships";
 import { writeSyncedRecords } from "../../server/src/records/writeSyncedRecords";
 import { buildMessage } from "../fixtures/buildChats";
-import { TEST_COLLEGE } from "../fixtures/buildUser";
 import { createTestPhoto, writeTestMessages } from "../fixtures/chatFixtures";
 import { seedVoiceNote } from "./seedMedia";
-import type { SeedContext } from "./seedPeople";
+import { SEED_COLLEGE, type SeedContext } from "./seedPeople";
 
 type SeedMessage = [ageInMinutes: number, sender: User, content: string | Partial<Message>];
 
@@ -111,7 +110,7 @@ async function seedGroupChat(context: SeedContext): Promise<void> {
 }
 
 function getLectureId(code: string, section: string): string {
-  return getLectureConversationId(getLectureKey(TEST_COLLEGE.collegeId, { code, section }) ?? "");
+  return getLectureConversationId(getLectureKey(SEED_COLLEGE.collegeId, { code, section }) ?? "");
 }
 
 async function seedLectureChats(context: SeedContext): Promise<void> {

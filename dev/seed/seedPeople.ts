@@ -2,6 +2,12 @@ import { DAY_MS } from "@quadmate/common/dates/durations";
 import type { User } from "@quadmate/common/users/user";
 import { createTestAccount } from "../fixtures/createTestAccount";
 
+/** Differs from `TEST_COLLEGE`, so that accounts that tests create stay out of the seeded campus. */
+export const SEED_COLLEGE = {
+  collegeId: "3d1697da-8730-5f2b-8a7a-5880e14d76ef",
+  collegeName: "Indian Institute of Technology Delhi",
+};
+
 const OTHER_COLLEGE = {
   collegeId: "611f9dd4-1ea8-5051-930c-04d4f86ebd23",
   collegeName: "Technische Universität München",
@@ -22,7 +28,8 @@ export async function seedPeople(now: number) {
     overrides: Partial<User> = {},
   ): Promise<User> {
     const createdAt = now - 150 * DAY_MS;
-    return (await createTestAccount({ id, displayName, course, createdAt, ...overrides })).user;
+    const fields = { id, displayName, course, createdAt, ...SEED_COLLEGE, ...overrides };
+    return (await createTestAccount(fields)).user;
   }
 
   return {

@@ -2,7 +2,7 @@ import { getPostAudience } from "@quadmate/common/campus/getPostAudience";
 import type { Post } from "@quadmate/common/campus/post";
 import { HOUR_MS, MINUTE_MS } from "@quadmate/common/dates/durations";
 import { roundToNearestMinutes } from "date-fns";
-import { firestore } from "../../server/src/database/firebaseAdmin";
+import { freeStatuses } from "../../server/src/campus/freeStatusDocuments";
 import { createTestPost } from "../fixtures/createTestPost";
 import { seedScene } from "./seedMedia";
 import type { SeedContext, SeedPeople } from "./seedPeople";
@@ -109,7 +109,7 @@ async function seedPost({ author, ageMinutes, scene, ...fields }: SeedPost, cont
 async function seedFreeStatuses({ now, people }: SeedContext) {
   for (const [index, user] of [people.theo, people.sana, people.jon, people.mira].entries()) {
     const until = roundToNearestMinutes(now + (index + 1) * HOUR_MS, { nearestTo: 30 }).getTime();
-    await firestore.doc(`freeStatuses/${user.id}`).set({ collegeId: user.collegeId, until });
+    await freeStatuses.doc(user.id).set({ collegeId: user.collegeId, until });
   }
 }
 
