@@ -8,6 +8,7 @@ export interface DeviceLocale extends DateFormatter {
   languageTag: string;
   regionCode: string | null;
   currencyCode: string | null;
+  decimalSeparator: string | null;
   timeZone: string;
   /** 0 is Sunday. */
   firstWeekday: number;
@@ -18,7 +19,7 @@ const [LocaleContextProvider, useLocale] = createRequiredContext<DeviceLocale>("
 export { useLocale };
 
 export function LocaleProvider({ children }: PropsWithChildren) {
-  const [{ languageTag, regionCode, currencyCode }] = useLocales();
+  const [{ languageTag, regionCode, currencyCode, decimalSeparator }] = useLocales();
   const [{ timeZone, firstWeekday, uses24hourClock }] = useCalendars();
 
   const locale = useMemo<DeviceLocale>(() => {
@@ -28,12 +29,21 @@ export function LocaleProvider({ children }: PropsWithChildren) {
       languageTag,
       regionCode,
       currencyCode,
+      decimalSeparator,
       timeZone: timeZone ?? "UTC",
       // expo-localization numbers weekdays from 1 (Sunday).
       firstWeekday: firstWeekday ? firstWeekday - 1 : 1,
       uses24HourClock,
     };
-  }, [currencyCode, firstWeekday, languageTag, regionCode, timeZone, uses24hourClock]);
+  }, [
+    currencyCode,
+    decimalSeparator,
+    firstWeekday,
+    languageTag,
+    regionCode,
+    timeZone,
+    uses24hourClock,
+  ]);
 
   return <LocaleContextProvider value={locale}>{children}</LocaleContextProvider>;
 }
