@@ -22,6 +22,8 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
+  default: require("./BottomSheetMock").BottomSheetMock,
+  BottomSheetFooter: ({ children }) => children,
 }));
 
 // FlashList renders no rows until it has measured itself.

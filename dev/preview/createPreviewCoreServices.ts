@@ -1,7 +1,6 @@
 import { importColleges } from "@quadmate/common/colleges/importColleges";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { browserLocalPersistence, signInWithEmailAndPassword } from "firebase/auth";
-import { TextInput } from "react-native";
 import { createStore } from "zustand/vanilla";
 import type { CoreServices, DeviceState } from "../../client/src/interfaces/CoreServices";
 import { generateId } from "../../client/src/platform/generateId";
@@ -11,6 +10,7 @@ import { DEV_BASE_PORT, getPorts } from "../backend/ports";
 import { importHolidayRules } from "../fixtures/importHolidayRules";
 import { getTestEmail, TEST_PASSWORD } from "../fixtures/testLogins";
 import { PreviewDateTimeDialog } from "./PreviewDateTimeDialog";
+import { PreviewSheetTextInput } from "./PreviewSheetTextInput";
 
 /** `?basePort=` selects the backend, and `?login=` signs a test user in once. */
 function createPreviewBackend(): Backend {
@@ -54,6 +54,6 @@ export function createPreviewCoreServices(): CoreServices {
     applyColorScheme: (_preference, resolvedScheme) =>
       document.documentElement.classList.toggle("dark", resolvedScheme === "dark"),
     DateTimeDialog: PreviewDateTimeDialog,
-    SheetTextInput: TextInput,
+    SheetTextInput: PreviewSheetTextInput,
   };
 }

@@ -6,6 +6,7 @@ import Toast from "react-native-toast-message";
 import { pressControl } from "../../test/pressControl";
 import { renderApp } from "../../test/renderApp";
 import { configureAudioSession } from "../platform/media/configureAudioSession";
+import { Stack } from "../routes/stack";
 import { Button } from "./buttons/Button";
 import { FieldError } from "./inputs/Field";
 import { Screen } from "./layout/Screen";
@@ -13,6 +14,52 @@ import { ScrollContent } from "./layout/ScrollContent";
 import { LoopingClip } from "./media/LoopingClip";
 import { Sheet } from "./sheets/Sheet";
 import { Text } from "./text/Text";
+
+function setHeight(element, height: number) {
+  fireEvent(element, "layout", { nativeEvent: { layout: { height } } });
+}
+
+function getToastFrame() {
+  return screen.UNSAFE_getByType(Toast).parent;
+}
+
+describe("when another screen opens", () => {
+  let navigation;
+
+  function renderFirstScreen(element) {
+    return renderApp({
+      element: (
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs">
+            {(props) => {
+              navigation = props.navigation;
+              return element;
+            }}
+          </Stack.Screen>
+          <Stack.Screen name="Settings" component={Screen} />
+        </Stack.Navigator>
+      ),
+    });
+  }
+
+  it("leaves no room under toasts for the previous screen's footer", async () => {
+    await renderFirstScreen(<Screen footer={<Text>Save</Text>} />);
+    setHeight(screen.getByText("Save"), 76);
+
+    act(() => navigation.navigate("Settings"));
+
+    expect(getToastFrame()).toHaveStyle({ bottom: 0 });
+  });
+
+  it("hides the previous screen's sheet", async () => {
+    await renderFirstScreen(<Sheet title="Rename" onClose={jest.fn()} />);
+    const sheet = screen.getByLabelText("Rename");
+
+    act(() => navigation.navigate("Settings"));
+
+    expect(sheet).not.toBeOnTheScreen();
+  });
+});
 
 describe("with the keyboard open", () => {
   const KEYBOARD_HEIGHT = 300;
@@ -32,7 +79,7 @@ describe("with the keyboard open", () => {
       ),
     });
 
-    fireEvent(screen.getByText("Save"), "layout", { nativeEvent: { layout: { height: 140 } } });
+    setHeight(screen.getByText("Save"), 140);
 
     expect(screen.UNSAFE_getByType(ScrollView).props.bottomOffset).toBeGreaterThan(140);
   });
@@ -40,7 +87,15 @@ describe("with the keyboard open", () => {
   it("shows toasts above the keyboard", async () => {
     await renderApp({ element: <Screen /> });
 
-    expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(KEYBOARD_HEIGHT);
+    expect(getToastFrame()).toHaveStyle({ bottom: KEYBOARD_HEIGHT });
+  });
+
+  it("shows toasts above the screen's footer", async () => {
+    await renderApp({ element: <Screen footer={<Text>Save</Text>} /> });
+
+    setHeight(screen.getByText("Save"), 76);
+
+    expect(getToastFrame()).toHaveStyle({ bottom: KEYBOARD_HEIGHT + 76 });
   });
 });
 

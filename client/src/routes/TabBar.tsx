@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Icon, type IconName } from "../components/icons/Icon";
+import { BottomBar } from "../components/layout/BottomBar";
 import { Text } from "../components/text/Text";
 import { useUnreadConversationCount } from "../screens/chats/useUnreadConversationCount";
 import type { TabParams } from "./routeParams";
@@ -25,37 +26,35 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View
-      role="tablist"
-      className="flex-row border-t border-border bg-surface"
-      style={{ paddingBottom: insets.bottom }}
-    >
-      {TABS.map(({ name, icon, selectedIcon }) => {
-        const isSelected = state.routes[state.index]?.name === name;
-        const badgeCount = name === "Chats" ? unreadCount : 0;
-        const color = isSelected ? "accent" : "text-muted";
-        const label = t(`tabs.${name}`);
-        return (
-          <Pressable
-            key={name}
-            role="tab"
-            aria-selected={isSelected}
-            aria-label={badgeCount > 0 ? t("tabs.unread", { label, count: badgeCount }) : label}
-            className="flex-1 items-center gap-0.5 py-2 active:opacity-70"
-            onPress={() => selectTab(name)}
-          >
-            <View
-              className={`h-8 w-14 items-center justify-center rounded-full ${isSelected ? "bg-accent-soft" : "bg-surface"}`}
+    <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+      <BottomBar role="tablist" className="flex-row">
+        {TABS.map(({ name, icon, selectedIcon }) => {
+          const isSelected = state.routes[state.index]?.name === name;
+          const badgeCount = name === "Chats" ? unreadCount : 0;
+          const color = isSelected ? "accent" : "text-muted";
+          const label = t(`tabs.${name}`);
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              aria-label={badgeCount > 0 ? t("tabs.unread", { label, count: badgeCount }) : label}
+              className="flex-1 items-center gap-0.5 py-2 active:opacity-70"
+              onPress={() => selectTab(name)}
             >
-              <Icon name={isSelected ? selectedIcon : icon} color={color} />
-              {badgeCount > 0 && <TabBadge count={badgeCount} />}
-            </View>
-            <Text variant="caption" bold color={color} numberOfLines={1} adjustsFontSizeToFit>
-              {label}
-            </Text>
-          </Pressable>
-        );
-      })}
+              <View
+                className={`h-8 w-14 items-center justify-center rounded-full ${isSelected ? "bg-accent-soft" : "bg-surface"}`}
+              >
+                <Icon name={isSelected ? selectedIcon : icon} color={color} />
+                {badgeCount > 0 && <TabBadge count={badgeCount} />}
+              </View>
+              <Text variant="caption" bold color={color} numberOfLines={1} adjustsFontSizeToFit>
+                {label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </BottomBar>{" "}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { Pressable, View } from "react-native";
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { FLOATING_SHADOW } from "../../theme/theme";
 import { Icon } from "../icons/Icon";
+import { BottomBar } from "../layout/BottomBar";
 import { Button, type ButtonProps } from "./Button";
 
 /** The bottom padding that keeps a list's last row clear of the button. */
@@ -15,22 +16,21 @@ export function FloatingButton({
   const isNarrow = useIsNarrowLayout();
 
   return (
-    <View
-      className="absolute bottom-4 right-4 rounded-control bg-background"
-      style={FLOATING_SHADOW}
-    >
-      {isNarrow ? (
-        <Pressable
-          role="button"
-          aria-label={props.label}
-          onPress={() => props.onPress()}
-          className="size-14 items-center justify-center rounded-control bg-accent active:opacity-70"
-        >
-          <Icon name={icon} size={26} color="on-accent" />
-        </Pressable>
-      ) : (
-        <Button icon={icon} {...props} />
-      )}
-    </View>
+    <BottomBar className="absolute bottom-0 right-4 pb-4">
+      <View className="rounded-control bg-background" style={FLOATING_SHADOW}>
+        {isNarrow ? (
+          <Pressable
+            role="button"
+            aria-label={props.label}
+            onPress={() => props.onPress()}
+            className="size-14 items-center justify-center rounded-control bg-accent active:opacity-70"
+          >
+            <Icon name={icon} size={26} color="on-accent" />
+          </Pressable>
+        ) : (
+          <Button icon={icon} {...props} />
+        )}
+      </View>
+    </BottomBar>
   );
 }

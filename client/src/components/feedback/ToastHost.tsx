@@ -1,16 +1,12 @@
-import { Pressable, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { FLOATING_SHADOW } from "../../theme/theme";
 import { Icon } from "../icons/Icon";
+import { useBottomBarsHeight } from "../layout/BottomBar";
 import { Text } from "../text/Text";
 import type { ToastContent } from "./showToast";
-
-/** Clears the tab bar and a floating button. */
-const BOTTOM_OFFSET = 148;
-/** Clears the footer or the composer above the keyboard. */
-const KEYBOARD_OFFSET = 84;
 
 function ToastCard({ props: content, hide, isVisible }: ToastConfigParams<ToastContent>) {
   if (!isVisible) return null;
@@ -64,15 +60,14 @@ const TOAST_CONFIG = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const bottom = Math.max(keyboardHeight, insets.bottom) + useBottomBarsHeight();
+
+  // The library reads its offsets once for each toast. This frame follows the keyboard and screen.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      topOffset={insets.top + 8}
-      // The library avoids the keyboard only on iOS, and an edge-to-edge window does not resize.
-      avoidKeyboard={false}
-      bottomOffset={
-        keyboardHeight > 0 ? keyboardHeight + KEYBOARD_OFFSET : insets.bottom + BOTTOM_OFFSET
-      }
-    />
+    <View className="absolute inset-x-0" style={[styles.frame, { top: insets.top, bottom }]}>
+      <Toast config={TOAST_CONFIG} topOffset={8} bottomOffset={12} avoidKeyboard={false} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { pointerEvents: "box-none" } });

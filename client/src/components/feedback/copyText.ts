@@ -1,6 +1,6 @@
 import { setStringAsync } from "expo-clipboard";
-import { showErrorToast, showToast } from "./showToast";
 import { i18n } from "../../translations/i18n";
+import { showErrorToast, showToast } from "./showToast";
 
 export function copyText(text: string): void {
   setStringAsync(text).then(

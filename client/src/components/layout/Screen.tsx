@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../buttons/IconButton";
 import { Text } from "../text/Text";
+import { BottomBar } from "./BottomBar";
 import { FooterHeightContext } from "./FooterHeightContext";
 
 export interface ScreenProps {
@@ -52,12 +53,12 @@ export function Screen({ title, footer, children, ...props }: PropsWithChildren<
           <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
         </View>
         {footer ? (
-          <View
+          <BottomBar
             className="gap-2 px-4 py-3"
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
             {footer}
-          </View>
+          </BottomBar>
         ) : null}
       </KeyboardAvoidingView>
     </View>

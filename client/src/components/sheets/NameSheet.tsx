@@ -1,9 +1,9 @@
 import { z } from "zod";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { getErrorMessage } from "../../translations/getErrorMessage";
 import { Button } from "../buttons/Button";
 import { TextField } from "../inputs/TextField";
 import { FormSheet } from "./FormSheet";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { getErrorMessage } from "../../translations/getErrorMessage";
 
 interface NameSheetProps {
   title: string;
@@ -37,6 +37,13 @@ export function NameSheet({ initialName = "", ...props }: NameSheetProps) {
       title={props.title}
       message={props.message}
       onClose={props.onClose}
+      footer={
+        <Button
+          label={props.submitLabel}
+          isLoading={form.formState.isSubmitting}
+          onPress={submitName}
+        />
+      }
     >
       <TextField
         control={form.control}
@@ -47,11 +54,6 @@ export function NameSheet({ initialName = "", ...props }: NameSheetProps) {
         autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={() => submitName()}
-      />
-      <Button
-        label={props.submitLabel}
-        isLoading={form.formState.isSubmitting}
-        onPress={submitName}
       />
     </FormSheet>
   );

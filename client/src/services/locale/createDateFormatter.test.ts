@@ -13,3 +13,11 @@ it.each([
     expect(text.replace(/\s/g, " ")).toBe(expected);
   },
 );
+
+it("keeps a time on one line", () => {
+  expect(createDateFormatter("en-IN", false).formatTime("18:46")).toMatch(/^6:46[\u00a0\u202f]pm$/);
+});
+
+it("keeps a short date on one line", () => {
+  expect(createDateFormatter("en-GB", true).formatDate("2027-02-06", "short")).toBe("6\u00a0Feb");
+});

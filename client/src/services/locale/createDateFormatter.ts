@@ -23,6 +23,13 @@ export type DateStyle = keyof typeof DATE_STYLES;
 /** A date on which no zone changes its offset, so that every wall-clock time exists. */
 export const REFERENCE_DATE = "2027-01-12";
 
+/** Styles that are short enough to stay on one line. */
+const NON_BREAKING_STYLES: DateStyle[] = ["medium", "short"];
+
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", "\u00a0");
+}
+
 export function createDateFormatter(languageTag: string, uses24HourClock: boolean | undefined) {
   // Constructing a DateTimeFormat is slow on Hermes, so each is created once, on first use.
   const formats = new Map<string, Intl.DateTimeFormat>();
@@ -39,7 +46,8 @@ export function createDateFormatter(languageTag: string, uses24HourClock: boolea
   /** `date` is a local date or an instant in milliseconds. */
   function formatDate(date: LocalDate | number, style: DateStyle = "medium"): string {
     const instant = typeof date === "string" ? toInstant(date, "12:00") : date;
-    return getFormat(style, DATE_STYLES[style]).format(instant);
+    const text = getFormat(style, DATE_STYLES[style]).format(instant);
+    return NON_BREAKING_STYLES.includes(style) ? preventLineBreaks(text) : text;
   }
 
   /** `time` is a wall-clock time or an instant in milliseconds. */
@@ -47,7 +55,7 @@ export function createDateFormatter(languageTag: string, uses24HourClock: boolea
     const instant = typeof time === "string" ? toInstant(REFERENCE_DATE, time) : time;
     const options: Intl.DateTimeFormatOptions = { hour: "numeric", minute: "2-digit" };
     if (uses24HourClock !== undefined) options.hourCycle = uses24HourClock ? "h23" : "h12";
-    return getFormat("time", options).format(instant);
+    return preventLineBreaks(getFormat("time", options).format(instant));
   }
 
   /** A day period that both times end with is written once: "9:00 – 10:00 am". */
