@@ -1,6 +1,10 @@
-import { useContext } from "react";
+import { useContext, type Ref } from "react";
 import type { ScrollViewProps } from "react-native";
-import { KeyboardAwareScrollView, useKeyboardState } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  useKeyboardState,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { FLOATING_BUTTON_INSET } from "../buttons/FloatingButton";
 import { FooterHeightContext } from "./FooterHeightContext";
 
@@ -8,6 +12,7 @@ import { FooterHeightContext } from "./FooterHeightContext";
 const CARET_CLEARANCE = 56;
 
 interface ScrollContentProps extends Omit<ScrollViewProps, "className"> {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   hasFloatingButton?: boolean;
 }
 
