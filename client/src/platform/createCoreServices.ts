@@ -8,9 +8,11 @@ import { createDeviceState } from "./createDeviceState";
 import { loadCollegeAsset, loadHolidayAsset } from "./dataAssets";
 import { DateTimeDialog } from "./DateTimeDialog";
 import { generateId } from "./generateId";
+import { reloadOnTimeZoneChange } from "./reloadOnTimeZoneChange";
 import { useIsScreenReaderEnabled } from "./useIsScreenReaderEnabled";
 
 export function createCoreServices(backend: Backend): CoreServices {
+  reloadOnTimeZoneChange();
   return {
     backend,
     keyValueStorage: AsyncStorage,

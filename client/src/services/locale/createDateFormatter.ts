@@ -35,11 +35,10 @@ export function createDateFormatter(languageTag: string, uses24HourClock: boolea
   const formats = new Map<string, Intl.DateTimeFormat>();
 
   function getFormat(name: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-    // A format keeps the zone that it was created in, and the phone's zone can change.
-    const key = `${name} ${new Date().getTimezoneOffset()}`;
     const format =
-      formats.get(key) ?? new Intl.DateTimeFormat(languageTag, { ...options, calendar: "gregory" });
-    formats.set(key, format);
+      formats.get(name) ??
+      new Intl.DateTimeFormat(languageTag, { ...options, calendar: "gregory" });
+    formats.set(name, format);
     return format;
   }
 
