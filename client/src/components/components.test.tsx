@@ -3,12 +3,15 @@ import { useState } from "react";
 import { AccessibilityInfo, BackHandler, Platform, ScrollView } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import Toast from "react-native-toast-message";
+import { z } from "zod";
 import { pressControl } from "../../test/pressControl";
 import { renderApp } from "../../test/renderApp";
+import { useSchemaForm } from "../hooks/useSchemaForm";
 import { configureAudioSession } from "../platform/media/configureAudioSession";
 import { Stack } from "../routes/stack";
 import { Button } from "./buttons/Button";
 import { FieldError } from "./inputs/Field";
+import { TextField } from "./inputs/TextField";
 import { Screen } from "./layout/Screen";
 import { ScrollContent } from "./layout/ScrollContent";
 import { LoopingClip } from "./media/LoopingClip";
@@ -149,6 +152,29 @@ describe("a sheet", () => {
   });
 });
 
+it("clears a field's error when an edit to another field resolves it", async () => {
+  const schema = z
+    .object({ start: z.string(), end: z.string() })
+    .refine(({ start, end }) => start < end, { path: ["end"], error: "Ends too early" });
+  function RangeForm() {
+    const form = useSchemaForm(schema, { start: "3", end: "2" });
+    return (
+      <>
+        <TextField control={form.control} name="start" label="Start" />
+        <TextField control={form.control} name="end" label="End" />
+        <Button label="Save" onPress={form.handleSubmit(jest.fn())} />
+      </>
+    );
+  }
+  await renderApp({ element: <RangeForm /> });
+  await pressControl("button", "Save");
+  const error = screen.getByText("Ends too early");
+
+  await act(async () => fireEvent.changeText(screen.getByLabelText("Start"), "1"));
+
+  expect(error).not.toBeOnTheScreen();
+});
+
 it("sets no line height on text that shrinks to fit", async () => {
   await renderApp({ element: <Text adjustsFontSizeToFit>Academics</Text> });
 
@@ -156,6 +182,8 @@ it("sets no line height on text that shrinks to fit", async () => {
 });
 
 it("announces a field error on iOS, which has no live regions", async () => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
   await renderApp({ element: <FieldError message="Enter a name" /> });
 
   const expectedCalls = Platform.OS === "ios" ? [["Enter a name"]] : [];
