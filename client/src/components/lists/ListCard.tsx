@@ -6,7 +6,7 @@ export function Divider() {
   return <View className="mx-4 h-px bg-border" />;
 }
 
-/** A card of rows with dividers between them. For long lists use FlashList with `ListCell`. */
+/** A card of rows with dividers between them. For long lists use `VirtualList` with `ListCell`. */
 export function ListCard({ title, children }: PropsWithChildren<{ title?: string }>) {
   return (
     <View className="gap-1.5">

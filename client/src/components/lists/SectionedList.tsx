@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { FLOATING_BUTTON_INSET } from "../buttons/FloatingButton";
 import { ListCell } from "./ListCard";
+import { VirtualList } from "./VirtualList";
 
 export interface ListSection<Item> {
   key: string;
@@ -41,7 +41,7 @@ function listRows<Item extends { id: string }>({
 /** A virtualised list of titled cards, with room below it for a floating button. */
 export function SectionedList<Item extends { id: string }>(props: SectionedListProps<Item>) {
   return (
-    <FlashList
+    <VirtualList
       data={props.sections.flatMap(listRows)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
