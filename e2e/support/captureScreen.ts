@@ -39,6 +39,9 @@ const PHONE_ACCESSIBILITY_RULES = [
   "aria-toggle-field-name",
 ];
 
+/** A phone aligns right-to-left text with the layout, and a browser with the script. */
+const TEXT_ALIGNMENT_CSS = `div[dir="auto"]:dir(rtl):not(.text-center) { text-align: left; }`;
+
 async function applyVariant(page: Page, { size, colorScheme }: Variant): Promise<void> {
   await page.setViewportSize(size);
   await page.emulateMedia({ colorScheme });
@@ -58,6 +61,7 @@ async function expectNoViolations(axeBuilder: AxeBuilder, screenshotPath: string
 
 /** Saves `screenshots/<name>.<variant>.png` for each variant, and checks labels and contrast. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.addStyleTag({ content: TEXT_ALIGNMENT_CSS });
   for (const variant of PHONE_VARIANTS) {
     const screenshotPath = getScreenshotPath(name, variant);
     await applyVariant(page, variant);
