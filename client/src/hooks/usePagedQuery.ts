@@ -25,5 +25,5 @@ export function usePagedQuery<Item>(
   }
 
   const hasMore = data?.length === count && count < maxCount;
-  return { items: data ?? previousItems, error, retry, hasMore, loadMore };
+  return { items: data ?? previousItems, isLoading: !data, error, retry, hasMore, loadMore };
 }
