@@ -14,21 +14,18 @@ export interface DisplayedProfile {
   displayName: string;
   photoUrl: string | null;
   course: string | null;
+  collegeId: string | null;
   collegeName: string | null;
 }
 
-function toDisplayedProfile({
-  displayName,
-  photoUrl,
-  course,
-  collegeName,
-}: Profile): DisplayedProfile {
-  return { status: "available", displayName, photoUrl, course, collegeName };
+function toDisplayedProfile(profile: Profile): DisplayedProfile {
+  const { displayName, photoUrl, course, collegeId, collegeName } = profile;
+  return { status: "available", displayName, photoUrl, course, collegeId, collegeName };
 }
 
 function createPlaceholder(status: "loading" | "hidden" | "deleted"): DisplayedProfile {
   const displayName = i18n.t(`people:placeholderNames.${status}`);
-  return { status, displayName, photoUrl: null, course: null, collegeName: null };
+  return { status, displayName, photoUrl: null, course: null, collegeId: null, collegeName: null };
 }
 
 /** Loads the profiles of `userIds` and returns their getter. A null id is a deleted user. */

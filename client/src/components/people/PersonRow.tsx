@@ -10,7 +10,7 @@ interface PersonRowProps extends Omit<ListRowProps, "title" | "icon" | "leading"
 
 /** `subtitle` defaults to the person's course, and their college if it is not the user's. */
 export function PersonRow({ person, subtitle, ...rowProps }: PersonRowProps) {
-  const isAtOtherCollege = person.collegeName !== useCurrentUser().collegeName;
+  const isAtOtherCollege = person.collegeId !== useCurrentUser().collegeId;
 
   return (
     <ListRow

@@ -14,24 +14,20 @@ import { ProfileSkeleton } from "../../components/people/ProfileSkeleton";
 import { Text } from "../../components/text/Text";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useOpenDirectChat } from "../../hooks/useOpenDirectChat";
+import { useProfileRefresh } from "../../hooks/useProfileRefresh";
 import { useProfile, type DisplayedProfile } from "../../hooks/useProfiles";
-import { useRequest } from "../../hooks/useRequest";
 import { useSafetyActions } from "../../hooks/useSafetyActions";
 import { useCurrentUser, useSession } from "../../providers/SessionProvider";
 import type { ScreenProps } from "../../routes/routeParams";
-import { getProfileCache } from "../../services/people/ProfileCache";
 import { HiddenProfile } from "./HiddenProfile";
 
 export function ProfileScreen({ navigation, route }: ScreenProps<"Profile">) {
   const { userId } = route.params;
   const { t } = useTranslation("people");
-  const session = useSession();
   const profile = useProfile(userId);
   const [openChat, isOpeningChat] = useAsyncAction(useOpenDirectChat());
-  const isOwn = userId === session.userId;
-  const { error, retry } = useRequest(isOwn || profile.status === "hidden" ? null : userId, () =>
-    getProfileCache(session).refreshProfile(userId),
-  );
+  const isOwn = userId === useSession().userId;
+  const { error, retry } = useProfileRefresh(userId);
 
   const mainButton = isOwn ? (
     <Button
@@ -89,7 +85,7 @@ function AvailableProfile({ userId, profile }: { userId: string; profile: Displa
   return (
     <>
       <ProfileHero person={profile}>
-        {profile.collegeName === currentUser.collegeName && (
+        {profile.collegeId === currentUser.collegeId && (
           <HeroBadge icon="school-outline" label={t("profile.sameCollege")} />
         )}
       </ProfileHero>
