@@ -17,7 +17,7 @@ export function useStackOptions(): StackNavigationOptions {
   return {
     headerShown: false,
     cardStyle: { flex: 1 },
-    animation: isMotionReduced ? "fade" : "default",
+    animation: isMotionReduced ? "fade" : "slide_from_right",
   };
 }
 
