@@ -368,16 +368,18 @@ service cloud.firestore {
       }
 
       function isParticipant() {
-        return isMember()
-          && request.auth.uid in getConversation().memberIds
+        return request.auth.uid in getConversation().memberIds
           && !isBlockedDirectChat(getConversation());
       }
 
-      // Saves the lookup of the conversation, unless the caller has a block to check it against.
+      // Implies isParticipant and hasRecipient without looking up the conversation: see membershipCache.ts.
+      function isCachedParticipant() {
+        let chats = getCaller().get('cachedChats', {});
+        return conversationId in chats && !(chats[conversationId].peerId in getCaller().hiddenUserIds);
+      }
+
       function isReader() {
-        return isMember()
-          && ((conversationId in getCaller().get('cachedChatIds', []) && getCaller().hiddenUserIds == [])
-            || isParticipant());
+        return isMember() && (isCachedParticipant() || isParticipant());
       }
 
       allow read: if isMember() && request.auth.uid in resource.data.memberIds;
@@ -453,8 +455,8 @@ service cloud.firestore {
 
         allow read: if isReader();
         // No update: a resend must not undo a reaction, an opening or a removal.
-        allow create: if isActive() && !isThrottled() && isParticipant()
-          && hasRecipient(getConversation())
+        allow create: if isActive() && !isThrottled()
+          && (isCachedParticipant() || (isParticipant() && hasRecipient(getConversation())))
           && isNewMessage(request.resource.data);
       }
 
@@ -494,6 +496,7 @@ service cloud.firestore {
       function isNewPost(data) {
         return hasExactKeys(data, ['authorId', 'collegeId', 'scope', 'kind', 'text', 'mediaUrl',
             'mediaW', 'mediaH', 'createdAt'])
+          && isId(postId)
           && isCaller(data.authorId)
           && data.collegeId == getCaller().collegeId
           && data.scope in ['campus', 'global']
@@ -504,7 +507,7 @@ service cloud.firestore {
       }
 
       function isVisiblePost(data) {
-        return (data.scope == 'global' || data.collegeId == getCaller().collegeId)
+        return (data.scope == 'global' || (data.scope == 'campus' && data.collegeId == getCaller().collegeId))
           && (data.kind == 'vibe' || data.createdAt > getGraceTime() - duration.value(24, 'h'));
       }
 

@@ -1,7 +1,8 @@
+import { randomUUID } from "node:crypto";
 import { collection, doc, getDocsFromServer, updateDoc } from "firebase/firestore";
 import { createTestConversation } from "../../../dev/fixtures/chatFixtures";
 import { createTestAccount } from "../../../dev/fixtures/createTestAccount";
-import { createDirectChatClients, createGroupClients } from "../../test/chatClients";
+import { createDirectChatClients, createGroupClients, sendTestText } from "../../test/chatClients";
 import { createSignedInClient, type TestClient } from "../../test/testClients";
 import { getUserReference } from "../users/userDocuments";
 import { conversations } from "./chatDocuments";
@@ -9,13 +10,14 @@ import { cacheMemberships, MAX_CACHED_CHAT_COUNT } from "./membershipCache";
 import { removeMember } from "./removeMember";
 
 const DENIAL = { code: "permission-denied" };
+const REFUSAL = { reason: "forbidden" };
 
 function readMessages({ firestore }: TestClient, conversationId: string) {
   return getDocsFromServer(collection(firestore, "conversations", conversationId, "messages"));
 }
 
 async function readCachedChatIds(userId: string) {
-  return (await getUserReference(userId).get()).get("cachedChatIds");
+  return Object.keys((await getUserReference(userId).get()).get("cachedChats") ?? {});
 }
 
 it("caches a new DM for the recipient", async () => {
@@ -35,29 +37,58 @@ it("caches a group for an added member", async () => {
   expect(await readCachedChatIds(id)).toEqual([conversationId]);
 });
 
-it("drops the oldest id beyond MAX_CACHED_CHAT_COUNT", async () => {
+it("drops the oldest entry beyond MAX_CACHED_CHAT_COUNT", async () => {
   const user = await createTestAccount();
-  const cachedChatIds = Array.from(
-    { length: MAX_CACHED_CHAT_COUNT },
-    (_, index) => `chat-${index}`,
-  );
-  await getUserReference(user.id).update({ cachedChatIds });
-  const { id } = await createTestConversation({ memberIds: [user.id] });
+  const chatIds = Array.from({ length: MAX_CACHED_CHAT_COUNT }, () => randomUUID());
+  const entries = chatIds.map((chatId, index) => [chatId, { peerId: null, cachedAt: index }]);
+  await getUserReference(user.id).update({ cachedChats: Object.fromEntries(entries) });
+  const { id } = await createTestConversation({ type: "group", memberIds: [user.id] });
 
   await cacheMemberships(id);
 
-  expect(await readCachedChatIds(user.id)).toEqual([...cachedChatIds.slice(1), id]);
+  expect(new Set(await readCachedChatIds(user.id))).toEqual(new Set([...chatIds.slice(1), id]));
 });
 
-describe("the rules", () => {
-  it("let a cached member read without looking up the conversation", async () => {
-    const { sender, conversationId } = await createDirectChatClients();
-    await cacheMemberships(conversationId);
-    await conversations.doc(conversationId).delete();
+it("does not cache a DM whose peer is deleted", async () => {
+  const user = await createTestAccount();
+  const { id } = await createTestConversation({ type: "dm", memberIds: [user.id] });
+
+  await cacheMemberships(id);
+
+  expect(await readCachedChatIds(user.id)).toEqual([]);
+});
+
+describe("without looking up the conversation, the rules", () => {
+  /** A lookup of the deleted conversation would deny the request. */
+  async function createCacheOnlyChat() {
+    const chat = await createDirectChatClients();
+    await cacheMemberships(chat.conversationId);
+    await conversations.doc(chat.conversationId).delete();
+    return chat;
+  }
+
+  it("let a cached member read", async () => {
+    const { sender, conversationId } = await createCacheOnlyChat();
 
     await expect(readMessages(sender, conversationId)).resolves.toMatchObject({ empty: true });
   });
 
+  it("let a cached member send", async () => {
+    const { sender, conversationId } = await createCacheOnlyChat();
+
+    await expect(sendTestText(sender, conversationId)).resolves.toMatchObject({ conversationId });
+  });
+
+  it("let a cached member who has blocked a third user read", async () => {
+    const { sender, conversationId } = await createCacheOnlyChat();
+
+    await getUserReference(sender.id).update({ hiddenUserIds: ["third-user"] });
+
+    await expect(readMessages(sender, conversationId)).resolves.toMatchObject({ empty: true });
+  });
+});
+
+describe("the rules", () => {
   it("deny a removed member", async () => {
     const { member, conversationId } = await createGroupClients();
     await cacheMemberships(conversationId);
@@ -67,13 +98,31 @@ describe("the rules", () => {
     await expect(readMessages(member, conversationId)).rejects.toMatchObject(DENIAL);
   });
 
-  it("deny a cached DM after a block", async () => {
+  it("deny reading a cached DM after a block", async () => {
     const { sender, recipient, conversationId } = await createDirectChatClients();
     await cacheMemberships(conversationId);
 
     await recipient.callApi("setBlock", { userId: sender.id, isBlocked: true });
 
     await expect(readMessages(sender, conversationId)).rejects.toMatchObject(DENIAL);
+  });
+
+  it("deny sending to a cached DM after a block", async () => {
+    const { sender, recipient, conversationId } = await createDirectChatClients();
+    await cacheMemberships(conversationId);
+
+    await recipient.callApi("setBlock", { userId: sender.id, isBlocked: true });
+
+    await expect(sendTestText(sender, conversationId)).rejects.toMatchObject(REFUSAL);
+  });
+
+  it("deny sending to a cached DM whose peer is deleted", async () => {
+    const { sender, recipient, conversationId } = await createDirectChatClients();
+    await cacheMemberships(conversationId);
+
+    await removeMember(conversationId, recipient.id);
+
+    await expect(sendTestText(sender, conversationId)).rejects.toMatchObject(REFUSAL);
   });
 
   it("deny a cached member who is banned", async () => {
@@ -85,10 +134,12 @@ describe("the rules", () => {
     await expect(readMessages(sender, conversationId)).rejects.toMatchObject(DENIAL);
   });
 
-  it("deny a user's own write to cachedChatIds", async () => {
+  it("deny a user's own write to cachedChats", async () => {
     const { id, firestore } = await createSignedInClient();
 
-    const write = updateDoc(doc(firestore, "users", id), { cachedChatIds: ["conversation-1"] });
+    const write = updateDoc(doc(firestore, "users", id), {
+      cachedChats: { "conversation-1": { peerId: null, cachedAt: 1 } },
+    });
 
     await expect(write).rejects.toMatchObject(DENIAL);
   });

@@ -12,7 +12,7 @@ export async function removeMember(conversationId: string, userId: string): Prom
 
     const memberIds = conversation.memberIds.filter((memberId) => memberId !== userId);
     const ownerId = conversation.ownerId === userId ? (memberIds[0] ?? null) : conversation.ownerId;
-    await evictMembership(transaction, conversationId, userId);
+    await evictMembership(transaction, conversation, userId);
     transaction.update(reference, { memberIds, ownerId });
     transaction.delete(reference.collection("readReceipts").doc(userId));
   });

@@ -21,10 +21,10 @@ const rules = setUpRulesEnvironment();
 const { collegeId } = TEST_COLLEGE;
 
 describe("posts", () => {
-  async function createPost(fields = {}, userOverrides = {}) {
+  async function createPost(fields = {}, userOverrides = {}, postId: string = randomUUID()) {
     const author = await rules.createCaller(userOverrides);
     await rules.seedMediaRecords(author.id);
-    const { id, ...post } = buildPost({ id: randomUUID(), authorId: author.id });
+    const { id, ...post } = buildPost({ id: postId, authorId: author.id });
     const reference = doc(author.firestore, "posts", id);
     await setDoc(reference, { ...post, createdAt: serverTimestamp(), ...fields });
     return reference;
@@ -66,6 +66,10 @@ describe("posts", () => {
       await assertFails(createPost({}, userOverrides));
     },
   );
+
+  it("denies a post whose id the server could not parse", async () => {
+    await assertFails(createPost({}, {}, "id with spaces"));
+  });
 
   it("denies extending a story", async () => {
     const reference = await createPost({ kind: "story" });
