@@ -20,7 +20,7 @@ export async function processNewMessage(
   now: number,
 ): Promise<void> {
   await Promise.all([
-    refreshLastMessage(conversationId),
+    refreshLastMessage(conversationId, message),
     attachMessageMedia(conversationId, message),
     throttleSender(message, now),
   ]);
