@@ -3,6 +3,9 @@ import type { KeyValueStorage } from "../../interfaces/KeyValueStorage";
 import { parseStoredJson } from "./parseStoredJson";
 import { getAccountPrefix, listKeys } from "./storageKeys";
 
+/** AsyncStorage's `multiGet` takes quadratic time in the keys that are requested in one tick. */
+export const READ_BATCH_SIZE = 200;
+
 /** JSON values that belong to one account. Keys are relative to the account. */
 export class AccountStorage {
   private readonly prefix: string;
@@ -26,10 +29,13 @@ export class AccountStorage {
     visitValue: (value: unknown, key: string) => void,
   ): Promise<void> {
     const keys = await listKeys(this.storage, this.prefix + keyPrefix);
-    const pairs = await this.storage.multiGet(keys);
-    pairs.forEach((pair) =>
-      visitValue(parseStoredJson(pair[1]), pair[0].slice(this.prefix.length)),
-    );
+    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+      const pairs = await this.storage.multiGet(keys.slice(index, index + READ_BATCH_SIZE));
+      // Indexing is faster than destructuring without a JIT, and this runs for every record at launch.
+      pairs.forEach((pair) =>
+        visitValue(parseStoredJson(pair[1]), pair[0].slice(this.prefix.length)),
+      );
+    }
   }
 
   writeValue(key: string, value: unknown): Promise<void> {
