@@ -111,6 +111,11 @@ module.exports = defineConfig(
           message: "NativeWind drops a style function on a phone. Use an active: class.",
         },
         {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
+          message: "On a phone, a string renders only inside Text.",
+        },
+        {
           selector: "Literal[value=/^https?:..\\w/], TemplateElement[value.raw=/^https?:..\\w/]",
           message: "The app contacts only its backend, whose address is a setting.",
         },

@@ -54,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Pressable>
           );
         })}
-      </BottomBar>{" "}
+      </BottomBar>
     </View>
   );
 }
