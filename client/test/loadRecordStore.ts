@@ -11,9 +11,13 @@ afterEach(() => {
 /** Loading again with the same `storage` simulates a restart. */
 export async function loadRecordStore(
   storage = new MemoryStorage(),
-  now = 1000,
+  { now = 1000, appVersion = "1.0.0" } = {},
 ): Promise<RecordStore> {
-  const store = await RecordStore.load(new AccountStorage(storage, "user-1"), () => now);
+  const store = await RecordStore.load(
+    new AccountStorage(storage, "user-1"),
+    appVersion,
+    () => now,
+  );
   stores.push(store);
   return store;
 }

@@ -71,6 +71,7 @@ export class FakeRecordServer implements RemoteRecords {
         versions: page.map(({ version }) => copyVersion(name, version)),
         cursor: page.at(-1)?.sequenceNumber.toString() ?? cursor,
         isFull: page.length === PAGE_SIZE,
+        hasSkippedData: false,
       });
     };
     const schedulePage = () => void Promise.resolve().then(deliverPage);

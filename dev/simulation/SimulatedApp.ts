@@ -54,7 +54,7 @@ export class SimulatedApp {
   static async launch(device: Device): Promise<SimulatedApp> {
     const storage = new AccountStorage(device.storage, "user-1");
     const connection = new FaultyConnection(device.server, device.events);
-    const records = await RecordStore.load(storage, device.getNow);
+    const records = await RecordStore.load(storage, "1.0.0", device.getNow);
     const outbox = await Outbox.load(storage, {
       isValidItem: () => true,
       sendItem: (item) => connection.sendRequest(() => Promise.resolve(device.receiveItem(item))),

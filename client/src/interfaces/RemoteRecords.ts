@@ -18,6 +18,8 @@ export interface RecordPage<Name extends CollectionName = CollectionName> {
   cursor: string | null;
   /** A full page delivers nothing further: watch again from `cursor`. */
   isFull: boolean;
+  /** Whether `versions` omits a record or a field that this release's schemas do not accept. */
+  hasSkippedData: boolean;
 }
 
 export interface PageObserver<Name extends CollectionName> {

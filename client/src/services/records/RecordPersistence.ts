@@ -1,16 +1,12 @@
 import { COLLECTION_NAMES } from "@quadmate/common/records/syncedCollections";
-import { z } from "zod";
 import { RetryingTask } from "../retry/RetryingTask";
 import type { AccountStorage } from "../storage/AccountStorage";
+import { pullStatesSchema, type PullStates } from "./pullStates";
 import type { RecordEntry } from "./RecordTable";
 
 const ENTRY_PREFIX = "records/";
-const CURSORS_KEY = "cursors";
+const PULL_STATES_KEY = "cursors";
 const KNOWN_COLLECTIONS = new Set<unknown>(COLLECTION_NAMES);
-
-/** A null cursor means that the collection was pulled and is empty. */
-const cursorsSchema = z.partialRecord(z.enum(COLLECTION_NAMES), z.string().nullable());
-export type Cursors = z.infer<typeof cursorsSchema>;
 
 /** Checks only the envelope: the record was validated when saved, and this runs at every launch. */
 function isRecordEntry(value: unknown): value is RecordEntry {
@@ -23,10 +19,10 @@ function isRecordEntry(value: unknown): value is RecordEntry {
   );
 }
 
-/** Stores entries and cursors in the background. A cursor is never stored before its records. */
+/** Stores entries and pull states in the background. A cursor is never stored before its records. */
 export class RecordPersistence {
   private readonly dirtyEntries = new Map<string, RecordEntry>();
-  private dirtyCursors: Cursors | null = null;
+  private dirtyPullStates: PullStates | null = null;
   private readonly flushTask: RetryingTask;
 
   constructor(
@@ -39,7 +35,7 @@ export class RecordPersistence {
   /** Rejects if storage cannot be read. A corrupt entry is dropped, and everything pulled again. */
   async loadEntries(
     visitEntry: (entry: RecordEntry) => void,
-  ): Promise<{ cursors: Cursors; hadCorruptValues: boolean }> {
+  ): Promise<{ pullStates: PullStates; hadCorruptValues: boolean }> {
     const corruptKeys: string[] = [];
     await this.storage.readValues(ENTRY_PREFIX, (value, key) => {
       if (isRecordEntry(value)) visitEntry(value);
@@ -47,11 +43,11 @@ export class RecordPersistence {
     });
     const hadCorruptValues = corruptKeys.length > 0;
     if (hadCorruptValues) {
-      await this.storage.removeValues([CURSORS_KEY]);
+      await this.storage.removeValues([PULL_STATES_KEY]);
       await this.storage.removeValues(corruptKeys);
     }
-    const cursors = (await this.storage.readValue(CURSORS_KEY, cursorsSchema)) ?? {};
-    return { cursors, hadCorruptValues };
+    const pullStates = (await this.storage.readValue(PULL_STATES_KEY, pullStatesSchema)) ?? {};
+    return { pullStates, hadCorruptValues };
   }
 
   storeEntry(entry: RecordEntry): void {
@@ -59,8 +55,8 @@ export class RecordPersistence {
     void this.flushTask.requestRun();
   }
 
-  storeCursors(cursors: Cursors): void {
-    this.dirtyCursors = cursors;
+  storePullStates(pullStates: PullStates): void {
+    this.dirtyPullStates = pullStates;
     void this.flushTask.requestRun();
   }
 
@@ -74,14 +70,14 @@ export class RecordPersistence {
 
   private async writeDirtyValues(): Promise<void> {
     const entries = [...this.dirtyEntries];
-    const cursors = this.dirtyCursors;
+    const pullStates = this.dirtyPullStates;
 
     await this.storage.writeValues(entries);
     for (const [key, entry] of entries) {
       if (this.dirtyEntries.get(key) === entry) this.dirtyEntries.delete(key);
     }
 
-    if (cursors) await this.storage.writeValue(CURSORS_KEY, cursors);
-    if (this.dirtyCursors === cursors) this.dirtyCursors = null;
+    if (pullStates) await this.storage.writeValue(PULL_STATES_KEY, pullStates);
+    if (this.dirtyPullStates === pullStates) this.dirtyPullStates = null;
   }
 }

@@ -1,12 +1,15 @@
 import { MemoryStorage } from "../../../../dev/fakes/MemoryStorage";
 import { buildMark, buildSubject, buildTerm } from "../../../../dev/fixtures/buildRecords";
 import { loadRecordStore } from "../../../test/loadRecordStore";
+import { READ_BATCH_SIZE } from "../storage/AccountStorage";
 
 const term = buildTerm();
+const TERM_KEY = `v1/accounts/user-1/records/terms/${term.id}`;
 const buildPage = (updatedAt) => ({
   versions: [{ id: term.id, updatedAt, record: term }],
   cursor: "1",
   isFull: false,
+  hasSkippedData: false,
 });
 
 it("restores an edit as pending after a restart", async () => {
@@ -101,7 +104,7 @@ it("moves an edited record between groups", async () => {
 });
 
 it("rejects instead of loading an empty store when storage cannot be read", async () => {
-  const storage = new MemoryStorage();
+  const storage = new MemoryStorage(new Map([[TERM_KEY, "{}"]]));
   jest.spyOn(storage, "multiGet").mockRejectedValue(new Error("I/O error"));
 
   await expect(loadRecordStore(storage)).rejects.toThrow("I/O error");
@@ -112,11 +115,72 @@ it("resets the cursor when it discards a corrupt value", async () => {
   const store = await loadRecordStore(storage);
   store.mergePage("terms", buildPage(1));
   await store.flushWrites();
-  storage.values.set(`v1/accounts/user-1/records/terms/${term.id}`, "{truncated");
+  storage.values.set(TERM_KEY, "{truncated");
 
   const restarted = await loadRecordStore(storage);
 
   expect(restarted.getCursor("terms")).toBeNull();
+});
+
+it("loads its records in batches of READ_BATCH_SIZE", async () => {
+  const storage = new MemoryStorage();
+  const store = await loadRecordStore(storage);
+  const terms = Array.from({ length: READ_BATCH_SIZE + 1 }, (_, index) =>
+    buildTerm({ id: `term-${index}` }),
+  );
+  store.applyChanges({ terms: { save: terms } });
+  await store.flushWrites();
+  const multiGet = jest.spyOn(storage, "multiGet");
+
+  const restarted = await loadRecordStore(storage);
+
+  expect(restarted.listRecords("terms")).toEqual(terms);
+  expect(multiGet.mock.calls.map(([keys]) => keys.length)).toEqual([READ_BATCH_SIZE, 1]);
+});
+
+describe("a cursor that release 1.0.0 stored", () => {
+  /** The second page shows that a later, complete page does not hide the skip. */
+  async function pullTwoPages({ hasSkippedData }) {
+    const storage = new MemoryStorage();
+    const store = await loadRecordStore(storage, { appVersion: "1.0.0" });
+    store.mergePage("terms", { ...buildPage(1), hasSkippedData });
+    store.mergePage("terms", { ...buildPage(2), cursor: "2" });
+    await store.flushWrites();
+    return storage;
+  }
+
+  it("is kept after an upgrade if nothing was skipped", async () => {
+    const storage = await pullTwoPages({ hasSkippedData: false });
+
+    const upgraded = await loadRecordStore(storage, { appVersion: "1.1.0" });
+
+    expect(upgraded.getCursor("terms")).toBe("2");
+  });
+
+  it("is kept by the release that skipped data", async () => {
+    const storage = await pullTwoPages({ hasSkippedData: true });
+
+    const restarted = await loadRecordStore(storage, { appVersion: "1.0.0" });
+
+    expect(restarted.getCursor("terms")).toBe("2");
+  });
+
+  it("is reset after an upgrade if data was skipped", async () => {
+    const storage = await pullTwoPages({ hasSkippedData: true });
+
+    const upgraded = await loadRecordStore(storage, { appVersion: "1.1.0" });
+
+    expect(upgraded.getCursor("terms")).toBeNull();
+  });
+
+  it("is reset only once", async () => {
+    const storage = await pullTwoPages({ hasSkippedData: true });
+    const upgraded = await loadRecordStore(storage, { appVersion: "1.1.0" });
+
+    upgraded.mergePage("terms", buildPage(1));
+
+    expect(upgraded.getCursor("terms")).toBe("1");
+  });
 });
 
 describe("after a failed write", () => {

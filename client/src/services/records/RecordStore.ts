@@ -5,11 +5,13 @@ import {
   type RecordChanges,
   type SyncedRecord,
 } from "@quadmate/common/records/syncedCollections";
+import { dequal } from "dequal/lite";
 import { createStore } from "zustand/vanilla";
 import type { RecordPage, RecordVersion } from "../../interfaces/RemoteRecords";
 import type { AccountStorage } from "../storage/AccountStorage";
 import { mergeVersion } from "./mergeVersion";
-import { RecordPersistence, type Cursors } from "./RecordPersistence";
+import { resolvePullState, type PullStates } from "./pullStates";
+import { RecordPersistence } from "./RecordPersistence";
 import {
   RecordTable,
   type GroupedCollectionName,
@@ -30,10 +32,11 @@ export class RecordStore {
   }));
   private readonly tables: RecordTables = {};
   private readonly persistence: RecordPersistence;
-  private cursors: Cursors = {};
+  private pullStates: PullStates = {};
 
   private constructor(
     storage: AccountStorage,
+    private readonly appVersion: string,
     private readonly getNow: () => number,
   ) {
     this.persistence = new RecordPersistence(storage, (hasStorageError) => {
@@ -43,12 +46,16 @@ export class RecordStore {
     });
   }
 
-  static async load(storage: AccountStorage, getNow = () => Date.now()): Promise<RecordStore> {
-    const store = new RecordStore(storage, getNow);
-    const { cursors, hadCorruptValues } = await store.persistence.loadEntries((entry) =>
+  static async load(
+    storage: AccountStorage,
+    appVersion: string,
+    getNow = () => Date.now(),
+  ): Promise<RecordStore> {
+    const store = new RecordStore(storage, appVersion, getNow);
+    const { pullStates, hadCorruptValues } = await store.persistence.loadEntries((entry) =>
       store.getTable(entry.collectionName).loadEntry(entry),
     );
-    store.cursors = cursors;
+    store.pullStates = pullStates;
     store.state.setState({ hadCorruptValues });
     return store;
   }
@@ -72,7 +79,7 @@ export class RecordStore {
 
   /** False until this device has first heard from the server about the collection. */
   hasPulled(name: CollectionName): boolean {
-    return name in this.cursors;
+    return name in this.pullStates;
   }
 
   saveRecord<Name extends CollectionName>(name: Name, record: SyncedRecord<Name>): () => void {
@@ -133,18 +140,25 @@ export class RecordStore {
   }
 
   getCursor(name: CollectionName): string | null {
-    return this.cursors[name] ?? null;
+    return resolvePullState(this.pullStates[name], this.appVersion).cursor;
   }
 
-  mergePage(collectionName: CollectionName, { versions, cursor }: RecordPage): void {
-    if (versions.length === 0 && this.cursors[collectionName] === cursor) return;
+  mergePage(
+    collectionName: CollectionName,
+    { versions, cursor, hasSkippedData }: RecordPage,
+  ): void {
+    const storedState = this.pullStates[collectionName];
+    const isOutdated = hasSkippedData || storedState?.outdatedAppVersion === this.appVersion;
+    const pullState = { cursor, outdatedAppVersion: isOutdated ? this.appVersion : null };
+    if (versions.length === 0 && dequal(pullState, storedState)) return;
+
     for (const version of versions) {
       const local = this.getTable(collectionName).getEntry(version.id);
       const merged = mergeVersion(local, { ...version, collectionName, status: "synced" });
       if (merged !== local) this.setEntry(merged);
     }
-    this.cursors = { ...this.cursors, [collectionName]: cursor };
-    this.persistence.storeCursors(this.cursors);
+    this.pullStates = { ...this.pullStates, [collectionName]: pullState };
+    this.persistence.storePullStates(this.pullStates);
     this.publishRevision();
   }
 

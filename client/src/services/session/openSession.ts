@@ -36,7 +36,7 @@ export async function openSession(services: AppServices, user: User): Promise<Se
   const storage = new AccountStorage(services.keyValueStorage, user.id);
   const transport = createOutboxTransport(OUTBOX_HANDLERS, () => session);
   const [records, outbox] = await Promise.all([
-    RecordStore.load(storage),
+    RecordStore.load(storage, services.appVersion),
     Outbox.load(storage, transport),
   ]);
 

@@ -94,9 +94,16 @@ it("opens the account with no value taken for corrupt", () => {
 describe.each(COLLECTION_NAMES)("%s", (name) => {
   const storedRecords = listStoredValues(`records/${name}/`).flatMap(({ record }) => record ?? []);
 
-  it("has its records and its cursor", () => {
+  it("has its records", () => {
     expect(session.records.listRecords(name)).toEqual(storedRecords);
-    expect(session.records.getCursor(name)).toBe(getStoredValue("cursors")[name]);
+  });
+
+  it("counts as pulled, so that no screen shows a skeleton", () => {
+    expect(session.records.hasPulled(name)).toBe(true);
+  });
+
+  it("is pulled again, in case the first release skipped a record", () => {
+    expect(session.records.getCursor(name)).toBeNull();
   });
 
   it("can be saved again with every field", () => {

@@ -22,7 +22,7 @@ afterEach(() => {
  * emulator sometimes corrupts the stream.
  */
 async function createDevice(client, pulledName = "attendanceMarks", now = 1000) {
-  const store = await loadRecordStore(undefined, now);
+  const store = await loadRecordStore(undefined, { now });
   const remote = createFirestoreRecords(client.firestore, client.id);
   const engine = new SyncEngine(store, {
     ...remote,
@@ -80,4 +80,21 @@ it("does not let a stale device's older edit undo a deletion", async () => {
   await stale.engine.pushNow();
 
   expect(stale.store.isDeleted("terms", "term-1")).toBe(true);
+});
+
+it.each([
+  ["a valid record", {}, false],
+  ["a value that the schema rejects", { value: "excused" }, true],
+  ["a field that the schema lacks", { note: "Late" }, true],
+])("reports whether it skipped data for %s", async (_description, fields, expected) => {
+  const { id, firestore } = await createSignedInClient();
+  await writeSyncedRecords(id, "attendanceMarks", [{ ...buildMark(), ...fields }], 1);
+  const onPage = jest.fn();
+
+  const unsubscribe = createFirestoreRecords(firestore, id).watchPage("attendanceMarks", null, {
+    onPage,
+  });
+  await waitUntil(() => expect(onPage).toHaveBeenCalled()).finally(unsubscribe);
+
+  expect(onPage.mock.lastCall).toMatchObject([{ hasSkippedData: expected }]);
 });

@@ -66,7 +66,7 @@ export function createFirestoreRecords(firestore: Firestore, userId: string): Re
       const snapshot = await awaitResponse(
         runTransaction(firestore, (transaction) => transaction.get(reference)),
       );
-      return decodeVersion(collectionName, snapshot);
+      return decodeVersion(collectionName, id, snapshot.data());
     },
 
     watchPage(collectionName, cursor, { onPage, onError }) {

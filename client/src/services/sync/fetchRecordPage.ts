@@ -13,7 +13,7 @@ import {
 } from "firebase/firestore/lite";
 import type { RecordPage } from "../../interfaces/RemoteRecords";
 import { awaitResponse } from "../backend/awaitResponse";
-import { decodeCursor, decodeVersion, encodeCursor, PAGE_SIZE } from "./recordDocuments";
+import { decodeCursor, decodeVersions, encodeCursor, PAGE_SIZE } from "./recordDocuments";
 
 function createCursorConstraint(cursor: string) {
   const { seconds, nanoseconds, id } = decodeCursor(cursor);
@@ -39,7 +39,7 @@ export async function fetchRecordPage<Name extends CollectionName>(
   const { docs } = await awaitResponse(getDocs(pageQuery));
   const lastSnapshot = docs.at(-1);
   return {
-    versions: docs.flatMap((snapshot) => decodeVersion(collectionName, snapshot) ?? []),
+    ...decodeVersions(collectionName, docs),
     cursor: lastSnapshot ? encodeCursor(lastSnapshot) : cursor,
     isFull: docs.length === PAGE_SIZE,
   };

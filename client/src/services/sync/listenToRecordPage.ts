@@ -10,7 +10,7 @@ import {
   type CollectionReference,
 } from "firebase/firestore";
 import type { PageObserver } from "../../interfaces/RemoteRecords";
-import { decodeCursor, decodeVersion, encodeCursor, PAGE_SIZE } from "./recordDocuments";
+import { decodeCursor, decodeVersions, encodeCursor, PAGE_SIZE } from "./recordDocuments";
 
 function createCursorConstraint(cursor: string) {
   const { seconds, nanoseconds, id } = decodeCursor(cursor);
@@ -46,7 +46,7 @@ export function listenToRecordPage<Name extends CollectionName>(
       const unseen = committed.filter((_, index) => !deliveredCursors.has(cursors[index] ?? ""));
       deliveredCursors = new Set(cursors);
       onPage({
-        versions: unseen.flatMap((entry) => decodeVersion(collectionName, entry) ?? []),
+        ...decodeVersions(collectionName, unseen),
         cursor: cursors.at(-1) ?? initialCursor,
         isFull: committed.length === PAGE_SIZE,
       });

@@ -22,13 +22,12 @@ export const MONDAYS = ["2027-01-04", "2027-01-11", "2027-01-18", "2027-01-25"];
 export let records: RecordStore;
 
 export async function resetRecords() {
-  records = await RecordStore.load(new AccountStorage(new MemoryStorage(), "user-1"));
+  records = await RecordStore.load(new AccountStorage(new MemoryStorage(), "user-1"), "1.0.0");
 }
 
-export function importEvents(
-  events: string[][],
-  choose?: (contents: CalendarContents) => Partial<CalendarSelection>,
-) {
+type EditSelection = (contents: CalendarContents) => Partial<CalendarSelection>;
+
+export function planImport(events: string[][], editSelection?: EditSelection) {
   const contents = groupOccurrences(
     parseCalendar(buildCalendar(events), "Europe/Paris"),
     "Untitled",
@@ -47,10 +46,14 @@ export function importEvents(
     settings: records.listRecords("settings"),
     isDeleted: (name, id) => records.isDeleted(name, id),
   };
-  const selection = { ...suggestSelection(contents, target), ...choose?.(contents) };
-  const changes = planCalendarImport(contents, selection, target, (range) =>
+  const selection = { ...suggestSelection(contents, target), ...editSelection?.(contents) };
+  return planCalendarImport(contents, selection, target, (range) =>
     createImportedTerm(buildTerm(range)),
   );
+}
+
+export function importEvents(events: string[][], editSelection?: EditSelection) {
+  const changes = planImport(events, editSelection);
   records.applyChanges(changes);
   return changes;
 }
