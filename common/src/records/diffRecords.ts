@@ -1,7 +1,8 @@
 import type { RecordChanges } from "./syncedCollections";
 
+/** Independent of the order of the record's fields. */
 function serializeRecord(record: object): string {
-  return JSON.stringify(record, Object.keys(record).sort());
+  return JSON.stringify(Object.entries(record).sort(([left], [right]) => (left < right ? -1 : 1)));
 }
 
 /** Keeps an edit or a repeated import from writing, and syncing, what is already stored. */
