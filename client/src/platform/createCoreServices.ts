@@ -4,6 +4,7 @@ import { colorScheme } from "nativewind";
 import { BackHandler } from "react-native";
 import type { CoreServices } from "../interfaces/CoreServices";
 import type { Backend } from "../services/backend/createBackend";
+import { reconnectWhenOnline } from "../services/backend/reconnectWhenOnline";
 import { createDeviceState } from "./createDeviceState";
 import { loadCollegeAsset, loadHolidayAsset } from "./dataAssets";
 import { DateTimeDialog } from "./DateTimeDialog";
@@ -12,11 +13,13 @@ import { reloadOnTimeZoneChange } from "./reloadOnTimeZoneChange";
 import { useIsScreenReaderEnabled } from "./useIsScreenReaderEnabled";
 
 export function createCoreServices(backend: Backend): CoreServices {
+  const deviceState = createDeviceState();
+  reconnectWhenOnline(backend.firestore, deviceState);
   reloadOnTimeZoneChange();
   return {
     backend,
     keyValueStorage: AsyncStorage,
-    deviceState: createDeviceState(),
+    deviceState,
     generateId,
     loadColleges: loadCollegeAsset,
     loadHolidayRules: loadHolidayAsset,

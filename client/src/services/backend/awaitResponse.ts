@@ -1,7 +1,7 @@
 import { ApiError } from "@quadmate/common/api/ApiError";
 import { toApiError } from "./apiErrors";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
  * Bounds a Firebase call, which may never settle offline, and converts its failure to an
