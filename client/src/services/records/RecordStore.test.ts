@@ -81,6 +81,14 @@ it("does not recreate a deleted record by default", async () => {
   expect(store.listRecords("terms")).toEqual([]);
 });
 
+it("has no pending first pull after markAllPulled", async () => {
+  const store = await loadRecordStore();
+
+  store.markAllPulled();
+
+  expect(store.hasPulled("terms")).toBe(true);
+});
+
 it("keeps the identity of a group that an edit does not touch", async () => {
   const store = await loadRecordStore();
   store.saveRecord("attendanceMarks", buildMark({ seriesId: "a", subjectId: "algebra" }));

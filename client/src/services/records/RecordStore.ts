@@ -82,6 +82,12 @@ export class RecordStore {
     return name in this.pullStates;
   }
 
+  /** For an account that was just created, and so has nothing on the server to wait for. */
+  markAllPulled(): void {
+    const emptyPage = { versions: [], cursor: null, isFull: false, hasSkippedData: false };
+    for (const name of COLLECTION_NAMES) this.mergePage(name, emptyPage);
+  }
+
   saveRecord<Name extends CollectionName>(name: Name, record: SyncedRecord<Name>): () => void {
     return this.applyChanges({ [name]: { save: [record] } });
   }
