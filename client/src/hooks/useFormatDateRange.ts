@@ -1,6 +1,6 @@
+import type { DateStyle } from "@quadmate/common/dates/createDateFormatter";
 import type { DateRange } from "@quadmate/common/dates/localDate";
 import { useLocale } from "../providers/LocaleProvider";
-import type { DateStyle } from "../services/locale/createDateFormatter";
 
 export function useFormatDateRange() {
   const { formatDate } = useLocale();

@@ -1,6 +1,6 @@
+import { REFERENCE_DATE } from "@quadmate/common/dates/createDateFormatter";
 import { getNextWeekdayDate } from "@quadmate/common/dates/localDate";
 import { useLocale } from "../providers/LocaleProvider";
-import { REFERENCE_DATE } from "../services/locale/createDateFormatter";
 
 export function useFormatWeekday() {
   const { formatDate } = useLocale();

@@ -1,6 +1,9 @@
+import {
+  createDateFormatter,
+  type DateFormatter,
+} from "@quadmate/common/dates/createDateFormatter";
 import { useCalendars, useLocales } from "expo-localization";
 import { useMemo, type PropsWithChildren } from "react";
-import { createDateFormatter, type DateFormatter } from "../services/locale/createDateFormatter";
 import { createRequiredContext } from "./createRequiredContext";
 
 /** The phone's regional settings. */

@@ -57,6 +57,14 @@ describe("dashboard", () => {
     expect(text).not.toContain("Hall 2");
   });
 
+  it("opens on the first week of a term that has not started", async () => {
+    const { userId, computer } = await pairComputer();
+    const term = buildTerm({ startDate: "2090-01-02", endDate: "2090-04-28" });
+    await writeSyncedRecords(userId, "terms", [term], 0);
+
+    expect((await computer.requestPage()).text).toContain("Week 1 of 17");
+  });
+
   it("omits the subjects of an archived term", async () => {
     const { userId, computer } = await pairComputer();
     await writeSyncedRecords(userId, "terms", [buildTerm({ archived: true })], 0);

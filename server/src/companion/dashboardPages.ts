@@ -1,4 +1,4 @@
-import { getWeekStartDate, type LocalDate } from "@quadmate/common/dates/localDate";
+import type { LocalDate } from "@quadmate/common/dates/localDate";
 import { selectCurrentTimetable } from "@quadmate/common/timetable/selectCurrentTimetable";
 import { WORDMARK } from "../pages/brand";
 import { html, type Html } from "../pages/html";
@@ -43,14 +43,13 @@ export async function loadTaskPage(context: ViewContext, form?: TaskForm): Promi
   return { title: "Tasks", body: await loadTaskPanel(context, form), stylesheets: STYLESHEETS };
 }
 
-/** Shows the week that contains `date`. */
 export async function loadDashboardPage(
   context: ViewContext,
-  date: LocalDate = context.today,
+  requestedDate: LocalDate | undefined,
 ): Promise<Page> {
-  const { user, csrfToken, clock, now, firstWeekday, timeZone } = context;
+  const { user, csrfToken, clock, now, timeZone } = context;
   const [timetable, taskPanel] = await Promise.all([
-    loadTimetable(user.id, getWeekStartDate(date, firstWeekday)),
+    loadTimetable(context, requestedDate),
     loadTaskPanel(context),
   ]);
 

@@ -1,10 +1,10 @@
+import { REFERENCE_DATE, type DateStyle } from "@quadmate/common/dates/createDateFormatter";
 import { toInstant, toLocalDate, toLocalTime } from "@quadmate/common/dates/localDate";
 import type { LocalDate, LocalTime } from "@quadmate/common/dates/localDate";
 import { useState } from "react";
 import { useController, type FieldPathByValue, type FieldValues } from "react-hook-form";
 import { useLocale } from "../../providers/LocaleProvider";
 import { useServices } from "../../providers/ServicesProvider";
-import { REFERENCE_DATE, type DateStyle } from "../../services/locale/createDateFormatter";
 import type { ControlledFieldProps } from "./controlledField";
 import { SelectField } from "./SelectField";
 

@@ -1,10 +1,10 @@
+import type { DateFormatter } from "@quadmate/common/dates/createDateFormatter";
 import type { PlannedNotification } from "@quadmate/common/notifications/planNotifications";
 import { deriveId } from "@quadmate/common/records/deriveId";
 import type { Task } from "@quadmate/common/tasks/task";
 import type { Subject } from "@quadmate/common/timetable/timetableRecords";
 import { joinDetails } from "../../components/text/joinDetails";
 import type { LocalNotification, PushMessage } from "../../interfaces/PushService";
-import type { DateFormatter } from "../../services/locale/createDateFormatter";
 import { i18n } from "../../translations/i18n";
 
 type SubjectsById = ReadonlyMap<string, Subject>;

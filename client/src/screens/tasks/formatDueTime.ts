@@ -1,6 +1,6 @@
+import type { DateFormatter } from "@quadmate/common/dates/createDateFormatter";
 import { countDaysBetween, toLocalDate } from "@quadmate/common/dates/localDate";
 import { isSameYear } from "date-fns/isSameYear";
-import type { DateFormatter } from "../../services/locale/createDateFormatter";
 import { i18n } from "../../translations/i18n";
 
 /** The nearer the deadline, the more exact: "Tomorrow 9:00", "Fri 17:00", "22 Feb". */

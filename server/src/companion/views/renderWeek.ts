@@ -39,7 +39,7 @@ function renderBlock(
   { occurrence }: BlockLayout,
   blockIndex: number,
   timetable: CompanionTimetable,
-  { formatTime }: ViewContext,
+  { formatTime, formatTimeRange }: ViewContext,
 ): Html | null {
   const { start, end, room, subjectId } = occurrence.slot;
   const subject = timetable.subjectsById.get(subjectId);
@@ -50,7 +50,7 @@ function renderBlock(
   return html`<li
     id="${getBlockElementId(occurrence.date, blockIndex)}"
     class="block subject-${subject.colorIndex}"
-    title="${subject.name} · ${formatTime(start)} – ${formatTime(end)}${roomSuffix}"
+    title="${subject.name} · ${formatTimeRange(start, end)}${roomSuffix}"
   >
     <strong><bdi>${subject.name}</bdi></strong>
     <p class="block-time">${formatTime(start)}</p>
@@ -66,7 +66,9 @@ function renderDay(
 ): Html {
   const isToday = date === context.today;
   return html`<div class="day" data-date="${date}" ${isToday && html`aria-current="date"`}>
-    <h3>${context.formatDate(date, "weekday")} <span>${context.formatDate(date, "day")}</span></h3>
+    <h3>
+      ${context.formatDate(date, "shortWeekday")} <span>${context.formatDate(date, "day")}</span>
+    </h3>
     <ul>
       ${holiday ? html`<li class="holiday small">${holiday.name}</li>` : null}
       ${blocks.map((block, index) => renderBlock(block, index, timetable, context))}
@@ -97,12 +99,13 @@ function renderGrid(timetable: CompanionTimetable, context: ViewContext): Html {
 
 export function renderWeek(timetable: CompanionTimetable, context: ViewContext): Html {
   const { week, weekStartDate } = timetable;
+  const { startDate, endDate } = week.visibleRange;
   const isEmpty = week.days.every(({ blocks, holiday }) => blocks.length === 0 && !holiday);
 
   return html`<section class="week card" aria-label="Timetable">
     <header>
       <div>
-        <h1>${context.formatDateRange(week.visibleRange)}</h1>
+        <h1>${context.formatDate(startDate, "short")} – ${context.formatDate(endDate, "short")}</h1>
         <p class="muted small">${describeWeek(timetable, context.firstWeekday)}</p>
       </div>
       <nav aria-label="Weeks">

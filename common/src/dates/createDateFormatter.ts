@@ -1,4 +1,4 @@
-import { toInstant, type LocalDate, type LocalTime } from "@quadmate/common/dates/localDate";
+import { toInstant, type LocalDate, type LocalTime } from "./localDate";
 
 const DATE_STYLES = {
   /** Wednesday 10 February */
