@@ -1,46 +1,45 @@
 import { ApiError } from "@quadmate/common/api/ApiError";
-import { assertMediaSize } from "@quadmate/common/media/assertMediaSize";
 import { toMediaUrl } from "@quadmate/common/media/mediaUrl";
 import type { LocalFile, MediaStore, UploadMetadata } from "../../client/src/interfaces/MediaStore";
-import { toDataUri } from "../../client/src/services/media/toDataUri";
 
-/** A `MediaStore` that keeps files in memory. It checks no audience. */
+interface StoredFile {
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+/** A `MediaStore` that keeps files in memory. A file's content is its URI; no audience is checked. */
 export class MemoryMediaStore implements MediaStore {
   /** While set, every upload rejects with it. */
   uploadError: ApiError | null = null;
-  /** Data URIs by media URL. Null marks a removed file. */
-  private readonly dataUris = new Map<string, string | null>();
+  /** By media URL. Null marks a removed file. */
+  private readonly files = new Map<string, StoredFile | null>();
 
-  /** By default the content of a file is its URI. */
-  constructor(
-    private readonly readFile = (uri: string): Promise<Uint8Array> =>
-      Promise.resolve(new TextEncoder().encode(uri)),
-  ) {}
-
-  async upload(file: LocalFile, { mediaId, onProgress }: UploadMetadata) {
-    if (this.uploadError) throw this.uploadError;
-    const bytes = await this.readFile(file.uri);
-    assertMediaSize(bytes.length);
+  upload({ uri, mimeType, width, height }: LocalFile, { mediaId, onProgress }: UploadMetadata) {
+    if (this.uploadError) return Promise.reject(this.uploadError);
 
     const url = toMediaUrl(mediaId);
-    if (!this.dataUris.has(url)) this.dataUris.set(url, toDataUri(file.mimeType, bytes));
+    const bytes = new TextEncoder().encode(uri);
+    if (!this.files.has(url)) this.files.set(url, { mimeType, bytes });
     onProgress?.(1);
-    return { url, w: file.width, h: file.height };
+    return Promise.resolve({ url, w: width, h: height });
   }
 
   remove(url: string): Promise<void> {
-    if (this.dataUris.has(url)) this.dataUris.set(url, null);
+    if (this.files.has(url)) this.files.set(url, null);
     return Promise.resolve();
   }
 
   async getSource(url: string) {
-    return { uri: await this.downloadToMemory(url) };
+    const { mimeType, bytes } = await this.requireFile(url);
+    return { uri: `data:${mimeType};base64,${Buffer.from(bytes).toString("base64")}` };
   }
 
-  downloadToMemory(url: string): Promise<string> {
-    const dataUri = this.dataUris.get(url);
-    return dataUri
-      ? Promise.resolve(dataUri)
-      : Promise.reject(new ApiError("notFound", "not found"));
+  async downloadBytes(url: string) {
+    return (await this.requireFile(url)).bytes;
+  }
+
+  private requireFile(url: string): Promise<StoredFile> {
+    const file = this.files.get(url);
+    return file ? Promise.resolve(file) : Promise.reject(new ApiError("notFound", "not found"));
   }
 }

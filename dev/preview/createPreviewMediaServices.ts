@@ -1,6 +1,7 @@
 import type { CoreServices } from "../../client/src/interfaces/CoreServices";
 import type { MediaServices } from "../../client/src/interfaces/MediaServices";
 import { createPhotoPicker } from "../../client/src/platform/media/createPhotoPicker";
+import { decryptPhoto } from "../../client/src/platform/media/decryptPhoto";
 import { playAudio } from "../../client/src/platform/media/playAudio";
 import { createPreviewMediaStore } from "./media/createPreviewMediaStore";
 import { previewFileSystem } from "./media/previewFileSystem";
@@ -16,6 +17,7 @@ export function createPreviewMediaServices({ backend }: CoreServices): MediaServ
     pickPhoto: createPhotoPicker(previewFileSystem),
     useMicrophone: useScriptedMicrophone,
     playAudio,
+    decryptPhoto,
     // A browser cannot block screenshots.
     setScreenCaptureBlocked: () => Promise.resolve(),
   };

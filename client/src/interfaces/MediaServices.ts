@@ -21,16 +21,26 @@ export interface Permission {
   request(): Promise<PermissionState>;
 }
 
-export type MediaDirectory = "attachments" | "gifs";
+/** The system may clear `voiceNotes`, which is a cache. */
+export type MediaDirectory = "attachments" | "gifs" | "voiceNotes";
 
 /** Files that outlast a restart. Store a file's name, never its URI: iOS moves it on an update. */
 export interface MediaFileSystem {
   /** Copies `sourceUri`, and resolves to the URI of the copy. */
   saveFile(directory: MediaDirectory, fileName: string, sourceUri: string): Promise<string>;
+  /** Resolves to the URI of the file. A failure leaves no partial file. */
+  writeFile(
+    directory: MediaDirectory,
+    fileName: string,
+    bytes: Uint8Array<ArrayBuffer>,
+  ): Promise<string>;
+  readFile(uri: string): Promise<Uint8Array<ArrayBuffer>>;
+  /** Oldest first. */
   listFiles(directory: MediaDirectory): Promise<{ name: string; uri: string }[]>;
   removeFile(directory: MediaDirectory, fileName: string): Promise<void>;
   /** Deletes the output of a picker or recorder. A saved file is left alone. */
   discardTemporaryFile(uri: string): void;
+  discardAllTemporaryFiles(): void;
   /** Lets an uploaded image show without a download. */
   cacheImage(uri: string, cacheKey: string): Promise<void>;
   /** Deletes every saved, temporary and cached file. */
@@ -75,5 +85,7 @@ export interface MediaServices {
     source: MediaSource,
     options: { startMs: number; onStatus: (status: AudioStatus) => void },
   ) => Promise<AudioPlayback>;
+  /** Resolves to a data URI. `key` is hexadecimal. */
+  decryptPhoto: (encryptedBytes: Uint8Array, key: string) => Promise<string>;
   setScreenCaptureBlocked: (isBlocked: boolean) => Promise<void>;
 }

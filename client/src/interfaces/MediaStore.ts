@@ -33,6 +33,6 @@ export interface MediaStore {
   ): Promise<{ url: string; w: number | null; h: number | null }>;
   remove(url: string): Promise<void>;
   getSource(url: string): Promise<MediaSource>;
-  /** Resolves to a data URI, and writes nothing to disk. */
-  downloadToMemory(url: string): Promise<string>;
+  /** Writes nothing to disk. A view-once photo arrives encrypted. */
+  downloadBytes(url: string, signal?: AbortSignal): Promise<Uint8Array<ArrayBuffer>>;
 }

@@ -2,6 +2,7 @@ import type { CoreServices } from "../interfaces/CoreServices";
 import type { MediaServices } from "../interfaces/MediaServices";
 import { createHttpMediaStore } from "../services/media/createHttpMediaStore";
 import { createPhotoPicker } from "./media/createPhotoPicker";
+import { decryptPhoto } from "./media/decryptPhoto";
 import { mediaFileSystem } from "./media/mediaFileSystem";
 import { cameraPermission, microphonePermission } from "./media/permissions";
 import { playAudio } from "./media/playAudio";
@@ -18,6 +19,7 @@ export function createMediaServices({ backend }: CoreServices): MediaServices {
     pickPhoto: createPhotoPicker(mediaFileSystem),
     useMicrophone,
     playAudio,
+    decryptPhoto,
     setScreenCaptureBlocked,
   };
 }

@@ -35,5 +35,8 @@ export const chatOperations = {
     response: z.void(),
   },
   deleteMessage: { request: messageKeySchema, response: z.void() },
-  recordViewOnceOpening: { request: messageKeySchema, response: z.void() },
+  recordViewOnceOpening: {
+    request: messageKeySchema,
+    response: z.object({ decryptionKey: z.string() }),
+  },
 } satisfies OperationTable;

@@ -27,14 +27,15 @@ const putFile: PutFile = async ({ url, fileUri, headers, onProgress }) => {
  */
 export function createPreviewMediaStore(backend: Backend): MediaStore {
   const store = createHttpMediaStore(backend, putFile);
-  const dataUris = new Map<string, string>();
+  const objectUrls = new Map<string, string>();
 
   return {
     ...store,
     async getSource(url) {
       const cacheKey = `${backend.auth.currentUser?.uid}/${url}`;
-      const uri = dataUris.get(cacheKey) ?? (await store.downloadToMemory(url));
-      dataUris.set(cacheKey, uri);
+      const uri =
+        objectUrls.get(cacheKey) ?? URL.createObjectURL(new Blob([await store.downloadBytes(url)]));
+      objectUrls.set(cacheKey, uri);
       return { uri };
     },
   };

@@ -1,6 +1,6 @@
 import type { MediaDirectory, MediaFileSystem } from "../../../client/src/interfaces/MediaServices";
 
-const DIRECTORIES: MediaDirectory[] = ["attachments", "gifs"];
+const DIRECTORIES: MediaDirectory[] = ["attachments", "gifs", "voiceNotes"];
 
 async function createFileUri(cache: Cache, fileName: string): Promise<string> {
   const response = await cache.match(`/${fileName}`);
@@ -8,12 +8,27 @@ async function createFileUri(cache: Cache, fileName: string): Promise<string> {
   return URL.createObjectURL(await response.blob());
 }
 
+async function storeResponse(
+  directory: MediaDirectory,
+  fileName: string,
+  response: Response,
+): Promise<string> {
+  const cache = await caches.open(directory);
+  await cache.put(`/${fileName}`, response);
+  return createFileUri(cache, fileName);
+}
+
 /** Keeps files in Cache Storage, which outlasts a reload as the document directory does. */
 export const previewFileSystem: MediaFileSystem = {
-  async saveFile(directory, fileName, sourceUri) {
-    const cache = await caches.open(directory);
-    await cache.put(`/${fileName}`, await fetch(sourceUri));
-    return createFileUri(cache, fileName);
+  saveFile: async (directory, fileName, sourceUri) =>
+    storeResponse(directory, fileName, await fetch(sourceUri)),
+
+  writeFile: (directory, fileName, bytes) =>
+    storeResponse(directory, fileName, new Response(bytes)),
+
+  async readFile(uri) {
+    const response = await fetch(uri);
+    return new Uint8Array(await response.arrayBuffer());
   },
 
   async listFiles(directory) {
@@ -28,8 +43,9 @@ export const previewFileSystem: MediaFileSystem = {
     await (await caches.open(directory)).delete(`/${fileName}`);
   },
 
-  // In a browser, picked and downloaded files are held only in memory.
+  // In a browser, picked files and downloaded images are held only in memory.
   discardTemporaryFile: () => undefined,
+  discardAllTemporaryFiles: () => undefined,
   cacheImage: () => Promise.resolve(),
 
   async eraseFiles() {

@@ -2,6 +2,7 @@ import { ApiError } from "@quadmate/common/api/ApiError";
 import type { MessageKey } from "@quadmate/common/chats/message";
 import { FieldValue } from "firebase-admin/firestore";
 import type { UserContext } from "../api/handlerTypes";
+import { deriveViewOnceKey } from "../media/viewOnceEncryption";
 import { removeViewOnceRecipient } from "../media/viewOnceRecipients";
 import {
   findMessage,
@@ -10,8 +11,11 @@ import {
   toMessageUpdate,
 } from "./chatDocuments";
 
-/** The app calls this after the download and before showing the photo. Idempotent. */
-export async function recordViewOnceOpening(key: MessageKey, { user }: UserContext): Promise<void> {
+/** The app calls this after the download, for the key to the downloaded bytes. Idempotent. */
+export async function recordViewOnceOpening(
+  key: MessageKey,
+  { user }: UserContext,
+): Promise<{ decryptionKey: string }> {
   await requireMembership(key.conversationId, user.id);
   const message = await findMessage(key);
   if (message?.kind !== "viewonce" || message.mediaUrl === null || message.senderId === user.id) {
@@ -21,8 +25,10 @@ export async function recordViewOnceOpening(key: MessageKey, { user }: UserConte
     );
   }
 
-  await removeViewOnceRecipient({ mediaUrl: message.mediaUrl, recipientId: user.id });
+  const opening = { mediaUrl: message.mediaUrl, recipientId: user.id };
+  await removeViewOnceRecipient(opening);
   await getMessageReference(key).update(
     toMessageUpdate({ openedBy: FieldValue.arrayUnion(user.id) }),
   );
+  return { decryptionKey: deriveViewOnceKey(opening) };
 }

@@ -5,12 +5,14 @@ import { onRequest, type Request } from "firebase-functions/https";
 import { authorizeUser, type AccessLevel } from "../api/accessGuards";
 import type { UserContext } from "../api/handlerTypes";
 import { toReportedError } from "../api/toReportedError";
+import { blobStore } from "./blobStore";
 import { canDownload } from "./mediaAccess";
-import { findMediaFile } from "./mediaFiles";
+import { findMediaFile, type MediaFile } from "./mediaFiles";
 import { parseMediaId, parseUpload, verifyCallerId } from "./parseMediaRequest";
 import { removeMedia } from "./removeMedia";
-import { sendBlob } from "./sendBlob";
+import { PRIVATE_FILE_HEADERS, sendBlob } from "./sendBlob";
 import { storeUpload } from "./storeUpload";
+import { encryptViewOncePhoto } from "./viewOnceEncryption";
 
 /** A request holds a few copies of a file of up to 8 MB, on an instance of 512 MiB. */
 const MAX_CONCURRENT_REQUESTS = 16;
@@ -31,12 +33,25 @@ async function authorizeCaller(request: Request, accessLevel: AccessLevel): Prom
   return { now, user: await authorizeUser(await verifyCallerId(request), accessLevel, now) };
 }
 
+async function sendViewOncePhoto(
+  response: Response,
+  { id, blobId, byteCount }: MediaFile,
+  recipientId: string,
+): Promise<void> {
+  const bytes = await blobStore.read(blobId, { start: 0, end: byteCount - 1 });
+  response
+    .set(PRIVATE_FILE_HEADERS)
+    .type("application/octet-stream")
+    .end(encryptViewOncePhoto(bytes, { mediaUrl: toMediaUrl(id), recipientId }));
+}
+
 /** A file that the caller may not read is indistinguishable from a missing one. */
 async function handleDownload(request: Request, response: Response): Promise<void> {
   const context = await authorizeCaller(request, "member");
   const file = await findMediaFile(parseMediaId(request));
   if (!file || !(await canDownload(file, context))) throw new ApiError("notFound", "not found");
-  await sendBlob(request, response, file);
+  if (file.audience.kind === "viewOnce") await sendViewOncePhoto(response, file, context.user.id);
+  else await sendBlob(request, response, file);
 }
 
 async function handleUpload(request: Request, response: Response): Promise<void> {

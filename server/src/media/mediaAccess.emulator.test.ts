@@ -1,7 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { getMediaId } from "@quadmate/common/media/mediaUrl";
 import { createTestConversation } from "../../../dev/fixtures/chatFixtures";
-import { createMediaStore, getDownloadStatus, uploadMedia } from "../../test/mediaClients";
+import {
+  createMediaStore,
+  downloadMedia,
+  getDownloadStatus,
+  uploadMedia,
+} from "../../test/mediaClients";
 import { createSignedInClient, type TestClient } from "../../test/testClients";
 import { blobStore } from "./blobStore";
 import { copyMediaAsEvidence } from "./copyMediaAsEvidence";
@@ -102,6 +107,23 @@ describe("a view-once photo", () => {
     await setMembers([owner, member, stranger], conversationId);
 
     expect(await listReaderNames(mediaUrl)).toEqual(["member"]);
+  });
+
+  it.each([undefined, "bytes=0-"])("is not sent as plaintext for the range %s", async (range) => {
+    const { mediaUrl } = await uploadToConversation("viewOnce", [member]);
+
+    const { status, bytes } = await downloadMedia(member, mediaUrl, range);
+
+    expect(status).toBe(200);
+    expect(bytes.includes(await readBytes(mediaUrl))).toBe(false);
+  });
+
+  it("is not consumed by a download", async () => {
+    const { mediaUrl } = await uploadToConversation("viewOnce", [member]);
+
+    await downloadMedia(member, mediaUrl);
+
+    expect(await getDownloadStatus(member, mediaUrl)).toBe(200);
   });
 
   it("stays readable only for the recipients who have not opened it", async () => {

@@ -3,6 +3,11 @@ import { blobStore } from "./blobStore";
 
 const UNSATISFIABLE_RANGE = -1;
 
+export const PRIVATE_FILE_HEADERS = {
+  "Cache-Control": "private, no-store",
+  "X-Content-Type-Options": "nosniff",
+};
+
 export interface StoredBlob {
   blobId: string;
   mimeType: string;
@@ -15,11 +20,7 @@ export async function sendBlob(
   response: Response,
   { blobId, mimeType, byteCount }: StoredBlob,
 ): Promise<void> {
-  response.set({
-    "Accept-Ranges": "bytes",
-    "Cache-Control": "private, no-store",
-    "X-Content-Type-Options": "nosniff",
-  });
+  response.set({ ...PRIVATE_FILE_HEADERS, "Accept-Ranges": "bytes" });
 
   const ranges = request.range(byteCount);
   if (ranges === UNSATISFIABLE_RANGE) {

@@ -2,6 +2,7 @@ import { getMediaId } from "@quadmate/common/media/mediaUrl";
 import { firestore } from "../database/firebaseAdmin";
 import { listMediaFiles, mediaCollection, parseMediaFile } from "./mediaFiles";
 import { removeMediaFile } from "./removeMedia";
+import type { ViewOnceOpening } from "./viewOnceEncryption";
 
 async function removeRecipient(mediaId: string, recipientId: string): Promise<void> {
   const reference = mediaCollection.doc(mediaId);
@@ -16,10 +17,7 @@ async function removeRecipient(mediaId: string, recipientId: string): Promise<vo
 }
 
 /** Ends one recipient's access to a view-once photo. The bytes go with the last recipient. */
-export function removeViewOnceRecipient(opening: {
-  mediaUrl: string;
-  recipientId: string;
-}): Promise<void> {
+export function removeViewOnceRecipient(opening: ViewOnceOpening): Promise<void> {
   return removeRecipient(getMediaId(opening.mediaUrl), opening.recipientId);
 }
 

@@ -66,7 +66,18 @@ export function GifPicker({ onSelect, onClose }: GifPickerProps) {
   });
 
   return (
-    <Sheet title={t("gif.title")} onClose={onClose}>
+    <Sheet
+      title={t("gif.title")}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="secondary"
+          icon="image-multiple-outline"
+          label={t("photo.choose")}
+          onPress={chooseFromLibrary}
+        />
+      }
+    >
       {recentGifs.length > 0 && (
         <TileGrid title={t("gif.recent")} onClear={clearRecents}>
           {recentGifs.map((gif, index) => (
@@ -91,13 +102,6 @@ export function GifPicker({ onSelect, onClose }: GifPickerProps) {
           </Tile>
         ))}
       </TileGrid>
-      <Button
-        variant="secondary"
-        icon="image-multiple-outline"
-        label={t("photo.choose")}
-        onPress={chooseFromLibrary}
-        className="mt-1"
-      />
     </Sheet>
   );
 }

@@ -13,6 +13,8 @@ import { useMediaImage } from "./useMediaImage";
 import { useUploadProgress } from "./useUploadProgress";
 
 const DEFAULT_MAX_HEIGHT = 420;
+/** A frame that is more elongated, such as a panorama's, has no room for text. */
+const MAX_CAPTIONED_ASPECT_RATIO = 2.25;
 
 interface MediaImageProps {
   mediaUrl: string;
@@ -24,8 +26,6 @@ interface MediaImageProps {
   maxHeight?: number;
   label: string;
   borderRadius?: number;
-  /** Replaces opening the viewer. */
-  onPress?: () => void;
   onLongPress?: () => void;
 }
 
@@ -36,13 +36,14 @@ export function MediaImage({ mediaUrl, width, height, label, ...props }: MediaIm
   const { status, imageProps, retryLoad } = useMediaImage(mediaUrl);
   const uploadProgress = useUploadProgress(mediaUrl);
   const isMotionReduced = useReducedMotion();
+  const aspectRatio = Math.max(width / height, height / width);
   const openViewer = () => navigation.navigate("PhotoViewer", { mediaUrl, width, height });
 
   return (
     <Pressable
       role="button"
       aria-label={status === "failed" ? t("photo.failedLabel", { label }) : label}
-      onPress={status === "failed" ? retryLoad : (props.onPress ?? openViewer)}
+      onPress={status === "failed" ? retryLoad : openViewer}
       onLongPress={props.onLongPress}
       className="overflow-hidden bg-surface-muted active:opacity-80"
       style={[getFrameStyle({ width, height }, { maxWidth, maxHeight }), { borderRadius }]}
@@ -54,7 +55,9 @@ export function MediaImage({ mediaUrl, width, height, label, ...props }: MediaIm
             <Icon name="image-outline" size={32} color="text-muted" />
           </Skeleton>
         )}
-        {status === "failed" && <LoadFailure />}
+        {status === "failed" && (
+          <LoadFailure hasCaption={aspectRatio <= MAX_CAPTIONED_ASPECT_RATIO} />
+        )}
         {uploadProgress !== null && (
           <View className="rounded-full bg-black/60 p-1.5">
             <UploadRing progress={uploadProgress} color="on-hero" />
@@ -65,7 +68,7 @@ export function MediaImage({ mediaUrl, width, height, label, ...props }: MediaIm
   );
 }
 
-function LoadFailure() {
+function LoadFailure({ hasCaption }: { hasCaption: boolean }) {
   const { t } = useTranslation("media");
   const isConnected = useIsConnected();
   return (
@@ -73,9 +76,11 @@ function LoadFailure() {
       <View className="size-11 items-center justify-center rounded-full bg-surface">
         <Icon name={isConnected ? "refresh" : "cloud-off-outline"} color="text-muted" />
       </View>
-      <Text variant="small" color="text-muted" className="text-center">
-        {t(isConnected ? "photo.tapToRetry" : "photo.offline")}
-      </Text>
+      {hasCaption && (
+        <Text variant="small" color="text-muted" className="text-center">
+          {t(isConnected ? "photo.tapToRetry" : "photo.offline")}
+        </Text>
+      )}
     </View>
   );
 }

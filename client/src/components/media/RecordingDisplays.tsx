@@ -32,7 +32,7 @@ export function LiveMeter({ levels, durationMs }: RecordingProps) {
 export function DraftPlayer({ levels, durationMs }: RecordingProps) {
   const { t } = useTranslation("media");
   const { playback, phase, positionMs } = useVoicePlayback(DRAFT_RECORDING_URL);
-  useEffect(() => () => playback.stop(), [playback]);
+  useEffect(() => () => playback.stopNote(), [playback]);
 
   return (
     <View className="flex-1 flex-row items-center gap-2 pr-4">

@@ -43,7 +43,9 @@ export function SeekBar({ waveform, positionMs, durationMs, onSeek, ...colors }:
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate(({ x }) => setDragX(x))
-    .onEnd(seekToTouch)
+    .onEnd((event, isCompleted) => {
+      if (isCompleted) seekToTouch(event);
+    })
     .onFinalize(() => setDragX(null));
 
   return (

@@ -15,8 +15,8 @@ import { ZoomableView } from "./ZoomableView";
 interface ViewOnceViewerProps {
   mediaUrl: string;
   senderName: string;
-  /** Must be idempotent. The photo shows only after it resolves. */
-  recordOpening: () => Promise<void>;
+  /** Must be idempotent. */
+  recordOpening: () => Promise<{ decryptionKey: string }>;
   onClose: () => void;
 }
 

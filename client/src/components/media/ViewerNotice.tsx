@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "../icons/Icon";
+import { BottomBar } from "../layout/BottomBar";
 import { Text } from "../text/Text";
 
 interface ViewerNoticeProps {
@@ -27,13 +28,13 @@ export function ViewerNotice({ icon, title, ...props }: PropsWithChildren<Viewer
           <Text role="heading" variant="title" color="on-hero" className="text-center">
             {title}
           </Text>
-          <Text color="on-hero-muted" className="text-center">
+          <Text color="on-hero-muted" className="px-6 text-center">
             {props.message}
           </Text>
         </View>
         {props.children}
       </ScrollView>
-      <View className="gap-3 px-4 pb-4 pt-1">{props.actions}</View>
+      <BottomBar className="gap-3 px-4 pb-4 pt-1">{props.actions}</BottomBar>
     </View>
   );
 }

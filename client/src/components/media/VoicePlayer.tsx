@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Pressable, View } from "react-native";
+import { useIsConnected } from "../../hooks/useIsConnected";
 import type { AudioStatus } from "../../interfaces/MediaServices";
 import { useTheme } from "../../providers/ThemeProvider";
 import type { ColorName } from "../../theme/theme";
@@ -28,6 +29,7 @@ export function VoicePlayer({ mediaUrl, durationMs, waveform, ...props }: VoiceP
   const { colors } = useTheme();
   const colorNames = props.isOnAccent ? COLORS_ON_ACCENT : COLORS_ON_SURFACE;
   const { playback, phase, positionMs } = useVoicePlayback(mediaUrl);
+  const isConnected = useIsConnected();
 
   return (
     <View className="gap-1">
@@ -56,7 +58,7 @@ export function VoicePlayer({ mediaUrl, durationMs, waveform, ...props }: VoiceP
       </View>
       {phase === "failed" && (
         <Text role="alert" variant="caption" color={colorNames.text}>
-          {t("voice.playFailed")}
+          {t(isConnected ? "voice.playFailed" : "voice.offline")}
         </Text>
       )}
     </View>

@@ -5,6 +5,7 @@ import type { VoiceNote } from "../../interfaces/MediaServices";
 import { playImpactHaptic } from "../../platform/haptics";
 import { IconButton } from "../buttons/IconButton";
 import { showErrorToast } from "../feedback/showToast";
+import { KeepAwake } from "./KeepAwake";
 import { DraftPlayer, LiveMeter } from "./RecordingDisplays";
 import { useVoiceRecording } from "./useVoiceRecording";
 
@@ -43,6 +44,7 @@ export function VoiceRecorder({ onSend, onCancel }: VoiceRecorderProps) {
           <DraftPlayer levels={levels} durationMs={durationMs} />
         ) : (
           <>
+            <KeepAwake />
             <LiveMeter levels={levels} durationMs={durationMs} />
             <IconButton
               icon="stop-circle-outline"

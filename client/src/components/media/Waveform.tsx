@@ -10,12 +10,12 @@ interface WaveformProps {
   /** From 0 to 1, one a bar. */
   levels: readonly number[];
   /** The fraction of bars that take `color`. */
-  progress?: number;
+  progress: number;
   color: string;
-  trackColor?: string;
+  trackColor: string;
 }
 
-export function Waveform({ levels, progress = 1, color, trackColor }: WaveformProps) {
+export function Waveform({ levels, progress, color, trackColor }: WaveformProps) {
   return (
     <View
       aria-hidden

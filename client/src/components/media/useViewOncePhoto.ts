@@ -7,12 +7,17 @@ type ViewOnceState =
   | { phase: "failed"; error: unknown }
   | { phase: "open"; dataUri: string };
 
+const UNAVAILABLE_REASONS = ["notFound", "messageUnavailable", "notChatMember"];
+
 /** Downloads first and records the opening second, so that a lost connection never consumes it. */
-export function useViewOncePhoto(mediaUrl: string, recordOpening: () => Promise<void>) {
-  const { mediaStore, setScreenCaptureBlocked } = useServices();
+export function useViewOncePhoto(
+  mediaUrl: string,
+  recordOpening: () => Promise<{ decryptionKey: string }>,
+) {
+  const { mediaStore, decryptPhoto, setScreenCaptureBlocked } = useServices();
   const [state, setState] = useState<ViewOnceState>({ phase: "unopened" });
   // Kept for a retry: if only the acknowledgement was lost, the file is no longer on the server.
-  const dataUri = useRef<string | null>(null);
+  const encryptedBytes = useRef<Uint8Array | null>(null);
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -27,12 +32,13 @@ export function useViewOncePhoto(mediaUrl: string, recordOpening: () => Promise<
     setState({ phase: "opening" });
     try {
       await setScreenCaptureBlocked(true);
-      dataUri.current ??= await mediaStore.downloadToMemory(mediaUrl);
+      encryptedBytes.current ??= await mediaStore.downloadBytes(mediaUrl);
       if (!isMounted.current) return;
-      await recordOpening();
-      setState({ phase: "open", dataUri: dataUri.current });
+      const { decryptionKey } = await recordOpening();
+      const dataUri = await decryptPhoto(encryptedBytes.current, decryptionKey);
+      setState({ phase: "open", dataUri });
     } catch (error) {
-      const isUnavailable = toApiError(error).reason === "notFound";
+      const isUnavailable = UNAVAILABLE_REASONS.includes(toApiError(error).reason);
       setState(isUnavailable ? { phase: "unavailable" } : { phase: "failed", error });
     }
   }

@@ -44,11 +44,44 @@ it("tolerates a repeated removal", async () => {
   expect(await mediaFileSystem.listFiles("attachments")).toEqual([]);
 });
 
-it("erases saved files and the image cache", async () => {
-  await saveAttachment();
+it("reads back the bytes that it wrote", async () => {
+  const uri = await mediaFileSystem.writeFile("gifs", "clip.gif", Uint8Array.of(0, 255));
+
+  expect([...(await mediaFileSystem.readFile(uri))]).toEqual([0, 255]);
+});
+
+it.each([
+  ["attachments", "document"],
+  ["gifs", "document"],
+  ["voiceNotes", "cache"],
+] as const)("keeps %s in the %s directory", async (directoryName, parentName) => {
+  const uri = await mediaFileSystem.writeFile(directoryName, "file", Uint8Array.of(1));
+
+  expect(uri).toBe(new File(Paths[parentName], "media", directoryName, "file").uri);
+});
+
+it("leaves no partial file when a write fails", async () => {
+  jest.spyOn(File.prototype, "write").mockImplementationOnce(function (this: File) {
+    this.create();
+    throw new Error("ENOSPC");
+  });
+
+  const write = mediaFileSystem.writeFile("voiceNotes", "note.m4a", Uint8Array.of(1));
+
+  await expect(write).rejects.toThrow("ENOSPC");
+  expect(await mediaFileSystem.listFiles("voiceNotes")).toEqual([]);
+});
+
+it.each(["attachments", "gifs", "voiceNotes"] as const)("erases %s", async (directoryName) => {
+  await mediaFileSystem.writeFile(directoryName, "file", Uint8Array.of(1));
 
   await mediaFileSystem.eraseFiles();
 
-  expect(await mediaFileSystem.listFiles("attachments")).toEqual([]);
+  expect(await mediaFileSystem.listFiles(directoryName)).toEqual([]);
+});
+
+it("erases the image cache", async () => {
+  await mediaFileSystem.eraseFiles();
+
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });

@@ -1,14 +1,19 @@
 import { PermissionStatus } from "expo";
-import { requestRecordingPermissionsAsync } from "expo-audio";
-import { requestCameraPermissionsAsync } from "expo-image-picker";
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 import { cameraPermission, microphonePermission } from "./permissions";
 
-jest.mock("expo-image-picker", () => ({ requestCameraPermissionsAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+  getCameraPermissionsAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
 
 describe.each([
-  ["camera", cameraPermission, requestCameraPermissionsAsync],
-  ["microphone", microphonePermission, requestRecordingPermissionsAsync],
-])("the %s permission", (_name, permission, requestNativePermission) => {
+  ["cameraPermission.getState", cameraPermission.getState, getCameraPermissionsAsync],
+  ["cameraPermission.request", cameraPermission.request, requestCameraPermissionsAsync],
+  ["microphonePermission.getState", microphonePermission.getState, getRecordingPermissionsAsync],
+  ["microphonePermission.request", microphonePermission.request, requestRecordingPermissionsAsync],
+])("%s", (_name, resolveState, callNativeModule) => {
   it.each([
     [PermissionStatus.GRANTED, true, "granted"],
     [PermissionStatus.UNDETERMINED, true, "undetermined"],
@@ -17,9 +22,9 @@ describe.each([
   ])("maps status %s with canAskAgain %s to %s", async (status, canAskAgain, expectedState) => {
     const granted = status === PermissionStatus.GRANTED;
     jest
-      .mocked(requestNativePermission)
-      .mockResolvedValue({ status, granted, canAskAgain, expires: "never" });
+      .mocked(callNativeModule)
+      .mockResolvedValueOnce({ status, granted, canAskAgain, expires: "never" });
 
-    expect(await permission.request()).toBe(expectedState);
+    expect(await resolveState()).toBe(expectedState);
   });
 });

@@ -34,6 +34,19 @@ it("starts from startMs once, when the player has loaded", async () => {
   expect(player.play).toHaveBeenCalledTimes(1);
 });
 
+it.each([
+  [{ playing: true }, "playing"],
+  [{ playing: false }, "paused"],
+  [{ playing: false, didJustFinish: true }, "finished"],
+])("reports the status %j as %s", async (status, expectedPhase) => {
+  const { onStatus, emitStatus } = await startPlayback();
+  emitStatus({ isLoaded: true });
+
+  emitStatus({ ...status, currentTime: 1.5 });
+
+  expect(onStatus.mock.calls).toEqual([[{ phase: expectedPhase, positionMs: 1500 }]]);
+});
+
 it("reports an error that precedes loading", async () => {
   const { onStatus, emitStatus } = await startPlayback();
 

@@ -32,3 +32,10 @@ it("reports progress as a fraction", async () => {
 
   expect(onProgress).toHaveBeenLastCalledWith(1);
 });
+
+it("resolves to the status and body of a refusal", async () => {
+  const response = { status: 413, body: "too large", headers: {} };
+  jest.spyOn(File.prototype, "upload").mockResolvedValueOnce(response);
+
+  expect(await putFile(request)).toMatchObject({ status: 413, body: "too large" });
+});

@@ -36,6 +36,13 @@ it("returns the audio session to playback when stopping fails", async () => {
   expect(listRecordingModes()).toEqual([true, false]);
 });
 
+it("reads silence while Android reports no level", () => {
+  const { microphone, recorder } = renderMicrophone();
+  recorder.getStatus.mockReturnValueOnce({ durationMillis: 0 });
+
+  expect(microphone.readMeter()).toEqual({ durationMs: 0, decibels: -Infinity });
+});
+
 it("keeps a finished recording after unmounting", async () => {
   const { microphone, unmount } = renderMicrophone();
   await microphone.startRecording();

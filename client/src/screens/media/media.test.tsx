@@ -1,8 +1,9 @@
 import { ApiError } from "@quadmate/common/api/ApiError";
 import { MAX_VOICE_NOTE_MS } from "@quadmate/common/media/mediaLimits";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { createAudioPlayer } from "expo-audio";
 import { File, Paths } from "expo-file-system";
+import { useKeepAwake } from "expo-keep-awake";
 import { MemoryMediaStore } from "../../../../dev/fakes/MemoryMediaStore";
 import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
@@ -14,14 +15,11 @@ import { VoicePlayer } from "../../components/media/VoicePlayer";
 import { VoiceRecordButton } from "../../components/media/VoiceRecordButton";
 import { VoiceRecorder } from "../../components/media/VoiceRecorder";
 import type { LocalImage, Microphone } from "../../interfaces/MediaServices";
-import {
-  releaseAttachment,
-  retainAttachment,
-  uploadAttachment,
-} from "../../services/media/attachments";
-import { resolveMediaSource } from "../../services/media/localAttachments";
-import { addRecentGif, MAX_RECENT_GIF_COUNT } from "../../services/media/recentGifs";
+import { retainAttachment } from "../../services/media/attachments";
+import { getVoicePlayback } from "../../services/media/VoicePlayback";
 import { MediaEffects } from "./MediaEffects";
+
+jest.mock("expo-keep-awake");
 
 const PHOTO = { mediaUrl: "media/photo-1", width: 400, height: 300 };
 
@@ -31,7 +29,7 @@ function createLocalImage(): LocalImage {
   return { uri: file.uri, mimeType: "image/jpeg", width: 400, height: 300 };
 }
 
-async function storePhoto(mediaStore = new MemoryMediaStore()): Promise<MemoryMediaStore> {
+async function storeFile(mediaStore = new MemoryMediaStore()): Promise<MemoryMediaStore> {
   await mediaStore.upload(createLocalImage(), {
     mediaId: "photo-1",
     audience: { kind: "profile" },
@@ -39,9 +37,11 @@ async function storePhoto(mediaStore = new MemoryMediaStore()): Promise<MemoryMe
   return mediaStore;
 }
 
+beforeEach(() => jest.mocked(useKeepAwake).mockClear());
+
 describe("photos", () => {
   it("shows a photo in the viewer", async () => {
-    const services = { mediaStore: await storePhoto() };
+    const services = { mediaStore: await storeFile() };
 
     await renderApp({ route: { name: "PhotoViewer", params: PHOTO }, services });
 
@@ -63,7 +63,7 @@ describe("photos", () => {
   it("loads a failed image again on a press", async () => {
     const mediaStore = new MemoryMediaStore();
     await renderApp({ element: <MediaImage {...PHOTO} label="Photo" />, services: { mediaStore } });
-    await storePhoto(mediaStore);
+    await storeFile(mediaStore);
 
     await pressControl("button", /not loaded/);
 
@@ -71,46 +71,57 @@ describe("photos", () => {
   });
 });
 
-describe("attachments", () => {
-  async function createQueuedAttachment() {
-    const mediaStore = new MemoryMediaStore();
-    const session = await renderApp({ element: <MediaEffects />, services: { mediaStore } });
-    const image = createLocalImage();
-    const attachment = await retainAttachment(session, image);
-    const copy = new File((await resolveMediaSource(session, attachment.mediaUrl)).uri);
-    return { mediaStore, session, attachment, copy, original: new File(image.uri) };
-  }
-
-  it("keep their local copy after a failed upload", async () => {
-    const { mediaStore, session, attachment, copy } = await createQueuedAttachment();
-    mediaStore.uploadError = new ApiError("unreachable", "connection lost");
-
-    await expect(uploadAttachment(session, attachment, { kind: "profile" })).rejects.toThrow();
-
-    expect(copy.exists).toBe(true);
-  });
-
-  it("leave no file once released", async () => {
-    const { session, attachment, copy, original } = await createQueuedAttachment();
-
-    await releaseAttachment(session, attachment);
-
-    expect([original.exists, copy.exists]).toEqual([false, false]);
-  });
-
-  it("are erased with the account", async () => {
-    const { session, copy } = await createQueuedAttachment();
+describe("MediaEffects", () => {
+  it("erases attachments with the account", async () => {
+    const session = await renderApp({ element: <MediaEffects /> });
+    await retainAttachment(session, createLocalImage());
     screen.unmount();
 
     await Promise.allSettled([...session.eraseTasks].map((runTask) => runTask()));
 
-    expect(copy.exists).toBe(false);
+    expect(await session.services.mediaFileSystem.listFiles("attachments")).toEqual([]);
+  });
+
+  it("deletes a photo that an earlier run picked and never sent", async () => {
+    const file = new File(Paths.cache, "ImageManipulator", "unsent.jpg");
+    file.create({ intermediates: true });
+
+    await renderApp({ element: <MediaEffects /> });
+
+    expect(file.exists).toBe(false);
+  });
+
+  it.each([
+    ["playing", 1],
+    ["paused", 0],
+  ] as const)("for a %s note holds %i screen wake locks", async (phase, expectedCount) => {
+    const session = await renderApp({ element: <MediaEffects /> });
+    const activeNote = { mediaUrl: "media/note-1", phase, positionMs: 0 };
+
+    act(() => getVoicePlayback(session).state.setState({ activeNote }));
+
+    expect(useKeepAwake).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it("frees the player in the background, so that it cannot resume by itself", async () => {
+    const services = { mediaStore: await storeFile() };
+    const session = await renderApp({ element: <MediaEffects />, services });
+    await getVoicePlayback(session).toggleNote(PHOTO.mediaUrl);
+
+    act(() => session.services.deviceState.setState({ isForeground: false }));
+
+    expect(jest.mocked(createAudioPlayer).mock.results.at(-1)?.value.release).toHaveBeenCalled();
   });
 });
 
 describe("a view-once photo", () => {
-  async function renderViewer(recordOpening = jest.fn()) {
-    const services = { mediaStore: await storePhoto(), setScreenCaptureBlocked: jest.fn() };
+  async function renderViewer() {
+    const recordOpening = jest.fn().mockResolvedValue({ decryptionKey: "key" });
+    const services = {
+      mediaStore: await storeFile(),
+      decryptPhoto: async () => "data:image/jpeg;base64,",
+      setScreenCaptureBlocked: jest.fn(),
+    };
     const props = { mediaUrl: PHOTO.mediaUrl, senderName: "Mira", recordOpening };
     await renderApp({ element: <ViewOnceViewer {...props} onClose={jest.fn()} />, services });
     return { ...services, recordOpening };
@@ -118,7 +129,7 @@ describe("a view-once photo", () => {
 
   it("is not consumed by a failed download", async () => {
     const { mediaStore, recordOpening } = await renderViewer();
-    jest.spyOn(mediaStore, "downloadToMemory").mockRejectedValue(new ApiError("timeout", ""));
+    jest.spyOn(mediaStore, "downloadBytes").mockRejectedValue(new ApiError("timeout", ""));
 
     await pressControl("button", "Open photo");
 
@@ -126,7 +137,8 @@ describe("a view-once photo", () => {
   });
 
   it("stays hidden until its opening is recorded", async () => {
-    await renderViewer(jest.fn().mockRejectedValue(new ApiError("timeout", "")));
+    const { recordOpening } = await renderViewer();
+    recordOpening.mockRejectedValue(new ApiError("timeout", ""));
 
     await pressControl("button", "Open photo");
 
@@ -134,8 +146,8 @@ describe("a view-once photo", () => {
   });
 
   it("shows on a retry after a lost acknowledgement", async () => {
-    const recordOpening = jest.fn().mockRejectedValueOnce(new ApiError("timeout", ""));
-    const { mediaStore } = await renderViewer(recordOpening);
+    const { mediaStore, recordOpening } = await renderViewer();
+    recordOpening.mockRejectedValueOnce(new ApiError("timeout", ""));
     await pressControl("button", "Open photo");
     await mediaStore.remove(PHOTO.mediaUrl);
 
@@ -173,15 +185,15 @@ describe("voice notes", () => {
       stopRecording: async () => AUDIO_FILE,
     };
     const onSend = jest.fn();
-    await renderApp({
+    const session = await renderApp({
       element: <VoiceRecorder onSend={onSend} onCancel={jest.fn()} />,
       services: { useMicrophone: () => microphone },
     });
-    return onSend;
+    return { onSend, deviceState: session.services.deviceState };
   }
 
   it("sends the file with its duration and waveform", async () => {
-    const onSend = await renderRecorder(2000);
+    const { onSend } = await renderRecorder(2000);
     await screen.findByText("0:02");
 
     await pressControl("button", "Send voice note");
@@ -200,10 +212,26 @@ describe("voice notes", () => {
     expect(createAudioPlayer).toHaveBeenLastCalledWith({ uri: AUDIO_FILE.uri }, expect.anything());
   });
 
+  it("keeps the screen awake while recording", async () => {
+    await renderRecorder(2000);
+    await screen.findByText("0:02");
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
   it("stops recording at the length limit", async () => {
     await renderRecorder(MAX_VOICE_NOTE_MS + 50);
 
     expect(await screen.findByLabelText("Recorded, 5:00")).toBeOnTheScreen();
+  });
+
+  it("stops recording in the background, so that the microphone cannot resume by itself", async () => {
+    const { deviceState } = await renderRecorder(2000);
+    await screen.findByText("0:02");
+
+    act(() => deviceState.setState({ isForeground: false }));
+
+    expect(await screen.findByLabelText("Recorded, 0:02")).toBeOnTheScreen();
   });
 
   it.each(["denied", "blocked"] as const)(
@@ -220,15 +248,19 @@ describe("voice notes", () => {
     },
   );
 
-  it("offers a retry when playback fails", async () => {
-    await renderApp({
+  it.each([
+    [true, "Couldn’t play. Tap to retry."],
+    [false, "Go online to play this."],
+  ])("explains a failed download with isOnline %s", async (isOnline, expectedText) => {
+    const session = await renderApp({
       element: <VoicePlayer mediaUrl="media/missing" durationMs={14_000} waveform="" />,
       services: { mediaStore: new MemoryMediaStore() },
     });
+    act(() => session.services.deviceState.setState({ isOnline }));
 
     await pressControl("button", "Play voice note");
 
-    expect(screen.getByText("Couldn’t play. Tap to retry.")).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });
 
@@ -240,17 +272,6 @@ describe("GIFs", () => {
     await pressControl("button", "GIF: Chai?");
 
     expect(onSelect).toHaveBeenCalledWith(expect.objectContaining({ clipId: "chai", file: null }));
-  });
-
-  it("keeps the files of only the most recent ones", async () => {
-    const session = await renderApp({ element: <MediaEffects /> });
-
-    for (let index = 0; index <= MAX_RECENT_GIF_COUNT; index++) {
-      await addRecentGif(session, createLocalImage());
-    }
-
-    const files = await session.services.mediaFileSystem.listFiles("gifs");
-    expect(files).toHaveLength(MAX_RECENT_GIF_COUNT);
   });
 
   it("asks for an update when a clip is from a newer version", async () => {

@@ -12,8 +12,8 @@ function createFixture() {
     .mockResolvedValueOnce(players.first)
     .mockResolvedValueOnce(players.second);
   const playback = new VoicePlayback(async (uri) => ({ uri }), playAudio);
-  const emitPhase = (phase: AudioStatus["phase"]) =>
-    playAudio.mock.lastCall[1].onStatus({ phase, positionMs: 0 });
+  const emitPhase = (phase: AudioStatus["phase"], positionMs = 0) =>
+    playAudio.mock.lastCall[1].onStatus({ phase, positionMs });
   return { players, playAudio, playback, emitPhase };
 }
 
@@ -26,13 +26,35 @@ it("releases the playing note when another starts", async () => {
   expect(players.first.release).toHaveBeenCalled();
 });
 
-it("releases a note that was still loading when another started", async () => {
-  const { playback, players } = createFixture();
+it("does not start a note that was still downloading when another started", async () => {
+  const { playback, playAudio } = createFixture();
 
   await Promise.all([playback.toggleNote("media/a"), playback.toggleNote("media/b")]);
 
+  expect(playAudio.mock.calls.map(([source]) => source.uri)).toEqual(["media/b"]);
+});
+
+it("releases a player that was still starting when its note stopped", async () => {
+  const { playback, playAudio, players } = createFixture();
+  playAudio.mockReset().mockImplementation(async () => {
+    playback.stopNote();
+    return players.first;
+  });
+
+  await playback.toggleNote("media/a");
+
   expect(players.first.release).toHaveBeenCalled();
-  expect(players.second.release).not.toHaveBeenCalled();
+});
+
+it("resumes a suspended note from its position", async () => {
+  const { playback, playAudio, emitPhase } = createFixture();
+  await playback.toggleNote("media/a");
+  emitPhase("playing", 4000);
+  playback.suspendNote();
+
+  await playback.toggleNote("media/a");
+
+  expect(playAudio.mock.lastCall[1].startMs).toBe(4000);
 });
 
 it.each([

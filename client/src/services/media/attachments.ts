@@ -2,12 +2,27 @@ import { ApiError } from "@quadmate/common/api/ApiError";
 import type { Attachment } from "@quadmate/common/media/attachment";
 import type { UploadAudience } from "@quadmate/common/media/mediaAudience";
 import { getMediaId, toMediaUrl } from "@quadmate/common/media/mediaUrl";
+import { stripGifMetadata } from "@quadmate/common/media/stripGifMetadata";
+import type { MediaFileSystem } from "../../interfaces/MediaServices";
 import type { LocalFile, UploadMetadata } from "../../interfaces/MediaStore";
 import type { Session } from "../session/Session";
-import { getAttachmentFileName, getLocalUris, getUploadProgressStore } from "./localAttachments";
+import { getLocalUris, getMediaFileName, getUploadProgressStore } from "./localAttachments";
+import { cacheVoiceNote } from "./voiceNoteCache";
 
 /** View-once photos and stories must not stay on disk. */
 const CACHED_AUDIENCE_KINDS: UploadAudience["kind"][] = ["profile", "conversation"];
+
+async function cacheFile(
+  fileSystem: MediaFileSystem,
+  { uri, mimeType }: LocalFile,
+  mediaUrl: string,
+): Promise<void> {
+  if (mimeType === "audio/mp4") {
+    await cacheVoiceNote(fileSystem, mediaUrl, await fileSystem.readFile(uri));
+  } else {
+    await fileSystem.cacheImage(uri, mediaUrl);
+  }
+}
 
 async function uploadAndCacheFile(
   { services }: Session,
@@ -15,14 +30,28 @@ async function uploadAndCacheFile(
   metadata: UploadMetadata,
 ): Promise<string> {
   const { url } = await services.mediaStore.upload(file, metadata);
-  if (
-    file.mimeType.startsWith("image/") &&
-    CACHED_AUDIENCE_KINDS.includes(metadata.audience.kind)
-  ) {
+  if (CACHED_AUDIENCE_KINDS.includes(metadata.audience.kind)) {
     // A failed cache write costs one download; it must not fail the send.
-    await services.mediaFileSystem.cacheImage(file.uri, url).catch(() => undefined);
+    await cacheFile(services.mediaFileSystem, file, url).catch(() => undefined);
   }
   return url;
+}
+
+function throwNotSaved(error: unknown): never {
+  throw new ApiError("mediaNotSaved", String(error));
+}
+
+/** A photo lost its metadata when it was resized; a GIF loses it here. */
+async function saveAttachmentFile(
+  fileSystem: MediaFileSystem,
+  { uri, mimeType }: LocalFile,
+  fileName: string,
+): Promise<string> {
+  if (mimeType !== "image/gif") {
+    return fileSystem.saveFile("attachments", fileName, uri).catch(throwNotSaved);
+  }
+  const bytes = stripGifMetadata(await fileSystem.readFile(uri));
+  return fileSystem.writeFile("attachments", fileName, bytes).catch(throwNotSaved);
 }
 
 /** Takes `file` out of the cache directory, which the system may clear, and assigns its URL. */
@@ -32,11 +61,7 @@ export async function retainAttachment(session: Session, file: LocalFile): Promi
   const attachment = { mediaUrl: toMediaUrl(generateId()), mimeType, width, height };
 
   const localUris = await getLocalUris(session);
-  const uri = await mediaFileSystem
-    .saveFile("attachments", getAttachmentFileName(attachment), file.uri)
-    .catch((error: unknown) => {
-      throw new ApiError("mediaNotSaved", String(error));
-    });
+  const uri = await saveAttachmentFile(mediaFileSystem, file, getMediaFileName(attachment));
   localUris.set(attachment.mediaUrl, uri);
   mediaFileSystem.discardTemporaryFile(file.uri);
   return attachment;
@@ -65,7 +90,7 @@ export async function uploadAttachment(
 export async function releaseAttachment(session: Session, attachment: Attachment): Promise<void> {
   const { mediaFileSystem } = session.services;
   (await getLocalUris(session)).delete(attachment.mediaUrl);
-  await mediaFileSystem.removeFile("attachments", getAttachmentFileName(attachment));
+  await mediaFileSystem.removeFile("attachments", getMediaFileName(attachment));
 }
 
 /** Uploads now, without the outbox. Resolves to the media URL. */

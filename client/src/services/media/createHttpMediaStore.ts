@@ -7,12 +7,12 @@ import { toApiError } from "../backend/apiErrors";
 import { awaitResponse } from "../backend/awaitResponse";
 import type { Backend } from "../backend/createBackend";
 import { parseStoredJson } from "../storage/parseStoredJson";
-import { toDataUri } from "./toDataUri";
 
 const SOURCE_TOKEN_TIMEOUT_MS = 3 * SECOND_MS;
-const DOWNLOAD_TIMEOUT_MS = MINUTE_MS;
+/** Enough for the longest voice note at 128 kbit/s. */
+const DOWNLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
-export interface FileRequest {
+interface FileRequest {
   url: string;
   fileUri: string;
   headers: Record<string, string>;
@@ -55,17 +55,18 @@ export function createHttpMediaStore(
     return { Authorization: `Bearer ${await auth.currentUser.getIdToken()}` };
   }
 
-  async function sendRequest(method: "GET" | "DELETE", url: string): Promise<Response> {
+  async function sendRequest(url: string, options: RequestInit): Promise<Response> {
     const headers = await getAuthHeaders();
-    const response = await fetch(toAbsoluteUrl(url), { method, headers }).catch(throwUnreachable);
+    const response = await fetch(toAbsoluteUrl(url), { ...options, headers }).catch(
+      throwUnreachable,
+    );
     if (!response.ok) throw toResponseError(response.status, await response.text());
     return response;
   }
 
-  async function downloadDataUri(url: string): Promise<string> {
-    const response = await sendRequest("GET", url);
-    const buffer = await response.arrayBuffer().catch(throwUnreachable);
-    return toDataUri(response.headers.get("Content-Type") ?? "", new Uint8Array(buffer));
+  async function fetchBytes(url: string, signal?: AbortSignal): Promise<Uint8Array<ArrayBuffer>> {
+    const response = await sendRequest(url, { signal });
+    return new Uint8Array(await response.arrayBuffer().catch(throwUnreachable));
   }
 
   return {
@@ -82,7 +83,7 @@ export function createHttpMediaStore(
     },
 
     async remove(url) {
-      await awaitResponse(sendRequest("DELETE", url));
+      await awaitResponse(sendRequest(url, { method: "DELETE" }));
     },
 
     async getSource(url) {
@@ -93,6 +94,6 @@ export function createHttpMediaStore(
       return { uri: toAbsoluteUrl(url), headers, cacheKey: url };
     },
 
-    downloadToMemory: (url) => awaitResponse(downloadDataUri(url), DOWNLOAD_TIMEOUT_MS),
+    downloadBytes: (url, signal) => awaitResponse(fetchBytes(url, signal), DOWNLOAD_TIMEOUT_MS),
   };
 }

@@ -21,7 +21,10 @@ export const getLocalUris = createSessionResource(async ({ services }) => {
 });
 
 /** iOS selects an audio decoder by the extension. */
-export function getAttachmentFileName({ mediaUrl, mimeType }: Attachment): string {
+export function getMediaFileName({
+  mediaUrl,
+  mimeType,
+}: Pick<Attachment, "mediaUrl" | "mimeType">): string {
   return `${getMediaId(mediaUrl)}.${FILE_EXTENSIONS[mimeType]}`;
 }
 

@@ -33,7 +33,7 @@ const STORED_DATA_SECTION = html`<section>
       Posts, stories, messages, reactions, photos, GIFs, voice notes, shared timetables, and the
       bills, payments and guest names in your split groups. Also which chats you are in, how far you
       have read, and who you have blocked. Location and other hidden details are removed from photos
-      before they leave your phone; GIFs are sent as they are.
+      and GIFs before they leave your phone.
     </dd>
     <dt>Reports</dt>
     <dd>
