@@ -4,6 +4,9 @@ import type { BuildOptions } from "esbuild";
 
 const SOURCE_DIRECTORY = path.join(__dirname, "../src");
 
+/** These are installed on deploy. Every other package, and `common/`, is bundled. */
+export const EXTERNAL_PACKAGE_NAMES = ["firebase-admin", "firebase-functions", "nodemailer"];
+
 const FONT_MODULES = [
   "@expo-google-fonts/bricolage-grotesque/700Bold/BricolageGrotesque_700Bold.ttf",
   "@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf",
@@ -17,10 +20,7 @@ function listPageAssets(): string[] {
     .map((filePath) => path.join(SOURCE_DIRECTORY, filePath));
 }
 
-/**
- * `common/` is bundled because it is unpublished; the external packages are installed on deploy.
- * The files that pages load are written to `assets/`, beside `outputFile`.
- */
+/** The files that pages load are written to `assets/`, beside `outputFile`. */
 export function createBundleOptions(outputFile: string): BuildOptions {
   return {
     entryPoints: [
@@ -35,7 +35,7 @@ export function createBundleOptions(outputFile: string): BuildOptions {
     platform: "node",
     target: "node20",
     loader: { ".ttf": "copy" },
-    external: ["firebase-admin", "firebase-functions", "nodemailer", "?asset=*"],
+    external: [...EXTERNAL_PACKAGE_NAMES, "?asset=*"],
     logLevel: "warning",
   };
 }
