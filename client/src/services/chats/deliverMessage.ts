@@ -22,7 +22,9 @@ export async function deliverMessage(
 
   const previousActivityAt = findListedConversation(session, conversationId)?.lastActivityAt ?? 0;
   const key = { conversationId, messageId: item.id };
-  await writeMessage(session.backend.firestore, key, session.userId, content);
+  const { isResend } = await writeMessage(session.backend.firestore, key, session.userId, content);
+  // Other messages may have followed the stored one, so it must not be shown as the newest.
+  if (isResend) return;
 
   // Keeps the message on screen between leaving the outbox and arriving through a listener.
   const message = toLocalMessage(item, session.userId);

@@ -13,7 +13,7 @@ export function writeMessage(
   { conversationId, messageId }: MessageKey,
   senderId: string,
   content: MessageContent,
-): Promise<void> {
+): Promise<{ isResend: boolean }> {
   return createDocumentOnce(doc(getMessageCollection(firestore, conversationId), messageId), {
     ...content,
     ...INITIAL_SERVER_FIELDS,

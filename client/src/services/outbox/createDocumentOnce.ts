@@ -14,9 +14,10 @@ import { awaitResponse } from "../backend/awaitResponse";
 export async function createDocumentOnce(
   reference: DocumentReference,
   data: DocumentData,
-): Promise<void> {
+): Promise<{ isResend: boolean }> {
   try {
     await awaitResponse(setDoc(reference, data));
+    return { isResend: false };
   } catch (error) {
     if (toApiError(error).reason !== "forbidden") throw error;
     // Unlike getDocFromServer, a transaction's read excludes this client's unacknowledged writes.
@@ -24,5 +25,6 @@ export async function createDocumentOnce(
       runTransaction(reference.firestore, (transaction) => transaction.get(reference)),
     );
     if (!snapshot.exists()) throw error;
+    return { isResend: true };
   }
 }
