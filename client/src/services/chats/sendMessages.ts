@@ -5,8 +5,10 @@ import {
   type ReactionEmoji,
 } from "@quadmate/common/chats/message";
 import type { Attachment } from "@quadmate/common/media/attachment";
+import { replaceLoneSurrogates } from "@quadmate/common/text/replaceLoneSurrogates";
 import type { LocalFile } from "../../interfaces/MediaServices";
 import { retainAttachment } from "../media/attachments";
+import { createSessionResource } from "../session/createSessionResource";
 import type { Session } from "../session/Session";
 import {
   deletionHandler,
@@ -18,29 +20,66 @@ import {
 /** Omitted fields are null. */
 export type ComposedContent = Pick<MessageContent, "kind"> & Partial<MessageContent>;
 
+/** For each conversation, the last enqueue that waits for a file copy, its own or an earlier one. */
+const getDeferredEnqueues = createSessionResource(() => new Map<string, Promise<void>>());
+
+function enqueueMessage(
+  session: Session,
+  conversationId: string,
+  content: ComposedContent,
+  attachment: Attachment | null,
+): void {
+  const body = content.body ? replaceLoneSurrogates(content.body) : null;
+  session.outbox.enqueueItem(messageHandler, {
+    id: session.services.generateId(),
+    queueId: conversationId,
+    payload: { conversationId, content: { ...EMPTY_CONTENT, ...content, body }, attachment },
+  });
+}
+
+/** Calls `runEnqueue` once the conversation's earlier deferred enqueues have settled. */
+async function deferEnqueue(
+  session: Session,
+  conversationId: string,
+  runEnqueue: () => Promise<void> | void,
+): Promise<void> {
+  const deferredEnqueues = getDeferredEnqueues(session);
+  const completion = Promise.allSettled([deferredEnqueues.get(conversationId)]).then(runEnqueue);
+  deferredEnqueues.set(conversationId, completion);
+  try {
+    await completion;
+  } finally {
+    if (deferredEnqueues.get(conversationId) === completion)
+      deferredEnqueues.delete(conversationId);
+  }
+}
+
+/** Queues the message synchronously, unless the file of an earlier one is still being copied. */
 export function sendMessage(
   session: Session,
   conversationId: string,
   content: ComposedContent,
-  attachment: Attachment | null = null,
 ): void {
-  session.outbox.enqueueItem(messageHandler, {
-    id: session.services.generateId(),
-    queueId: conversationId,
-    payload: { conversationId, content: { ...EMPTY_CONTENT, ...content }, attachment },
-  });
+  const runEnqueue = () => enqueueMessage(session, conversationId, content, null);
+  if (getDeferredEnqueues(session).has(conversationId)) {
+    void deferEnqueue(session, conversationId, runEnqueue);
+  } else {
+    runEnqueue();
+  }
 }
 
 /** Resolves once `file` is copied to durable storage and the message is queued. */
-export async function sendFileMessage(
+export function sendFileMessage(
   session: Session,
   conversationId: string,
   content: ComposedContent,
   file: LocalFile,
 ): Promise<void> {
-  const attachment = await retainAttachment(session, file);
-  const { mediaUrl, width, height } = attachment;
-  sendMessage(session, conversationId, { ...content, mediaUrl, w: width, h: height }, attachment);
+  return deferEnqueue(session, conversationId, async () => {
+    const attachment = await retainAttachment(session, file);
+    const { mediaUrl, width: w, height: h } = attachment;
+    enqueueMessage(session, conversationId, { ...content, mediaUrl, w, h }, attachment);
+  });
 }
 
 /** Queues a text for `recipientId` without opening the DM, which need not exist yet. */
