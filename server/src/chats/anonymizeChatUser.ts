@@ -1,9 +1,9 @@
 import { FieldValue, type QueryDocumentSnapshot } from "firebase-admin/firestore";
 import { deleteQueryResults } from "../database/deleteQueryResults";
+import { drainQuery } from "../database/drainQuery";
 import { firestore } from "../database/firebaseAdmin";
 import { removeViewOnceAccess } from "../media/viewOnceRecipients";
 import { conversations, parseMessage, toMessageUpdate } from "./chatDocuments";
-import { drainQuery } from "../database/drainQuery";
 import { removeMessageMedia } from "./messageMedia";
 import { getLectureMembershipCollection } from "./reconcileLectureMemberships";
 import { refreshLastMessage } from "./refreshLastMessage";

@@ -1,9 +1,9 @@
 import type { Conversation } from "@quadmate/common/chats/conversation";
 import { GrpcStatus } from "firebase-admin/firestore";
 import type { UserContext } from "../api/handlerTypes";
+import { hasErrorCode } from "../database/hasErrorCode";
 import { enforceRateLimit, type RateLimit } from "../security/rateLimits";
 import { conversations, findConversation } from "./chatDocuments";
-import { hasErrorCode } from "../database/hasErrorCode";
 import { cacheMemberships } from "./membershipCache";
 
 type NewConversation = Pick<Conversation, "id" | "type" | "name" | "ownerId" | "memberIds">;

@@ -1,5 +1,5 @@
-import { firestore } from "../database/firebaseAdmin";
 import { drainQuery } from "../database/drainQuery";
+import { firestore } from "../database/firebaseAdmin";
 import { reconcileLectureMemberships } from "./reconcileLectureMemberships";
 
 export async function expireLectureMemberships(now: number): Promise<void> {

@@ -94,7 +94,7 @@ describe("the owner", () => {
     });
   });
 
-  it("hands the group to the earliest member on leaving", async () => {
+  it("transfers ownership to the earliest member on leaving", async () => {
     const { owner, member, conversationId } = await createGroupClients();
 
     await owner.callApi("leaveGroupChat", { conversationId });

@@ -10,11 +10,14 @@ async function exhaustLimit(userId: string): Promise<void> {
 }
 
 it("gives two users who start at the same time one conversation", async () => {
-  const [first, second] = await Promise.all([createSignedInClient(), createSignedInClient()]);
+  const [firstClient, secondClient] = await Promise.all([
+    createSignedInClient(),
+    createSignedInClient(),
+  ]);
 
   const [firstResponse, secondResponse] = await Promise.all([
-    first.callApi("openDirectChat", { userId: second.id }),
-    second.callApi("openDirectChat", { userId: first.id }),
+    firstClient.callApi("openDirectChat", { userId: secondClient.id }),
+    secondClient.callApi("openDirectChat", { userId: firstClient.id }),
   ]);
 
   expect(firstResponse.conversationId).toBe(secondResponse.conversationId);

@@ -1,7 +1,7 @@
 import { DAY_MS } from "@quadmate/common/dates/durations";
 import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
-import { conversations, getMessageCollection, parseMessage } from "./chatDocuments";
 import { drainQuery } from "../database/drainQuery";
+import { conversations, getMessageCollection, parseMessage } from "./chatDocuments";
 import { removeMessageMedia } from "./messageMedia";
 
 export const EMPTY_CONVERSATION_RETENTION_MS = 30 * DAY_MS;

@@ -1,5 +1,5 @@
-import type { ParsedRequests } from "@quadmate/common/api/operations";
 import { ApiError } from "@quadmate/common/api/ApiError";
+import type { ParsedRequests } from "@quadmate/common/api/operations";
 import { isConversationHidden, isSenderHidden } from "@quadmate/common/chats/chatVisibility";
 import { replaceReaction } from "@quadmate/common/chats/message";
 import { MINUTE_MS } from "@quadmate/common/dates/durations";
