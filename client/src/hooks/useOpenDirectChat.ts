@@ -8,9 +8,8 @@ export function useOpenDirectChat(): (userId: string) => Promise<void> {
   const navigation = useNavigation();
   const session = useSession();
   const [openDirectChat] = useAsyncAction(async (userId: string) => {
-    navigation.navigate("Conversation", {
-      conversationId: await resolveDirectChatId(session, userId),
-    });
+    const conversationId = await resolveDirectChatId(session, userId);
+    navigation.navigate("Conversation", { conversationId }, { pop: true });
   });
   return openDirectChat;
 }

@@ -19,7 +19,12 @@ export type ChatRouteParams = {
 
 export const chatRoutes = (
   <>
-    <Stack.Screen name="Conversation" component={ConversationScreen} />
+    <Stack.Screen
+      name="Conversation"
+      component={ConversationScreen}
+      // Without an id, a banner would replace the open conversation and its unsent voice note.
+      getId={({ params }) => params.conversationId}
+    />
     <Stack.Screen name="ConversationInfo" component={ConversationInfoScreen} />
     <Stack.Screen name="AddChatMembers" component={AddChatMembersScreen} options={MODAL_OPTIONS} />
     <Stack.Screen name="NewChat" component={NewChatScreen} />

@@ -6,6 +6,7 @@ import { useSession } from "../../providers/SessionProvider";
 import { deletionHandler, reactionHandler } from "../../services/chats/chatOutboxHandlers";
 import { createConversationListQuery } from "../../services/chats/chatQueries";
 import { getChatStore } from "../../services/chats/chatStore";
+import { RecentMessageListeners } from "./RecentMessageListeners";
 import { useMessageBanners } from "./useMessageBanners";
 
 function useConversationListener(): void {
@@ -26,5 +27,5 @@ export function ChatEffects() {
   useMessageBanners();
   useRefusalToast(reactionHandler);
   useRefusalToast(deletionHandler);
-  return null;
+  return <RecentMessageListeners />;
 }

@@ -1,15 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { Chip, ChipRow } from "../../components/buttons/Chip";
 import { IconButton } from "../../components/buttons/IconButton";
 import { SearchInput } from "../../components/inputs/SearchInput";
 import { TabScreen } from "../../components/layout/TabScreen";
 import { ListCell } from "../../components/lists/ListCard";
+import { VirtualList } from "../../components/lists/VirtualList";
 import { useSession } from "../../providers/SessionProvider";
 import type { TabScreenProps } from "../../routes/routeParams";
-import { loadMoreConversations } from "../../services/chats/chatStore";
+import { getChatStore, loadMoreConversations } from "../../services/chats/chatStore";
 import { ChatsEmptyState } from "./ChatsEmptyState";
 import { CONVERSATION_FILTERS, type ConversationFilter } from "./conversationFilters";
 import { ConversationRow } from "./ConversationRow";
@@ -22,7 +23,10 @@ export function ChatsScreen({ navigation }: TabScreenProps<"Chats">) {
   const [filter, setFilter] = useState<ConversationFilter>("all");
   const [query, setQuery] = useState("");
   const isSearching = query.trim() !== "";
-  const rows = useConversationRows(isSearching ? "all" : filter, query);
+  const hasNoChats = useStore(getChatStore(session), (state) => state.conversations?.length === 0);
+  const showsFilters = !isSearching && !hasNoChats;
+  const activeFilter = showsFilters ? filter : "all";
+  const rows = useConversationRows(activeFilter, query);
 
   return (
     <TabScreen
@@ -36,9 +40,9 @@ export function ChatsScreen({ navigation }: TabScreenProps<"Chats">) {
         />
       }
     >
-      <View className={`gap-2 px-4 ${isSearching ? "pb-3" : "pb-2"}`}>
+      <View className={`gap-2 px-4 ${showsFilters ? "pb-2" : "pb-3"}`}>
         <SearchInput label={t("list.search")} value={query} onChangeText={setQuery} />
-        {!isSearching && (
+        {showsFilters && (
           <ChipRow>
             {CONVERSATION_FILTERS.map((name) => (
               <Chip
@@ -51,7 +55,7 @@ export function ChatsScreen({ navigation }: TabScreenProps<"Chats">) {
           </ChipRow>
         )}
       </View>
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={({ summary }) => summary.conversation.id}
         renderItem={({ item, index }) => (
@@ -59,7 +63,7 @@ export function ChatsScreen({ navigation }: TabScreenProps<"Chats">) {
             <ConversationRow {...item} />
           </ListCell>
         )}
-        ListEmptyComponent={isSearching ? null : <ChatsEmptyState filter={filter} />}
+        ListEmptyComponent={isSearching ? null : <ChatsEmptyState filter={activeFilter} />}
         ListFooterComponent={
           isSearching ? (
             <PeopleResults

@@ -1,10 +1,10 @@
 import type { Conversation } from "@quadmate/common/chats/conversation";
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "../../components/feedback/Banner";
 import { Screen } from "../../components/layout/Screen";
 import { ListCell } from "../../components/lists/ListCard";
+import { VirtualList } from "../../components/lists/VirtualList";
 import { Text } from "../../components/text/Text";
 import { useHiddenUserIds } from "../../hooks/useHiddenUsers";
 import { useSession } from "../../providers/SessionProvider";
@@ -30,7 +30,7 @@ function ConversationInfo({ conversation }: { conversation: Conversation }) {
 
   return (
     <Screen title={t(`conversation.info.${conversation.type}`)}>
-      <FlashList
+      <VirtualList
         data={[userId, ...otherIds]}
         keyExtractor={(memberId) => memberId}
         renderItem={({ item, index }) => (

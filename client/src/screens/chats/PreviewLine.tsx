@@ -9,7 +9,8 @@ import { getDraftStore } from "../../services/chats/drafts";
 import type { DeliveryStatus } from "../../services/chats/outgoingMessage";
 import type { ConversationSummary } from "../../services/chats/summarizeConversations";
 import type { ColorName } from "../../theme/theme";
-import { DELIVERY_ICONS, describeMessage, KIND_ICONS } from "./describeMessage";
+import { describeMessage } from "./describeMessage";
+import { DELIVERY_ICONS, KIND_ICONS } from "./messageIcons";
 import { useOthersLastReadAt } from "./useOthersLastReadAt";
 import { useSenderName } from "./useSenderName";
 

@@ -1,67 +1,21 @@
 import type { Conversation } from "@quadmate/common/chats/conversation";
-import { MAX_MESSAGE_LENGTH, type Message } from "@quadmate/common/chats/message";
-import { DAY_MS } from "@quadmate/common/dates/durations";
 import { MESSAGE_NOTIFICATION_SETTINGS } from "@quadmate/common/notifications/notificationSettings";
-import { toProfile } from "@quadmate/common/people/profile";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { FakePushService } from "../../../../dev/fakes/FakePushService";
 import { buildConversation, buildMessage } from "../../../../dev/fixtures/buildChats";
 import { buildSubject, buildTerm } from "../../../../dev/fixtures/buildRecords";
-import { buildUser } from "../../../../dev/fixtures/buildUser";
 import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
+import {
+  BLOCKER,
+  DIRECT_CHAT,
+  GROUP,
+  renderChats,
+  type RenderOptions,
+} from "../../../test/renderChats";
 import { getChatStore } from "../../services/chats/chatStore";
 import { createWindow } from "../../services/chats/messageWindow";
 import { LectureChatButton } from "./LectureChatButton";
-
-type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
-
-const IMAGE = { mediaUrl: "media/photo", w: 400, h: 300 };
-const DIRECT_CHAT = buildConversation({
-  id: "direct",
-  lastMessage: buildMessage({ body: "Lunch?" }),
-});
-const GROUP = buildConversation({
-  id: "group",
-  type: "group",
-  name: "Flat 4B",
-  ownerId: "user-1",
-  memberIds: ["user-1", "mira", "jon"],
-  lastMessage: buildMessage({ senderId: "jon", body: "Out of milk" }),
-});
-const PROFILES = [
-  buildUser({ id: "mira", displayName: "Mira Kapoor" }),
-  buildUser({ id: "jon", displayName: "Jon Okafor" }),
-].map((user) => ({ profile: toProfile(user), fetchedAt: Date.now() }));
-
-function renderChats(options: RenderOptions = {}) {
-  return renderApp({
-    route: { name: "Tabs", params: { screen: "Chats" } },
-    ...options,
-    cachedQueries: {
-      conversations: [DIRECT_CHAT, GROUP],
-      profiles: PROFILES,
-      ...options.cachedQueries,
-    },
-  });
-}
-
-async function renderConversation(
-  { id }: Conversation,
-  contents: Partial<Message>[],
-  user?: RenderOptions["user"],
-) {
-  const messages = contents.map((content, index) =>
-    buildMessage({ id: `message-${index}`, createdAt: Date.now() + index, ...content }),
-  );
-  const session = await renderChats({
-    route: { name: "Conversation", params: { conversationId: id } },
-    cachedQueries: { [`messages/${id}`]: createWindow(messages) },
-    user,
-  });
-  await screen.findAllByTestId("message-bubble");
-  return session;
-}
 
 describe("the list", () => {
   it("counts unread conversations on the tab, except muted ones", async () => {
@@ -83,90 +37,19 @@ describe("the list", () => {
   });
 });
 
-describe("a conversation", () => {
-  it.each<[Partial<Message>, RegExp]>([
-    [{ kind: "photo", ...IMAGE }, /Photo from Mira Kapoor/],
-    [
-      { kind: "voice", mediaUrl: "media/voice", durationMs: 14_000, waveform: "7".repeat(40) },
-      /Play voice note/,
-    ],
-    [{ kind: "gif", clipId: "hello", w: 480, h: 480 }, /GIF: Hi!/],
-  ])("shows %j", async (content, name) => {
-    await renderConversation(DIRECT_CHAT, [content]);
+describe("a block", () => {
+  it("previews a group by its newest visible message", async () => {
+    const messages = [
+      buildMessage({ id: "visible", body: "Rent is due", createdAt: 500 }),
+      buildMessage({ id: "hidden", senderId: "jon", body: "Out of milk" }),
+    ];
 
-    expect(await screen.findByLabelText(name)).toBeOnTheScreen();
-  });
-
-  it("warns before a view-once photo opens", async () => {
-    await renderConversation(DIRECT_CHAT, [{ kind: "viewonce", ...IMAGE }]);
-
-    fireEvent.press(screen.getByText("View-once photo"));
-
-    expect(await screen.findByText("You can see this once")).toBeOnTheScreen();
-  });
-
-  it("shows a sent text as queued before any I/O", async () => {
-    await renderConversation(DIRECT_CHAT, [{}]);
-
-    fireEvent.changeText(screen.getByLabelText("Message"), "My treat");
-    fireEvent.press(screen.getByLabelText("Send"));
-
-    expect(screen.getByText("My treat")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Queued")).toBeOnTheScreen();
-    // The record button has returned and is reading the microphone permission.
-    await act(() => Promise.resolve());
-  });
-
-  it("refuses to send an overlong text", async () => {
-    await renderConversation(DIRECT_CHAT, [{}]);
-
-    fireEvent.changeText(screen.getByLabelText("Message"), "a".repeat(MAX_MESSAGE_LENGTH + 2));
-
-    expect(screen.getByText("That’s 2 characters too long.")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Send")).toBeDisabled();
-  });
-
-  it("shows a reaction before it is sent", async () => {
-    await renderConversation(DIRECT_CHAT, [{}]);
-
-    fireEvent(screen.getByText("Hello"), "longPress");
-    fireEvent.press(await screen.findByLabelText("React with 🔥"));
-
-    expect(screen.getByLabelText("Reactions: 🔥 1")).toBeOnTheScreen();
-  });
-
-  it("replaces the composer for a suspended user", async () => {
-    await renderConversation(DIRECT_CHAT, [{}], {
-      status: "suspended",
-      suspendedUntil: Date.now() + DAY_MS,
+    await renderChats({
+      user: { hiddenUserIds: ["jon"] },
+      cachedQueries: { [`messages/${GROUP.id}`]: createWindow(messages) },
     });
 
-    expect(screen.getByText(/Suspended until/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText("Message")).toBeNull();
-  });
-});
-
-describe("a block", () => {
-  const BLOCKER = { hiddenUserIds: ["mira"] };
-
-  it("hides cached messages and their quotes", async () => {
-    await renderConversation(
-      GROUP,
-      [{ body: "Insult" }, { senderId: "jon", replyToId: "message-0" }],
-      BLOCKER,
-    );
-
-    expect(screen.queryByText("Insult")).toBeNull();
-  });
-
-  it("hides reactions", async () => {
-    await renderConversation(
-      GROUP,
-      [{ senderId: "jon", reactions: [{ userId: "mira", emoji: "👎" }] }],
-      BLOCKER,
-    );
-
-    expect(screen.queryByLabelText(/Reactions/)).toBeNull();
+    expect(await screen.findByText("Rent is due")).toBeOnTheScreen();
   });
 
   it("hides the member", async () => {
@@ -192,15 +75,6 @@ describe("a block", () => {
     expect(callApi.mock.calls).toEqual([
       ["removeGroupChatMember", { conversationId: GROUP.id, userId: "mira" }],
     ]);
-  });
-
-  it("closes the DM", async () => {
-    await renderChats({
-      route: { name: "Conversation", params: { conversationId: DIRECT_CHAT.id } },
-      user: BLOCKER,
-    });
-
-    expect(await screen.findByText("This chat isn’t available")).toBeOnTheScreen();
   });
 });
 
@@ -250,40 +124,47 @@ describe("a push message", () => {
 });
 
 describe("a conversation that appears in the list", () => {
-  async function receiveConversation(type: Conversation["type"]) {
+  const NEW_MESSAGE = buildMessage({ body: "Quiz today", createdAt: GROUP.lastActivityAt + 1 });
+
+  async function setUpList() {
     const store = getChatStore(await renderChats({ route: { name: "Tabs" } }));
-    const conversation = buildConversation({
-      type,
-      lastMessage: buildMessage({ body: "Quiz today" }),
-    });
-    await act(async () => {
-      store.setState({ conversations: [], isFromCache: false });
-      store.setState({ conversations: [conversation] });
-    });
+    await act(async () => store.setState({ conversations: [GROUP], isFromCache: false }));
+    const addConversation = (overrides: Partial<Conversation> = {}) =>
+      store.setState({
+        conversations: [GROUP, buildConversation({ lastMessage: NEW_MESSAGE, ...overrides })],
+      });
+    return { store, addConversation };
   }
 
   it("shows a banner for a new DM", async () => {
-    await receiveConversation("dm");
+    const { addConversation } = await setUpList();
+
+    await act(async () => addConversation());
 
     expect(screen.getByText("Quiz today")).toBeOnTheScreen();
   });
 
-  it("shows no banner for a lecture that the user has just joined", async () => {
-    await receiveConversation("lecture");
+  it.each<[string, Partial<Conversation>]>([
+    ["a lecture that the user has just joined", { type: "lecture" }],
+    ["a DM on the next page", { lastMessage: { ...NEW_MESSAGE, createdAt: 1 } }],
+  ])("shows no banner for %s", async (_name, overrides) => {
+    const { addConversation } = await setUpList();
+
+    await act(async () => addConversation(overrides));
 
     expect(screen.queryByText(/Quiz today/)).toBeNull();
   });
-});
 
-it.each([
-  ["NewChat", "New group"],
-  ["NewGroupChat", "Continue"],
-  ["AddChatMembers", "Add people"],
-  ["ConversationInfo", "Rename group"],
-] as const)("renders %s", async (name, expectedText) => {
-  await renderChats({ route: { name, params: { conversationId: GROUP.id } } });
+  it("shows no banner if it is opened while the sender's profile loads", async () => {
+    const { store, addConversation } = await setUpList();
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    await act(async () => {
+      addConversation({ id: "opened" });
+      store.setState({ openConversationId: "opened" });
+    });
+
+    expect(screen.queryByText("Quiz today")).toBeNull();
+  });
 });
 
 it("explains how to join the lecture chat of a subject without a code", async () => {
@@ -295,13 +176,4 @@ it("explains how to join the lecture chat of a subject without a code", async ()
   fireEvent.press(screen.getByText("Lecture chat"));
 
   expect(await screen.findByText("Add the course code to join")).toBeOnTheScreen();
-});
-
-it("asks before a conversation with an unsent voice note is left", async () => {
-  await renderConversation(DIRECT_CHAT, [{ body: "Lunch?" }]);
-  await pressControl("button", "Record a voice note");
-
-  await pressControl("button", "Back");
-
-  expect(await screen.findByText("Discard this voice note?")).toBeOnTheScreen();
 });

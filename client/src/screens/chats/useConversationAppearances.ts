@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { joinDetails } from "../../components/text/joinDetails";
 import { useHiddenUserIds } from "../../hooks/useHiddenUsers";
 import { useProfiles } from "../../hooks/useProfiles";
-import { useSession } from "../../providers/SessionProvider";
+import { useCurrentUser } from "../../providers/SessionProvider";
 import { useLectureSubjects } from "./useLectureSubjects";
 
 export interface ConversationAppearance {
@@ -21,7 +21,7 @@ export function useConversationAppearances(
   conversations: readonly Conversation[],
 ): (conversation: Conversation) => ConversationAppearance {
   const { t } = useTranslation("chats");
-  const { userId } = useSession();
+  const { id: userId, collegeName: ownCollegeName } = useCurrentUser();
   const hiddenUserIds = useHiddenUserIds();
   const lectureSubjects = useLectureSubjects();
   const getProfile = useProfiles(conversations.map((chat) => getPeerId(chat, userId)));
@@ -33,7 +33,7 @@ export function useConversationAppearances(
       );
       return {
         title: displayName,
-        subtitle: joinDetails(course, collegeName),
+        subtitle: joinDetails(course, collegeName !== ownCollegeName && collegeName),
         photoUrl,
         subject: null,
       };

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { showToast } from "../../components/feedback/showToast";
 import type { PushMessage } from "../../interfaces/PushService";
 import { useSession } from "../../providers/SessionProvider";
-import { findListedConversation } from "../../services/chats/chatStore";
 import { allowsBanner, watchIncomingMessages } from "../../services/chats/messageNotifications";
 import { getProfileCache } from "../../services/people/ProfileCache";
 import { describeMessage } from "./describeMessage";
@@ -19,31 +18,26 @@ export function useMessageBanners(): void {
   const getAppearance = useConversationAppearances([]);
 
   function showBanner(conversationId: string, title: string, message: string) {
-    const onPress = () => navigation.navigate("Conversation", { conversationId });
+    if (!allowsBanner(session, conversationId)) return;
+    const onPress = () => navigation.navigate("Conversation", { conversationId }, { pop: true });
     showToast({ title, message, icon: "chat-outline", onPress }, "top");
   }
 
   const handleIncomingMessage = useEffectEvent(async (conversation: Conversation) => {
     const { id, type, lastMessage } = conversation;
-    if (!lastMessage?.senderId || !allowsBanner(session, conversation)) return;
+    // Saves a profile read. `showBanner` checks again, because the result can change meanwhile.
+    if (!lastMessage?.senderId || !allowsBanner(session, id)) return;
     const sender = await getProfileCache(session).loadProfile(lastMessage.senderId);
     if (!sender) return;
 
     const text = describeMessage(lastMessage);
-    if (type === "dm") showBanner(id, sender.displayName, text);
-    else
-      showBanner(
-        id,
-        getAppearance(conversation).title,
-        `${t("list.sender", { name: sender.displayName })} ${text}`,
-      );
+    if (type === "dm") return showBanner(id, sender.displayName, text);
+    const senderLabel = t("list.sender", { name: sender.displayName });
+    showBanner(id, getAppearance(conversation).title, `${senderLabel} ${text}`);
   });
 
   const handlePushMessage = useEffectEvent(({ title, body, target }: PushMessage) => {
-    if (target.type !== "conversation") return;
-    const conversation = findListedConversation(session, target.conversationId);
-    if (!conversation || allowsBanner(session, conversation))
-      showBanner(target.conversationId, title, body);
+    if (target.type === "conversation") showBanner(target.conversationId, title, body);
   });
 
   useEffect(

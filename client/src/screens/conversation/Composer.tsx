@@ -9,7 +9,7 @@ import { VoiceRecordButton } from "../../components/media/VoiceRecordButton";
 import { VoiceRecorder } from "../../components/media/VoiceRecorder";
 import { Text } from "../../components/text/Text";
 import { useDialogs } from "../../providers/DialogProvider";
-import { KIND_ICONS } from "../chats/describeMessage";
+import { KIND_ICONS } from "../chats/messageIcons";
 import { MessageInput } from "./MessageInput";
 import { MessageQuote } from "./MessageQuote";
 import { SendPhotoSheet, type PickedPhoto } from "./SendPhotoSheet";

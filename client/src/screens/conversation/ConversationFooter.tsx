@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "../../components/feedback/Banner";
 import { SuspendedBanner } from "../../components/feedback/SuspendedBanner";
+import { BottomBar } from "../../components/layout/BottomBar";
 import { useIsSuspended } from "../../hooks/useIsSuspended";
 import { Composer } from "./Composer";
 
@@ -13,21 +14,27 @@ export function ConversationFooter({ conversation }: { conversation: Conversatio
   const { bottom } = useSafeAreaInsets();
   const isSuspended = useIsSuspended();
 
-  if (isSuspended) return <SuspendedBanner className="mx-4 mb-3 mt-1" />;
-  if (isPeerDeleted(conversation)) {
+  if (isSuspended || isPeerDeleted(conversation)) {
     return (
-      <Banner
-        tone="neutral"
-        icon="account-off-outline"
-        message={t("conversation.peerDeleted")}
-        className="mx-4 mb-3 mt-1"
-      />
+      <BottomBar className="px-4 pb-3 pt-1">
+        {isSuspended ? (
+          <SuspendedBanner />
+        ) : (
+          <Banner
+            tone="neutral"
+            icon="account-off-outline"
+            message={t("conversation.peerDeleted")}
+          />
+        )}
+      </BottomBar>
     );
   }
   // The negative margin extends the background over the screen's bottom inset.
   return (
     <View className="bg-surface" style={{ marginBottom: -bottom, paddingBottom: bottom }}>
-      <Composer conversationId={conversation.id} />
+      <BottomBar>
+        <Composer conversationId={conversation.id} />
+      </BottomBar>
     </View>
   );
 }

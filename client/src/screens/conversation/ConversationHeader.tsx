@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { Text } from "../../components/text/Text";
+import { useProfileRefresh } from "../../hooks/useProfileRefresh";
 import { useSafetyActions } from "../../hooks/useSafetyActions";
 import { useDialogs } from "../../providers/DialogProvider";
 import { useSession } from "../../providers/SessionProvider";
@@ -21,6 +22,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const { title, subtitle } = appearance;
   const peerId = getPeerId(conversation, userId);
   const hasInfo = conversation.type !== "dm" || peerId !== null;
+  useProfileRefresh(peerId);
 
   function openInfo() {
     if (peerId) navigation.navigate("Profile", { userId: peerId });
@@ -46,7 +48,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   }
 
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row items-center py-1.5">
       <Pressable
         role="button"
         disabled={!hasInfo}

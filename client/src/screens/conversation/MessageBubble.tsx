@@ -54,7 +54,7 @@ function BubbleContent(props: BubbleContentProps) {
   if (kind === "viewonce") return <ViewOnceContent {...props} />;
   if (kind === "voice" && mediaUrl !== null) {
     return (
-      <View key={id} className="px-2 pb-1.5 pt-1">
+      <View key={id} className="px-2 pb-1.5 pt-2">
         <VoicePlayer
           mediaUrl={mediaUrl}
           durationMs={message.durationMs ?? 0}

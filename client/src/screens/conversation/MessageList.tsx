@@ -1,13 +1,14 @@
-import type { Conversation } from "@quadmate/common/chats/conversation";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { isPeerDeleted, type Conversation } from "@quadmate/common/chats/conversation";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
 import { showErrorToast } from "../../components/feedback/showToast";
+import { VirtualList, type VirtualListRef } from "../../components/lists/VirtualList";
 import { useCanReachServer } from "../../hooks/useCanReachServer";
-import type { MessageRowData } from "../../services/chats/buildMessageRows";
+import { useIsSuspended } from "../../hooks/useIsSuspended";
+import { isDelivered, type MessageRowData } from "../../services/chats/buildMessageRows";
 import { FLOATING_SHADOW } from "../../theme/theme";
 import { ConversationIntro } from "../chats/ConversationIntro";
 import { MessageDetailsSheet } from "./MessageDetailsSheet";
@@ -25,7 +26,8 @@ export function MessageList({ conversation, isLoadingOlder, ...pagedRows }: Mess
   const { rows, hasOlder } = pagedRows;
   const { t } = useTranslation("chats");
   const canReachServer = useCanReachServer();
-  const listRef = useRef<FlashListRef<MessageRowData>>(null);
+  const canWrite = !useIsSuspended() && !isPeerDeleted(conversation);
+  const listRef = useRef<VirtualListRef<MessageRowData>>(null);
   const endAnchor = useEndAnchor(listRef, rows.at(-1));
   const { highlightedId, highlightMessage } = useMessageHighlight(
     listRef,
@@ -34,13 +36,13 @@ export function MessageList({ conversation, isLoadingOlder, ...pagedRows }: Mess
   );
   const [menuMessageId, setMenuMessageId] = useState<string | null>(null);
   const [detailsMessageId, setDetailsMessageId] = useState<string | null>(null);
-  const menuRow = rows.find(({ message }) => message.id === menuMessageId);
+  const menuRow = rows.find(({ message }) => message.id === menuMessageId && !message.removed);
   const detailsRow = rows.find(({ message }) => message.id === detailsMessageId);
   const loadOlderPage = () => pagedRows.loadOlderPage().catch(showErrorToast);
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={rows}
         keyExtractor={({ message }) => message.id}
@@ -52,6 +54,7 @@ export function MessageList({ conversation, isLoadingOlder, ...pagedRows }: Mess
               {...item}
               conversationId={conversation.id}
               isDirectChat={conversation.type === "dm"}
+              canRespond={canWrite && isDelivered(item) && !item.message.removed}
               isHighlighted={item.message.id === highlightedId}
               onShowMenu={setMenuMessageId}
               onShowDetails={setDetailsMessageId}
@@ -93,8 +96,9 @@ export function MessageList({ conversation, isLoadingOlder, ...pagedRows }: Mess
       )}
       {menuRow && (
         <MessageMenuSheet
-          conversation={conversation}
+          conversationId={conversation.id}
           row={menuRow}
+          canRespond={canWrite && isDelivered(menuRow)}
           onShowDetails={() => setDetailsMessageId(menuMessageId)}
           onClose={() => setMenuMessageId(null)}
         />

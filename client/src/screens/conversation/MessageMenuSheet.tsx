@@ -1,9 +1,7 @@
-import { isPeerDeleted, type Conversation } from "@quadmate/common/chats/conversation";
 import type { ReactionEmoji } from "@quadmate/common/chats/message";
 import { useTranslation } from "react-i18next";
 import { copyText } from "../../components/feedback/copyText";
 import { type MenuItem, MenuSheet } from "../../components/sheets/MenuSheet";
-import { useIsSuspended } from "../../hooks/useIsSuspended";
 import { useProfile } from "../../hooks/useProfiles";
 import { useSafetyActions } from "../../hooks/useSafetyActions";
 import { playSelectionHaptic } from "../../platform/haptics";
@@ -18,15 +16,18 @@ import { openLink } from "./openLink";
 import { ReactionPicker } from "./ReactionPicker";
 
 interface MessageMenuSheetProps {
-  conversation: Conversation;
+  conversationId: string;
   row: MessageRowData;
+  /** Whether the user can reply and react. */
+  canRespond: boolean;
   onShowDetails: () => void;
   onClose: () => void;
 }
 
 export function MessageMenuSheet({
-  conversation,
+  conversationId,
   row,
+  canRespond,
   onShowDetails,
   onClose,
 }: MessageMenuSheetProps) {
@@ -36,8 +37,7 @@ export function MessageMenuSheet({
   const { confirmAction } = useDialogs();
   const { createSafetyMenuItems } = useSafetyActions();
   const { displayName } = useProfile(senderId);
-  const canRespond = !useIsSuspended() && !isPeerDeleted(conversation) && isDelivered(row);
-  const key = { conversationId: conversation.id, messageId };
+  const key = { conversationId, messageId };
   const firstUrl = splitLinks(body ?? "").find(({ url }) => url !== null)?.url ?? null;
 
   function changeReaction(emoji: ReactionEmoji | null) {
@@ -74,7 +74,7 @@ export function MessageMenuSheet({
     canRespond && {
       label: t("messageMenu.reply"),
       icon: "reply-outline",
-      onPress: () => updateDraft(session, conversation.id, { replyToId: messageId }),
+      onPress: () => updateDraft(session, conversationId, { replyToId: messageId }),
     },
     body !== null && {
       label: t("messageMenu.copy"),

@@ -9,7 +9,7 @@ import { useProfile } from "../../hooks/useProfiles";
 import { playImpactHaptic } from "../../platform/haptics";
 import { useSession } from "../../providers/SessionProvider";
 import { useTheme } from "../../providers/ThemeProvider";
-import { isDelivered, type MessageRowData } from "../../services/chats/buildMessageRows";
+import type { MessageRowData } from "../../services/chats/buildMessageRows";
 import { updateDraft } from "../../services/chats/drafts";
 import { getColorIndex } from "../../theme/theme";
 import { MessageBubble } from "./MessageBubble";
@@ -21,6 +21,7 @@ import { SwipeToReply } from "./SwipeToReply";
 interface MessageRowProps extends MessageRowData {
   conversationId: string;
   isDirectChat: boolean;
+  canRespond: boolean;
   isHighlighted: boolean;
   onShowMenu: (messageId: string) => void;
   onShowDetails: (messageId: string) => void;
@@ -47,7 +48,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
     <View className={endsCluster ? "pb-2" : "pb-1"}>
       {props.startsDay && <DaySeparator instant={message.createdAt} />}
       {props.startsUnread && <UnreadSeparator />}
-      <SwipeToReply isEnabled={isDelivered(props) && !message.removed} onReply={startReply}>
+      <SwipeToReply isEnabled={props.canRespond} onReply={startReply}>
         <View
           className={`flex-row gap-2 px-4 ${props.isHighlighted ? "bg-accent-soft" : "bg-transparent"}`}
         >
@@ -92,9 +93,11 @@ function SenderAvatar({ senderId }: { senderId: string | null }) {
 
 function SenderName({ senderId }: { senderId: string | null }) {
   const { displayName } = useProfile(senderId);
-  const { strong } = useTheme().getSubjectColors(getColorIndex(displayName));
+  const { colors, getSubjectColors } = useTheme();
+  const tint =
+    senderId === null ? colors["text-muted"] : getSubjectColors(getColorIndex(displayName)).strong;
   return (
-    <Text variant="caption" bold tint={strong} numberOfLines={1} className="max-w-full px-1 pb-1">
+    <Text variant="caption" bold tint={tint} numberOfLines={1} className="max-w-full px-1 pb-1">
       {displayName}
     </Text>
   );

@@ -5,7 +5,7 @@ import { Text } from "../../components/text/Text";
 import { useLocale } from "../../providers/LocaleProvider";
 import type { MessageRowData } from "../../services/chats/buildMessageRows";
 import type { ColorName } from "../../theme/theme";
-import { DELIVERY_ICONS } from "../chats/describeMessage";
+import { DELIVERY_ICONS } from "../chats/messageIcons";
 
 interface MessageTimeProps extends Pick<MessageRowData, "message" | "status"> {
   /** Defaults to the colour that suits the message's bubble. */

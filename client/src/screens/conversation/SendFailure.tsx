@@ -16,7 +16,8 @@ export function SendFailure({
 }) {
   const { t } = useTranslation(["chats", "common"]);
   const { outbox } = useSession();
-  const reason = failure.reason === "forbidden" ? t("message.refused") : getFailureMessage(failure);
+  const isDenied = failure.reason === "forbidden" || failure.reason === "suspended";
+  const reason = isDenied ? t("message.refused") : getFailureMessage(failure);
   return (
     <View className="max-w-full items-end pt-1">
       <Text role="alert" variant="caption" color="danger" className="text-right">

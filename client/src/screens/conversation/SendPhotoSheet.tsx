@@ -1,4 +1,5 @@
 import { MAX_MESSAGE_LENGTH } from "@quadmate/common/chats/message";
+import { createLengthCheck } from "@quadmate/common/validation/fieldSchemas";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
@@ -11,13 +12,16 @@ import { PhotoPreview } from "../../components/media/PhotoPreview";
 import { FormSheet } from "../../components/sheets/FormSheet";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { LocalImage } from "../../interfaces/MediaServices";
+import { useServices } from "../../providers/ServicesProvider";
 import type { ComposedContent } from "../../services/chats/sendMessages";
-import { KIND_ICONS } from "../chats/describeMessage";
+import { KIND_ICONS } from "../chats/messageIcons";
 
 /** The height that the sheet's title and controls need beside the preview. */
 const CONTROLS_HEIGHT = 420;
 
-const formSchema = z.object({ caption: z.string().trim().max(MAX_MESSAGE_LENGTH) });
+const formSchema = z.object({
+  caption: z.string().trim().check(createLengthCheck(MAX_MESSAGE_LENGTH)),
+});
 
 export interface PickedPhoto {
   photo: LocalImage;
@@ -32,6 +36,7 @@ interface SendPhotoSheetProps extends PickedPhoto {
 
 export function SendPhotoSheet({ photo, onSend, onClose, ...props }: SendPhotoSheetProps) {
   const { t } = useTranslation("chats");
+  const { mediaFileSystem } = useServices();
   const { height } = useWindowDimensions();
   const [isViewOnce, setIsViewOnce] = useState(props.isViewOnce);
   const { control, formState, handleSubmit } = useSchemaForm(formSchema, { caption: "" });
@@ -41,11 +46,17 @@ export function SendPhotoSheet({ photo, onSend, onClose, ...props }: SendPhotoSh
     onClose();
   });
 
+  function discardPhoto() {
+    mediaFileSystem.discardTemporaryFile(photo.uri);
+    onClose();
+  }
+
   return (
     <FormSheet
       isDirty={formState.isDirty}
       title={t(isViewOnce ? "kinds.viewonce" : "kinds.photo")}
-      onClose={onClose}
+      footer={<Button icon="send" label={t("photo.send")} onPress={submitForm} />}
+      onClose={discardPhoto}
     >
       <PhotoPreview photo={photo} maxHeight={Math.max(120, height - CONTROLS_HEIGHT)} />
       <ListCard>
@@ -65,7 +76,6 @@ export function SendPhotoSheet({ photo, onSend, onClose, ...props }: SendPhotoSh
           placeholder={t("photo.captionPlaceholder")}
         />
       )}
-      <Button icon="send" label={t("photo.send")} onPress={submitForm} />
     </FormSheet>
   );
 }

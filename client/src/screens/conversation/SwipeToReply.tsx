@@ -30,19 +30,19 @@ export function SwipeToReply({
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const iconStyle = useAnimatedStyle(() => ({ opacity: offset.get() / REPLY_DISTANCE }));
 
-  const swipe = Gesture.Pan()
+  const swipeGesture = Gesture.Pan()
     .enabled(isEnabled)
     .hitSlop({ left: -BACK_SWIPE_WIDTH })
     .activeOffsetX(20)
     .failOffsetY([-10, 10])
     .onUpdate(({ translationX }) => offset.set(clamp(translationX, 0, REPLY_DISTANCE)))
-    .onEnd(() => {
-      if (offset.get() === REPLY_DISTANCE) scheduleOnRN(onReply);
+    .onEnd((_event, isSuccessful) => {
+      if (isSuccessful && offset.get() === REPLY_DISTANCE) scheduleOnRN(onReply);
       offset.set(withTiming(0, { duration: 160 }));
     });
 
   return (
-    <GestureDetector gesture={swipe}>
+    <GestureDetector gesture={swipeGesture}>
       <View collapsable={false}>
         <Animated.View style={[ICON_STYLE, iconStyle]}>
           <Icon name="reply" color="accent" />

@@ -7,7 +7,7 @@ import { Icon } from "../../components/icons/Icon";
 import { Text } from "../../components/text/Text";
 import { useNow } from "../../hooks/useNow";
 import { useSession } from "../../providers/SessionProvider";
-import { KIND_ICONS } from "../chats/describeMessage";
+import { KIND_ICONS } from "../chats/messageIcons";
 import type { BubbleContentProps } from "./bubbleContent";
 import { MessageTime } from "./MessageTime";
 

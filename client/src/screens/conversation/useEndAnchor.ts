@@ -1,6 +1,6 @@
-import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+import type { VirtualListRef } from "../../components/lists/VirtualList";
 import type { MessageRowData } from "../../services/chats/buildMessageRows";
 
 const ANCHOR_DISTANCE = 24;
@@ -10,7 +10,7 @@ const ANCHOR_DISTANCE = 24;
  * up releases the anchor; returning to the end or sending a message restores it.
  */
 export function useEndAnchor(
-  listRef: RefObject<FlashListRef<MessageRowData> | null>,
+  listRef: RefObject<VirtualListRef<MessageRowData> | null>,
   lastRow: MessageRowData | undefined,
 ) {
   const isAnchored = useRef(true);

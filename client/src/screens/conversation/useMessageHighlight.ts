@@ -1,6 +1,6 @@
-import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useState, type RefObject } from "react";
 import { showErrorToast } from "../../components/feedback/showToast";
+import type { VirtualListRef } from "../../components/lists/VirtualList";
 import type { MessageRowData } from "../../services/chats/buildMessageRows";
 
 const HIGHLIGHT_DURATION_MS = 1500;
@@ -13,7 +13,7 @@ export interface PagedRows {
 
 /** `highlightMessage` pages back until the message is loaded, scrolls to it and marks it briefly. */
 export function useMessageHighlight(
-  listRef: RefObject<FlashListRef<MessageRowData> | null>,
+  listRef: RefObject<VirtualListRef<MessageRowData> | null>,
   { rows, hasOlder, loadOlderPage }: PagedRows,
   onScrollStart: () => void,
 ) {
@@ -22,7 +22,11 @@ export function useMessageHighlight(
   const oldestId = rows[0]?.message.id;
 
   const searchOlderPage = useEffectEvent(() => {
-    if (hasOlder) loadOlderPage().catch(showErrorToast);
+    if (!hasOlder) return;
+    loadOlderPage().catch((error: unknown) => {
+      setHighlightedId(null);
+      showErrorToast(error);
+    });
   });
 
   const scrollToMessage = useEffectEvent(() => {

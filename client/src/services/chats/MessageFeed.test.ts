@@ -128,8 +128,28 @@ it("erases the stored page when access is denied", async () => {
   expect(await listMessages(createFeed())).toBeUndefined();
 });
 
+it("keeps listening until the last watcher stops", async () => {
+  const { source, feed, stopWatching } = await setUpFeed(1);
+  feed.watchServer();
+  await flushPromises();
+
+  stopWatching();
+  source.addMessages(1);
+
+  expect(await listMessages(feed)).toHaveLength(2);
+});
+
+it("restarts a failed listener for a new watcher", async () => {
+  const { source, feed } = await setUpFeed(5);
+  source.failListener(new ApiError("forbidden", "the rules deny the query"));
+
+  feed.watchServer();
+
+  expect(await listMessages(feed)).toEqual(source.messages);
+});
+
 it("matches the server's newest messages after any changes, paging and restarts", async () => {
-  const step = fc.record({
+  const stepArbitrary = fc.record({
     addedCount: fc.nat(45),
     editedIndexes: fc.array(fc.nat(120), { maxLength: 40, size: "max" }),
     isOffline: fc.boolean(),
@@ -138,7 +158,7 @@ it("matches the server's newest messages after any changes, paging and restarts"
   });
 
   await fc.assert(
-    fc.asyncProperty(fc.array(step), async (steps) => {
+    fc.asyncProperty(fc.array(stepArbitrary), async (steps) => {
       const { source, createFeed, ...initial } = await setUpFeed(40);
       let { feed, stopWatching } = initial;
 

@@ -37,6 +37,8 @@ export class MessageFeed {
   readonly restoration: Promise<void>;
   private readonly storeTask = new RetryingTask(() => this.storeWindow().catch(() => undefined));
   private latestChanges: readonly Message[] = [];
+  private watcherCount = 0;
+  private stopListener: (() => void) | undefined;
 
   constructor(
     private readonly source: MessageSource,
@@ -49,34 +51,19 @@ export class MessageFeed {
     );
   }
 
-  /** Follows the server until the returned function is called. */
+  /**
+   * Listens for changes until the returned function is called. Callers share one listener, which a
+   * new caller restarts if it has failed.
+   */
   watchServer(): () => void {
-    let isWatching = true;
-    let unsubscribe: (() => void) | undefined;
-
-    const syncTask = new RetryingTask(async () => {
-      try {
-        const { cursor } = await this.syncWindow();
-        if (!isWatching) return;
-        unsubscribe ??= this.source.watchChanges(cursor, handleChanges, (error) =>
-          this.reportError(error),
-        );
-      } catch (error) {
-        this.reportError(toApiError(error));
-        if (isTransientError(error)) throw error;
-      }
-    });
-    const handleChanges = (changes: Message[]) => {
-      this.latestChanges = changes;
-      void syncTask.requestRun();
-    };
-
-    this.state.setState({ error: null });
-    void syncTask.requestRun();
+    if (this.watcherCount === 0 || this.state.getState().error) {
+      this.stopListener?.();
+      this.stopListener = this.startListener();
+    }
+    this.watcherCount += 1;
     return () => {
-      isWatching = false;
-      syncTask.stop();
-      unsubscribe?.();
+      this.watcherCount -= 1;
+      if (this.watcherCount === 0) this.stopListener?.();
     };
   }
 
@@ -103,6 +90,36 @@ export class MessageFeed {
 
   releaseOlderPages(): void {
     this.updateWindow(trimToLatestPage);
+  }
+
+  private startListener(): () => void {
+    let isListening = true;
+    let unsubscribe: (() => void) | undefined;
+
+    const syncTask = new RetryingTask(async () => {
+      try {
+        const { cursor } = await this.syncWindow();
+        if (!isListening) return;
+        unsubscribe ??= this.source.watchChanges(cursor, handleChanges, (error) =>
+          this.reportError(error),
+        );
+      } catch (error) {
+        this.reportError(toApiError(error));
+        if (isTransientError(error)) throw error;
+      }
+    });
+    const handleChanges = (changes: Message[]) => {
+      this.latestChanges = changes;
+      void syncTask.requestRun();
+    };
+
+    this.state.setState({ error: null });
+    void syncTask.requestRun();
+    return () => {
+      isListening = false;
+      syncTask.stop();
+      unsubscribe?.();
+    };
   }
 
   private async syncWindow(): Promise<MessageWindow> {

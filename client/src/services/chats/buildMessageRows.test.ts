@@ -59,6 +59,6 @@ it("shows a message once while its acknowledgement is outstanding", () => {
   expect(rows.map((row) => row.status)).toEqual(["sent"]);
 });
 
-it("holds back the oldest message while an older page remains", () => {
+it("omits the oldest message while an older page remains", () => {
   expect(buildRows([{}, {}], { hasOlder: true })).toMatchObject([{ message: { id: "message-1" } }]);
 });

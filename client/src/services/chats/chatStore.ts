@@ -1,5 +1,6 @@
 import type { ApiError } from "@quadmate/common/api/ApiError";
 import type { Conversation, MessagePreview } from "@quadmate/common/chats/conversation";
+import type { Message } from "@quadmate/common/chats/message";
 import { createStore } from "zustand/vanilla";
 import { createSessionResource } from "../session/createSessionResource";
 import type { Session } from "../session/Session";
@@ -21,6 +22,8 @@ interface ChatState {
   retry: () => void;
   maxConversationCount: number;
   sentPreviews: Record<string, SentPreview>;
+  /** The loaded messages of each conversation whose `lastMessage` a block hides. */
+  recentMessages: Record<string, readonly Message[]>;
   /** The conversation on screen, which needs no banner. */
   openConversationId: string | null;
 }
@@ -33,6 +36,7 @@ export const getChatStore = createSessionResource(() =>
     retry: () => undefined,
     maxConversationCount: CONVERSATION_PAGE_SIZE,
     sentPreviews: {},
+    recentMessages: {},
     openConversationId: null,
   })),
 );

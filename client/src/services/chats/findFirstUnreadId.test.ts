@@ -9,7 +9,7 @@ it("finds the message after the last one read", () => {
   expect(findFirstUnreadId(MESSAGES, "user-1", { start: 3, end: 4 })).toBe("message-4");
 });
 
-it("skips what precedes the user's own message", () => {
+it("skips the messages before the user's own message", () => {
   expect(findFirstUnreadId(MESSAGES, "user-1", { start: 0, end: 4 })).toBe("message-3");
 });
 

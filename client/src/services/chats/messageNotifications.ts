@@ -4,17 +4,22 @@ import { MESSAGE_NOTIFICATION_SETTINGS } from "@quadmate/common/notifications/no
 import { resolveSetting } from "@quadmate/common/records/setting";
 import { getHiddenUserStore } from "../people/hiddenUsers";
 import type { Session } from "../session/Session";
-import { getChatStore } from "./chatStore";
+import { findListedConversation, getChatStore } from "./chatStore";
 import { getConversationState } from "./conversationStates";
 
-/** False if the conversation is on screen, muted, switched off in the settings or hidden by a block. */
-export function allowsBanner(session: Session, conversation: Conversation): boolean {
+/** False if the conversation is open, muted, disabled in the settings or hidden by a block. */
+export function allowsBanner(session: Session, conversationId: string): boolean {
   const { records } = session;
+  if (getChatStore(session).getState().openConversationId === conversationId) return false;
+  if (getConversationState(records, conversationId).muted) return false;
+
+  // A push can arrive before its conversation is listed.
+  const conversation = findListedConversation(session, conversationId);
+  if (!conversation) return true;
+
   const hiddenUserIds = getHiddenUserStore(session).getState();
   const setting = MESSAGE_NOTIFICATION_SETTINGS[conversation.type];
   return (
-    getChatStore(session).getState().openConversationId !== conversation.id &&
-    !getConversationState(records, conversation.id).muted &&
     resolveSetting(setting, records.getRecord("settings", setting.id)?.value) &&
     !isConversationHidden(conversation, hiddenUserIds) &&
     !(conversation.lastMessage && isSenderHidden(conversation.lastMessage, hiddenUserIds))
@@ -27,14 +32,15 @@ function hasIncomingMessage(
   previousList: Conversation[],
 ): boolean {
   if (!lastMessage || lastMessage.removed || lastMessage.senderId === session.userId) return false;
+  if (lastMessage.createdAt <= getConversationState(session.records, id).lastReadAt) return false;
+
   const previous = previousList.find((conversation) => conversation.id === id);
-  // The last message of a lecture that the user has just joined is not news.
-  if (!previous && type === "lecture") return false;
-  const { lastReadAt } = getConversationState(session.records, id);
-  return lastMessage.createdAt > Math.max(previous?.lastActivityAt ?? 0, lastReadAt);
+  if (previous) return lastMessage.createdAt > previous.lastActivityAt;
+  // Joining a lecture and loading another page of the list both add old messages.
+  return type !== "lecture" && lastMessage.createdAt > (previousList.at(-1)?.lastActivityAt ?? 0);
 }
 
-/** Reports conversations as they receive a message, but not what was waiting at launch. */
+/** Reports conversations as they receive a message, except in the first server result. */
 export function watchIncomingMessages(
   session: Session,
   onMessage: (conversation: Conversation) => void,

@@ -1,10 +1,15 @@
-import { isConversationHidden, isSenderHidden } from "@quadmate/common/chats/chatVisibility";
+import {
+  isConversationHidden,
+  isSenderHidden,
+  listVisibleMessages,
+} from "@quadmate/common/chats/chatVisibility";
 import {
   toMessagePreview,
   type Conversation,
   type MessagePreview,
 } from "@quadmate/common/chats/conversation";
 import type { ConversationState } from "@quadmate/common/chats/conversationState";
+import type { Message } from "@quadmate/common/chats/message";
 import type { OutboxItem } from "../outbox/outboxItem";
 import type { SentPreview } from "./chatStore";
 import {
@@ -19,13 +24,16 @@ export interface SummaryContext {
   hiddenUserIds: ReadonlySet<string>;
   statesById: ReadonlyMap<string, ConversationState>;
   outboxItems: readonly OutboxItem<OutgoingMessage>[];
+  /** The ids of the messages whose deletion is in the outbox. */
+  deletedMessageIds: readonly string[];
   sentPreviews: Record<string, SentPreview>;
+  recentMessages: Record<string, readonly Message[]>;
 }
 
 /** What the list shows of a conversation. */
 export interface ConversationSummary {
   conversation: Conversation;
-  /** Null if there is no message, or the newest one is from a hidden user. */
+  /** The newest message that no block hides. Null if none is known. */
   preview: MessagePreview | null;
   /** Null unless the user sent `preview`. */
   status: DeliveryStatus | null;
@@ -34,10 +42,21 @@ export interface ConversationSummary {
   sortKey: number;
 }
 
+function findVisiblePreview(
+  { id, lastMessage }: Conversation,
+  { hiddenUserIds, recentMessages }: SummaryContext,
+): MessagePreview | null {
+  if (!lastMessage || !isSenderHidden(lastMessage, hiddenUserIds)) return lastMessage;
+  const message = listVisibleMessages(recentMessages[id] ?? [], hiddenUserIds).at(-1);
+  return message ? toMessagePreview(message) : null;
+}
+
 function resolvePreview(
-  { id, lastMessage, lastActivityAt }: Conversation,
-  { userId, hiddenUserIds, outboxItems, sentPreviews }: SummaryContext,
+  conversation: Conversation,
+  context: SummaryContext,
 ): Pick<ConversationSummary, "preview" | "status"> {
+  const { id, lastMessage, lastActivityAt } = conversation;
+  const { userId, outboxItems, sentPreviews } = context;
   const item = outboxItems.filter(({ payload }) => payload.conversationId === id).at(-1);
   if (item && (!item.failure || item.createdAt > lastActivityAt)) {
     return {
@@ -55,9 +74,8 @@ function resolvePreview(
     return { preview: sentPreview.preview, status: "sent" };
   }
 
-  if (!lastMessage || isSenderHidden(lastMessage, hiddenUserIds))
-    return { preview: null, status: null };
-  return { preview: lastMessage, status: lastMessage.senderId === userId ? "sent" : null };
+  const preview = findVisiblePreview(conversation, context);
+  return { preview, status: preview?.senderId === userId ? "sent" : null };
 }
 
 function summarizeConversation(
@@ -67,6 +85,7 @@ function summarizeConversation(
   const state = context.statesById.get(conversation.id);
   const lastReadAt = state?.lastReadAt ?? 0;
   const { preview, status } = resolvePreview(conversation, context);
+  const isDeleted = preview !== null && context.deletedMessageIds.includes(preview.id);
   // A removed message counts too, because unread ones can precede it.
   const isIncoming = preview !== null && status === null;
   // A hidden user's message must not move the conversation up.
@@ -74,7 +93,7 @@ function summarizeConversation(
 
   return {
     conversation,
-    preview,
+    preview: isDeleted ? { ...preview, removed: true } : preview,
     status,
     isUnread: isIncoming && preview.createdAt > lastReadAt,
     isMuted: state?.muted ?? false,
