@@ -331,9 +331,15 @@ service cloud.firestore {
       allow read: if isOwner(userId);
     }
 
-    // Profiles cannot be listed: search goes through the server, which applies blocks.
+    // Profiles are read by id only: search goes through the server, which applies blocks.
     match /profiles/{userId} {
-      allow get: if isMember() && !(userId in getCaller().hiddenUserIds);
+      function isVisibleProfile(id) {
+        return isMember() && !(id in getCaller().hiddenUserIds);
+      }
+
+      allow get: if isVisibleProfile(userId);
+      // isId holds only for a query that names each id, with == or in.
+      allow list: if isId(resource.data.id) && isVisibleProfile(resource.data.id);
     }
 
     match /users/{userId}/blocks/{blockedId} {

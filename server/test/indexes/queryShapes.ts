@@ -34,7 +34,6 @@ export const QUERY_SHAPES_BY_FILE_NAME: Record<string, string[]> = {
   chatQueries: ["conversations: memberIds array-contains, lastActivityAt desc"],
   chatSource: [...CHAT_REFERENCES, "**/messages: senderId ==, createdAt asc"],
   companionTasks: ["tasks: done ==", "tasks: syncedAt desc"],
-  createFirestoreRecords: RECORD_PAGES,
   createMessageSource: [
     "messages: createdAt <, createdAt desc",
     "messages: updatedAt >=, updatedAt desc",
@@ -73,6 +72,7 @@ export const QUERY_SHAPES_BY_FILE_NAME: Record<string, string[]> = {
     "posts: scope ==, collegeId ==, kind ==, createdAt <, createdAt >, createdAt desc",
   ],
   processNewMessage: [RECENT_MESSAGES],
+  ProfileBatcher: ["profiles: id in"],
   purgeEmptyConversations: ["conversations: memberIds ==, lastActivityAt <="],
   purgeEmptyGroups: ["splitInvites: groupId ==", "splitGroups: memberIds =="],
   rateLimits: ["rateLimits: expiresAt <="],

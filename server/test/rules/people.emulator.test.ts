@@ -1,6 +1,15 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import type { User } from "@quadmate/common/users/user";
-import { collection, deleteDoc, doc, getDoc, getDocs, setDoc } from "firebase/firestore";
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  where,
+} from "firebase/firestore";
 import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { setUpRulesEnvironment } from "../rulesEnvironment";
 
@@ -12,6 +21,11 @@ describe("profiles/{uid}", () => {
   async function readProfile(callerFields: Partial<User>, userId = "mira") {
     const caller = await rules.createCaller(callerFields);
     return getDoc(doc(caller.firestore, "profiles", userId));
+  }
+
+  async function queryProfiles(callerFields: Partial<User>, filter) {
+    const caller = await rules.createCaller(callerFields);
+    return getDocs(query(collection(caller.firestore, "profiles"), filter));
   }
 
   it("allows a student of another college to read", async () => {
@@ -42,6 +56,28 @@ describe("profiles/{uid}", () => {
     const caller = await rules.createCaller();
 
     await assertFails(getDocs(collection(caller.firestore, "profiles")));
+  });
+
+  it("allows a query that names each id", async () => {
+    await assertSucceeds(queryProfiles({}, where("id", "in", ["jon", "mira"])));
+  });
+
+  it("denies a query that names a blocked id", async () => {
+    await assertFails(
+      queryProfiles({ hiddenUserIds: ["mira"] }, where("id", "in", ["jon", "mira"])),
+    );
+  });
+
+  it("denies a query by a banned user", async () => {
+    await assertFails(queryProfiles({ status: "banned" }, where("id", "in", ["mira"])));
+  });
+
+  it.each([
+    [">=", "a"],
+    ["!=", "jon"],
+    ["not-in", ["jon"]],
+  ])("denies a query for id %s %j", async (operator, value) => {
+    await assertFails(queryProfiles({}, where("id", operator, value)));
   });
 
   it("denies the owner writing", async () => {

@@ -1,9 +1,12 @@
 import { ApiError } from "@quadmate/common/api/ApiError";
-import { profileSchema, type Profile } from "@quadmate/common/people/profile";
-import { doc, getDocFromServer } from "firebase/firestore";
-import { awaitResponse } from "../backend/awaitResponse";
-import { decodeDocument } from "../queries/liveQuery";
+import type { Profile } from "@quadmate/common/people/profile";
+import { createSessionResource } from "../session/createSessionResource";
 import type { Session } from "../session/Session";
+import { ProfileBatcher } from "./ProfileBatcher";
+
+const getProfileBatcher = createSessionResource(
+  ({ backend }) => new ProfileBatcher(backend.firestore),
+);
 
 /** Resolves to null if the account does not exist. */
 export async function fetchProfile(session: Session, userId: string): Promise<Profile | null> {
@@ -13,6 +16,5 @@ export async function fetchProfile(session: Session, userId: string): Promise<Pr
   const { authStatus } = session.state.getState();
   if (authStatus !== "valid") throw new ApiError("unauthenticated", `authStatus is ${authStatus}`);
 
-  const reference = doc(session.backend.firestore, "profiles", userId);
-  return decodeDocument(await awaitResponse(getDocFromServer(reference)), profileSchema);
+  return getProfileBatcher(session).fetchProfile(userId);
 }
