@@ -1,14 +1,14 @@
+import { ARCHIVE_MIME_TYPE } from "@quadmate/common/dataRights/exportJob";
 import type {
   DataRightsServices,
-  RemoteArchive,
+  DownloadedArchive,
 } from "../../client/src/interfaces/DataRightsServices";
 
-/** In a frame, because navigating the page itself would abort its Firestore streams. */
-function startBrowserDownload({ url }: RemoteArchive): Promise<void> {
-  const frame = document.createElement("iframe");
-  frame.hidden = true;
-  frame.src = url;
-  document.body.append(frame);
+function startBrowserDownload({ fileName, bytes }: DownloadedArchive): Promise<void> {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([bytes], { type: ARCHIVE_MIME_TYPE }));
+  link.download = fileName;
+  link.click();
   return Promise.resolve();
 }
 

@@ -3,7 +3,7 @@ import { ARCHIVE_MIME_TYPE } from "@quadmate/common/dataRights/exportJob";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { z } from "zod";
-import type { ArchiveFiles, RemoteArchive } from "../interfaces/DataRightsServices";
+import type { ArchiveFiles, DownloadedArchive } from "../interfaces/DataRightsServices";
 
 /** The directory picker reports a cancellation as an error, with one code on Android and one on iOS. */
 const cancellationSchema = z.object({
@@ -21,42 +21,29 @@ function pickDirectory(): Promise<Directory | null> {
   });
 }
 
-function downloadArchive({ url, fileName }: RemoteArchive): Promise<File> {
-  const directory = getDownloadDirectory();
-  directory.create({ idempotent: true });
-  return File.downloadFileAsync(url, new File(directory, fileName), { idempotent: true }).catch(
-    (error: unknown) => {
-      throw new ApiError("archiveDownloadFailed", String(error));
-    },
-  );
-}
-
-/** iOS refuses to create a file whose name is taken. */
-function getUnusedFileName(directory: Directory, fileName: string): string {
-  const usedNames = directory.list().map((entry) => entry.name);
-  let candidate = fileName;
-  for (let copyNumber = 2; usedNames.includes(candidate); copyNumber++) {
-    candidate = fileName.replace(/(\.\w+)?$/, `-${copyNumber}$1`);
+function writeArchive(directory: Directory, { fileName, bytes }: DownloadedArchive): File {
+  try {
+    // On Android a picked directory is a content URI, in which only `createFile` can add a file.
+    const file = directory.createFile(fileName, ARCHIVE_MIME_TYPE);
+    file.write(bytes);
+    return file;
+  } catch (error) {
+    throw new ApiError("archiveWriteFailed", String(error));
   }
-  return candidate;
 }
 
 export const archiveFiles: ArchiveFiles = {
   async saveArchive(archive) {
     const outputDirectory = await pickDirectory();
     if (!outputDirectory) return false;
-
-    // On Android the picked directory is a content URI, which cannot be a download's destination.
-    const download = await downloadArchive(archive);
-    const bytes = await download.bytes();
-    download.delete();
-    const fileName = getUnusedFileName(outputDirectory, archive.fileName);
-    outputDirectory.createFile(fileName, ARCHIVE_MIME_TYPE).write(bytes);
+    writeArchive(outputDirectory, archive);
     return true;
   },
 
   async shareArchive(archive) {
-    const { uri } = await downloadArchive(archive);
+    const directory = getDownloadDirectory();
+    directory.create({ idempotent: true });
+    const { uri } = writeArchive(directory, archive);
     await shareAsync(uri, { mimeType: ARCHIVE_MIME_TYPE, UTI: "public.zip-archive" });
   },
 

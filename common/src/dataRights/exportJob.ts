@@ -8,8 +8,6 @@ export const EXPORT_LIFETIME_MS = EXPORT_LIFETIME_DAYS * DAY_MS;
 export const EXPORT_TIMEOUT_MS = 10 * MINUTE_MS;
 
 export const ARCHIVE_MIME_TYPE = "application/zip";
-/** Cloud Functions limits a response to 32 MB. */
-export const MAX_ARCHIVE_BYTES = 31_000_000;
 
 /** `users/{uid}/exportJobs/{id}`. */
 export const exportJobSchema = z.object({

@@ -4,15 +4,24 @@ import { runExportJob } from "./runExportJob";
 
 export { handleExportRequest } from "./handleExportRequest";
 
-/** 540 seconds is the longest that a trigger can run. */
-const JOB_OPTIONS = { timeoutSeconds: 540, concurrency: 4 };
+const MAX_TRIGGER_TIMEOUT_SECONDS = 540;
 
+/** A job holds its compressed archive in memory, so it gets a large instance to itself. */
 export const handleExportJobCreated = onDocumentCreated(
-  { document: "users/{userId}/exportJobs/{jobId}", ...JOB_OPTIONS },
+  {
+    document: "users/{userId}/exportJobs/{jobId}",
+    timeoutSeconds: MAX_TRIGGER_TIMEOUT_SECONDS,
+    memory: "2GiB",
+    concurrency: 1,
+  },
   ({ params }) => runExportJob(params.userId, params.jobId, Date.now()),
 );
 
 export const handleDeletionJobCreated = onDocumentCreated(
-  { document: "deletionJobs/{userId}", ...JOB_OPTIONS },
+  {
+    document: "deletionJobs/{userId}",
+    timeoutSeconds: MAX_TRIGGER_TIMEOUT_SECONDS,
+    concurrency: 4,
+  },
   ({ params }) => removeUserData(params.userId),
 );

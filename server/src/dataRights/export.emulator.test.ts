@@ -1,6 +1,10 @@
 import { randomBytes } from "node:crypto";
 import { DAY_MS, MINUTE_MS } from "@quadmate/common/dates/durations";
 import { EXPORT_TIMEOUT_MS } from "@quadmate/common/dataRights/exportJob";
+import {
+  downloadArchive,
+  RANGE_BYTES,
+} from "../../../client/src/services/dataRights/downloadArchive";
 import { buildTask } from "../../../dev/fixtures/buildTask";
 import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import {
@@ -90,6 +94,28 @@ describe("the archive", () => {
     const archive = await fetchArchive((await exportData(client)).url);
 
     expect(await fetchBytes(getMediaLink(archive))).toEqual(bytes);
+  });
+});
+
+describe("downloadArchive", () => {
+  it("restores an archive that is larger than one range", async () => {
+    const { job, url } = await exportData(client);
+    const storedBytes = randomBytes(RANGE_BYTES + 1);
+    await blobStore.write(getArchiveBlobId(job.id), storedBytes);
+    await getExportJobs(client.id).doc(job.id).update({ byteCount: storedBytes.length });
+
+    const { bytes } = await downloadArchive(url, storedBytes.length, Date.now());
+
+    expect(storedBytes.equals(bytes)).toBe(true);
+  });
+
+  it("rejects the error page of a removed export", async () => {
+    const { job, url } = await exportData(client);
+    await removeExports(getExportJobs(client.id));
+
+    await expect(downloadArchive(url, job.byteCount, Date.now())).rejects.toMatchObject({
+      reason: "archiveDownloadFailed",
+    });
   });
 });
 

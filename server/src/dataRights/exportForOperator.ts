@@ -3,8 +3,8 @@ import { buildArchive } from "./buildArchive";
 import { createExportJob, getExportJobs } from "./exportJobs";
 
 /**
- * Builds an archive for a user who cannot download one: the account is banned, or the archive is
- * too large. The job has no `fileUrl`, and only keeps the media links valid.
+ * Builds an archive for a user who cannot sign in. The job has no `fileUrl`, and only keeps the
+ * media links valid.
  */
 export async function exportForOperator(
   userId: string,

@@ -7,7 +7,7 @@ import { sendPage } from "../pages/sendPage";
 import { parseExportLink } from "./exportLinks";
 import { findExportDownload } from "./findExportDownload";
 
-/** A request holds a few copies of an archive of up to 31 MB, on an instance of 512 MiB. */
+/** A request holds several copies of its response in memory. */
 const MAX_CONCURRENT_REQUESTS = 4;
 
 const EXPIRED_LINK_PAGE = createNoticePage(

@@ -1,8 +1,4 @@
-import {
-  EXPORT_LIFETIME_MS,
-  MAX_ARCHIVE_BYTES,
-  type ExportJob,
-} from "@quadmate/common/dataRights/exportJob";
+import { EXPORT_LIFETIME_MS, type ExportJob } from "@quadmate/common/dataRights/exportJob";
 import type { DocumentReference } from "firebase-admin/firestore";
 import { firestore } from "../database/firebaseAdmin";
 import { blobStore } from "../media/blobStore";
@@ -32,12 +28,14 @@ async function storeArchive(job: StoredExportJob, now: number): Promise<Partial<
   if (!user || user.status === "deleted") return { state: "failed" };
 
   const archive = await buildArchive(user, job, now);
-  const byteCount = archive.length;
-  if (byteCount > MAX_ARCHIVE_BYTES) return { state: "failed", byteCount };
-
   await blobStore.write(getArchiveBlobId(job.id), archive);
   const fileUrl = formatExportLink({ jobId: job.id, resource: ARCHIVE_RESOURCE });
-  return { state: "ready", fileUrl, byteCount, expiresAt: now + EXPORT_LIFETIME_MS };
+  return {
+    state: "ready",
+    fileUrl,
+    byteCount: archive.length,
+    expiresAt: now + EXPORT_LIFETIME_MS,
+  };
 }
 
 /** If an account deletion removed the job during the build, the archive is removed too. */

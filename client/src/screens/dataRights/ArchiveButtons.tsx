@@ -4,19 +4,26 @@ import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { showToast } from "../../components/feedback/showToast";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { useSession } from "../../providers/SessionProvider";
-import { getRemoteArchive } from "../../services/dataRights/exports";
+import { useServices } from "../../providers/ServicesProvider";
+import { downloadArchive } from "../../services/dataRights/downloadArchive";
 
-export function ArchiveButtons({ fileUrl, isDisabled }: { fileUrl: string; isDisabled: boolean }) {
+interface ArchiveButtonsProps {
+  fileUrl: string;
+  byteCount: number;
+  isDisabled: boolean;
+}
+
+export function ArchiveButtons({ fileUrl, byteCount, isDisabled }: ArchiveButtonsProps) {
   const { t } = useTranslation("dataRights");
-  const session = useSession();
-  const { archiveFiles } = session.services;
+  const { archiveFiles, backend } = useServices();
+  const url = `${backend.functionsUrl}/${fileUrl}`;
 
-  const [shareArchive, isSharing] = useAsyncAction(() =>
-    archiveFiles.shareArchive(getRemoteArchive(session, fileUrl, Date.now())),
-  );
+  const [shareArchive, isSharing] = useAsyncAction(async () => {
+    await archiveFiles.shareArchive(await downloadArchive(url, byteCount, Date.now()));
+  });
   const [saveArchive, isSaving] = useAsyncAction(async () => {
-    const isSaved = await archiveFiles.saveArchive(getRemoteArchive(session, fileUrl, Date.now()));
+    const archive = await downloadArchive(url, byteCount, Date.now());
+    const isSaved = await archiveFiles.saveArchive(archive);
     if (isSaved) showToast({ message: t("export.saved"), icon: "check-circle-outline" });
   });
 

@@ -48,6 +48,9 @@ export function DeleteDataScreen({ navigation }: ScreenProps<"DeleteData">) {
             label={t("delete.exportFirst")}
             onPress={() => navigation.navigate("ExportData")}
           />
+          <Text variant="small" color="on-hero-muted">
+            {t("delete.mediaLinks")}
+          </Text>
         </SummaryCard>
         <DeletionWarnings />
         <DeletionScope />
@@ -56,14 +59,12 @@ export function DeleteDataScreen({ navigation }: ScreenProps<"DeleteData">) {
           control={form.control}
           name="confirmation"
           label={t("delete.confirmationLabel", { word: DELETION_CONFIRMATION })}
+          hint={t("delete.note")}
           autoCapitalize="characters"
           autoCorrect={false}
           autoComplete="off"
           returnKeyType="done"
         />
-        <Text variant="small" color="text-muted" className="px-1.5">
-          {t("delete.note")}
-        </Text>
       </ScrollContent>
     </Screen>
   );

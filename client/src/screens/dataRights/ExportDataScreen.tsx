@@ -49,8 +49,12 @@ export function ExportDataScreen() {
     <Screen
       title={t("export.title")}
       footer={
-        fileUrl ? (
-          <ArchiveButtons fileUrl={fileUrl} isDisabled={!isConnected || isRequesting} />
+        job && fileUrl ? (
+          <ArchiveButtons
+            fileUrl={fileUrl}
+            byteCount={job.byteCount}
+            isDisabled={!isConnected || isRequesting}
+          />
         ) : (
           requestButton
         )

@@ -1,8 +1,4 @@
-import {
-  MAX_ARCHIVE_BYTES,
-  type ExportJob,
-  type ExportStatus,
-} from "@quadmate/common/dataRights/exportJob";
+import type { ExportJob, ExportStatus } from "@quadmate/common/dataRights/exportJob";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -38,7 +34,6 @@ export function ExportStatusCard({
   function getMessage(): string {
     if (!job || status === "none") return t("export.none.message");
     if (status === "queued") return t("export.queued.message");
-    if (job.byteCount > MAX_ARCHIVE_BYTES) return t("export.failed.tooLarge");
     if (status === "failed") return t("export.failed.message");
     return t("export.ready.message", {
       date: formatDate(job.createdAt, "short"),
