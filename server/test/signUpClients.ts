@@ -1,8 +1,17 @@
 import { randomUUID } from "node:crypto";
 import { signInWithCustomToken } from "firebase/auth";
+import { TEST_COLLEGE } from "../../dev/fixtures/buildUser";
 import { readSignInCode } from "../../dev/fixtures/readSignInCode";
 import { getTestEmail } from "../../dev/fixtures/testLogins";
 import { createSignedOutClient } from "./testClients";
+
+export const SIGN_UP_REQUEST = {
+  birthDate: "2004-05-17",
+  utcOffsetMinutes: 0,
+  college: { id: TEST_COLLEGE.collegeId },
+  displayName: "Asha Rao",
+  course: null,
+};
 
 export function generateEmail(): string {
   return getTestEmail(randomUUID());

@@ -5,30 +5,23 @@ import { subYears } from "date-fns";
 import { createUserWithEmailAndPassword } from "firebase/auth";
 import { fetchAddedColleges } from "../../../client/src/services/colleges/fetchAddedColleges";
 import { buildUser, TEST_COLLEGE } from "../../../dev/fixtures/buildUser";
-import { generateEmail, signInByCode } from "../../test/signUpClients";
+import { generateEmail, SIGN_UP_REQUEST, signInByCode } from "../../test/signUpClients";
 import { createSignedInClient, createSignedOutClient } from "../../test/testClients";
 import { findUser, getUserReference } from "../users/userDocuments";
 import { findAuthUser } from "./authUsers";
 import { purgeAbandonedSignUps, startSignUp } from "./pendingSignUps";
 
-const REQUEST = {
-  birthDate: "2004-05-17",
-  utcOffsetMinutes: 0,
-  college: { id: TEST_COLLEGE.collegeId },
-  displayName: "Asha Rao",
-  course: null,
-};
-const MINOR_REQUEST = { ...REQUEST, birthDate: toLocalDate(subYears(Date.now(), 17)) };
+const MINOR_REQUEST = { ...SIGN_UP_REQUEST, birthDate: toLocalDate(subYears(Date.now(), 17)) };
 
 async function signUp(overrides: object = {}) {
   const client = await signInByCode();
-  await client.callApi("completeSignUp", { ...REQUEST, ...overrides });
+  await client.callApi("completeSignUp", { ...SIGN_UP_REQUEST, ...overrides });
   return findUser(client.id);
 }
 
 describe("completeSignUp", () => {
   it("creates an active student at the chosen college", async () => {
-    expect(await signUp({ role: "moderator" })).toMatchObject({
+    expect(await signUp()).toMatchObject({
       ...TEST_COLLEGE,
       displayName: "Asha Rao",
       role: "student",
@@ -36,10 +29,14 @@ describe("completeSignUp", () => {
     });
   });
 
+  it("ignores a role in the request", async () => {
+    expect(await signUp({ role: "moderator" })).toMatchObject({ role: "student" });
+  });
+
   it("leaves an existing user unchanged", async () => {
     const client = await createSignedInClient({ status: "banned" });
 
-    await client.callApi("completeSignUp", REQUEST);
+    await client.callApi("completeSignUp", SIGN_UP_REQUEST);
 
     expect(await findUser(client.id)).toEqual(client.user);
   });
@@ -48,7 +45,7 @@ describe("completeSignUp", () => {
     const client = createSignedOutClient();
     await createUserWithEmailAndPassword(client.auth, generateEmail(), "a password");
 
-    await expect(client.callApi("completeSignUp", REQUEST)).rejects.toMatchObject({
+    await expect(client.callApi("completeSignUp", SIGN_UP_REQUEST)).rejects.toMatchObject({
       reason: "emailUnverified",
     });
   });
@@ -79,7 +76,7 @@ describe("the minimum age", () => {
     const client = await signInByCode();
     await expect(client.callApi("confirmAge", MINOR_REQUEST)).rejects.toThrow();
 
-    await expect(client.callApi("completeSignUp", REQUEST)).rejects.toMatchObject({
+    await expect(client.callApi("completeSignUp", SIGN_UP_REQUEST)).rejects.toMatchObject({
       reason: "accountMissing",
     });
   });

@@ -24,6 +24,7 @@ export async function completeSignUp(
   if (!authUser.email || !authUser.emailVerified) {
     throw new ApiError("emailUnverified", "the Auth record has no verified email");
   }
+  // An Auth record that a client created directly has not passed the check in `startSignUp`.
   await enforceAddressSuspension(authUser.email, context.now);
   await enforceMinimumAge(request, context);
 

@@ -3,6 +3,7 @@ import { DAY_MS } from "@quadmate/common/dates/durations";
 import type { DocumentReference } from "firebase-admin/firestore";
 import { z } from "zod";
 import { auth, firestore } from "../database/firebaseAdmin";
+import { enforceAddressSuspension } from "../dataRights/suspendedAddresses";
 import { createKeyedHash } from "../security/createKeyedHash";
 import { findUser } from "../users/userDocuments";
 import { deleteAuthUser } from "./authUsers";
@@ -24,6 +25,7 @@ export async function startSignUp(
   password: string | null,
   now: number,
 ): Promise<string> {
+  await enforceAddressSuspension(email, now);
   const userId = randomUUID();
   await getPendingSignUpReference(userId).set({ userId, expiresAt: now + SIGN_UP_LIFETIME_MS });
   await auth.createUser({

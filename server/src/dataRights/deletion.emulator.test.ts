@@ -2,14 +2,14 @@ import { DAY_MS } from "@quadmate/common/dates/durations";
 import { setLogLevel } from "firebase/firestore";
 import { createFirestoreRecords } from "../../../client/src/services/sync/createFirestoreRecords";
 import { buildTask } from "../../../dev/fixtures/buildTask";
-import { TEST_COLLEGE } from "../../../dev/fixtures/buildUser";
 import { createTestConversation } from "../../../dev/fixtures/chatFixtures";
 import { sendTestText } from "../../test/chatClients";
 import { deleteAccount } from "../../test/dataRightsClients";
 import { uploadMedia } from "../../test/mediaClients";
-import { signInByCode } from "../../test/signUpClients";
+import { SIGN_UP_REQUEST, signInByCode } from "../../test/signUpClients";
 import { createSignedInClient, signInClient, type TestClient } from "../../test/testClients";
 import { findAuthUserByEmail } from "../account/authUsers";
+import { auth } from "../database/firebaseAdmin";
 import { writeSyncedRecords } from "../records/writeSyncedRecords";
 import { findUser, getUserReference } from "../users/userDocuments";
 import { completeDeletions, deletionJobs, FINAL_PASS_DELAY_MS } from "./deletionJobs";
@@ -19,14 +19,6 @@ import {
   getSuspendedAddressReference,
   purgeEndedAddressSuspensions,
 } from "./suspendedAddresses";
-
-const SIGN_UP_REQUEST = {
-  birthDate: "2004-05-17",
-  utcOffsetMinutes: 0,
-  college: { id: TEST_COLLEGE.collegeId },
-  displayName: "Asha Rao",
-  course: null,
-};
 
 // The SDK logs every refused write.
 setLogLevel("silent");
@@ -175,11 +167,17 @@ describe("the address of an account deleted while suspended", () => {
     await client.callApi("deleteAccount", { confirmation: "DELETE" });
   });
 
-  it("cannot sign up, and is told how many days remain", async () => {
-    await expect(signUp(email)).rejects.toMatchObject({
+  it("is told how many days remain as soon as its code is entered", async () => {
+    await expect(signInByCode(email)).rejects.toMatchObject({
       reason: "addressSuspended",
       params: { count: 3 },
     });
+  });
+
+  it("cannot sign up with an Auth record that was created directly", async () => {
+    await auth.createUser({ email, emailVerified: true });
+
+    await expect(signUp(email)).rejects.toMatchObject({ reason: "addressSuspended" });
   });
 
   it("is accepted from the end of the suspension", async () => {
