@@ -1,4 +1,5 @@
 import { CODE_LIFETIME_MINUTES, type CodePurpose } from "@quadmate/common/account/credentials";
+import tokens from "@quadmate/common/theme/tokens.json";
 import type { MailContent } from "../sendMail";
 import { renderMailLayout } from "./renderMailLayout";
 
@@ -22,7 +23,7 @@ export function renderCodeMail(code: string, purpose: CodePurpose): MailContent 
     html: renderMailLayout(`
       <h1 style="margin:0 0 8px;font-size:22px;line-height:28px">${HEADINGS[purpose]}</h1>
       <p style="margin:0">${instruction}</p>
-      <p style="margin:20px 0;padding:18px;border-radius:16px;background:#E9E0FB;color:#6634BE;font-size:34px;line-height:40px;font-weight:700;letter-spacing:8px;text-align:center">${code}</p>
-      <p style="margin:0;color:#575C78;font-size:14px;line-height:19px">${WARNING}</p>`),
+      <p style="margin:20px 0;padding:18px;border-radius:16px;background:${tokens.light["accent-soft"]};color:${tokens.light.accent};font-size:34px;line-height:40px;font-weight:700;letter-spacing:8px;text-align:center">${code}</p>
+      <p style="margin:0;color:${tokens.light["text-muted"]};font-size:14px;line-height:19px">${WARNING}</p>`),
   };
 }
