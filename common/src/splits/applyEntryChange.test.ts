@@ -3,7 +3,7 @@ import { buildBill, buildSettlement, buildSplitGroup } from "../../../dev/fixtur
 import { entryArbitrary, PARTICIPANT_IDS } from "../../../dev/fixtures/splitArbitraries";
 import { MAX_AMOUNT } from "../money/amount";
 import { applyEntryChange } from "./applyEntryChange";
-import { removeParticipant } from "./editParticipants";
+import { anonymizeParticipant, removeParticipant } from "./editParticipants";
 import type { SplitEntry } from "./splitEntry";
 
 const entryLists = fc.array(entryArbitrary);
@@ -29,7 +29,7 @@ it("reduces a suggestion by a partial payment", () => {
   ]);
 });
 
-it("suggests anew after a payment above the suggested amount", () => {
+it("recomputes the suggestions after a payment above the suggested amount", () => {
   expect(addEntries([buildBill(), buildSettlement({ amount: 6666 })]).suggestions).toEqual([
     { fromId: "c", toId: "b", amount: 3333 },
   ]);
@@ -43,6 +43,12 @@ it("refuses to change the balance of someone who left", () => {
   const group = removeParticipant(buildSplitGroup(), "c");
 
   expect(() => addEntries([buildBill()], group)).toThrow("participant c has left");
+});
+
+it("changes the balance of someone who left and then deleted their account", () => {
+  const group = anonymizeParticipant(removeParticipant(buildSplitGroup(), "c"), "user-3");
+
+  expect(addEntries([buildBill()], group).balances).toMatchObject({ c: -3333 });
 });
 
 it("refuses a balance that could overflow", () => {

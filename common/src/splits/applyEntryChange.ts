@@ -5,6 +5,7 @@ import type { SplitEntry } from "./splitEntry";
 import {
   findSuggestion,
   getBalance,
+  isDeletedAccount,
   type Balances,
   type Payment,
   type SplitGroup,
@@ -23,9 +24,11 @@ function assertKnownParticipants(group: SplitGroup, entry: SplitEntry): void {
 }
 
 function assertValidBalances(group: SplitGroup, balances: Balances): void {
-  for (const { id, hasLeft } of group.participants) {
+  for (const participant of group.participants) {
+    const { id, hasLeft } = participant;
     const balance = balances[id] ?? 0;
-    if (hasLeft && balance !== 0) {
+    // A deleted account cannot be added back. It is listed again for as long as it has a balance.
+    if (hasLeft && balance !== 0 && !isDeletedAccount(participant)) {
       throw new ApiError("participantLeft", `participant ${id} has left, expected balance 0`);
     }
     if (Math.abs(balance) > MAX_BALANCE) {

@@ -1,5 +1,10 @@
 import { buildSplitGroup } from "../../../dev/fixtures/buildMoney";
-import { addParticipant, claimGuest, removeParticipant } from "./editParticipants";
+import {
+  addParticipant,
+  claimGuest,
+  MAX_STORED_PARTICIPANT_COUNT,
+  removeParticipant,
+} from "./editParticipants";
 import { MAX_PARTICIPANT_COUNT } from "./splitGroup";
 
 const GUEST = { id: "guest", userId: null, guestName: "Ravi" };
@@ -29,6 +34,27 @@ it("refuses a participant beyond the limit", () => {
   const ids = Array.from({ length: MAX_PARTICIPANT_COUNT }, (_, index) => `p${index}`);
 
   expect(() => addParticipant(buildSplitGroup(ids), GUEST)).toThrow("participant limit");
+});
+
+describe("a group that stores as many participants as it can", () => {
+  const formerGuests = Array.from({ length: MAX_STORED_PARTICIPANT_COUNT }, (_, index) => ({
+    id: `p${index}`,
+    userId: null,
+    guestName: `Guest ${index}`,
+    hasLeft: true,
+    countsInBudget: false,
+  }));
+  const group = { ...buildSplitGroup([]), participants: formerGuests };
+
+  it("refuses a new participant", () => {
+    expect(() => addParticipant(group, GUEST)).toThrow("participant limit");
+  });
+
+  it("accepts a returning participant", () => {
+    const { participants } = addParticipant(group, { ...GUEST, guestName: "Guest 0" });
+
+    expect(participants[0]).toMatchObject({ id: "p0", hasLeft: false });
+  });
 });
 
 it("refuses a claim on a participant with an account", () => {

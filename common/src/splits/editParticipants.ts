@@ -9,7 +9,7 @@ import {
 } from "./splitGroup";
 
 /** Includes those who left. It bounds the size of the group's document. */
-const MAX_STORED_PARTICIPANT_COUNT = 200;
+export const MAX_STORED_PARTICIPANT_COUNT = 200;
 
 function listUserIds(participants: Participant[]): string[] {
   return participants.map(({ userId }) => userId).filter((userId) => userId !== null);
@@ -39,8 +39,8 @@ export function updateParticipant(
 
 function assertCapacity(group: SplitGroup): void {
   if (
-    listCurrentParticipants(group).length >= MAX_PARTICIPANT_COUNT ||
-    group.participants.length >= MAX_STORED_PARTICIPANT_COUNT
+    listCurrentParticipants(group).length > MAX_PARTICIPANT_COUNT ||
+    group.participants.length > MAX_STORED_PARTICIPANT_COUNT
   ) {
     throw new ApiError("splitGroupFull", `group ${group.id} has reached its participant limit`, {
       limit: MAX_PARTICIPANT_COUNT,
@@ -58,10 +58,12 @@ export function addParticipant(
   );
   if (existing && !existing.hasLeft) return group;
 
-  assertCapacity(group);
-  if (existing) return updateParticipant(group, existing.id, { hasLeft: false });
-  const participant = { ...identity, hasLeft: false, countsInBudget: false };
-  return setParticipants(group, [...group.participants, participant]);
+  const newParticipant = { ...identity, hasLeft: false, countsInBudget: false };
+  const nextGroup = existing
+    ? updateParticipant(group, existing.id, { hasLeft: false })
+    : setParticipants(group, [...group.participants, newParticipant]);
+  assertCapacity(nextGroup);
+  return nextGroup;
 }
 
 /** A user who has been in the group keeps their own participant, so they can claim no guest. */
