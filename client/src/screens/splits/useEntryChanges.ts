@@ -13,12 +13,8 @@ export function useEntryChanges() {
   const { group } = useGroup();
   const items = useOutboxItems(entryChangeHandler, group.id);
 
-  /** A new change to an entry replaces those that the server refused. */
   function submitChange(change: EntryChange): void {
     enqueueGroupItem(session, entryChangeHandler, group.id, change);
-    for (const { id, failure, payload } of items) {
-      if (failure && payload.entry.id === change.entry.id) void session.outbox.discardItem(id);
-    }
   }
 
   const queuedChanges = items.filter(({ failure }) => !failure).map(({ payload }) => payload);

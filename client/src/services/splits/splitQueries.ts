@@ -1,7 +1,7 @@
 import { splitEntrySchema } from "@quadmate/common/splits/splitEntry";
 import { MAX_GROUP_COUNT, splitGroupSchema } from "@quadmate/common/splits/splitGroup";
-import { collection, doc, limit, orderBy, query, where } from "firebase/firestore";
-import { createDocumentQuery, createListQuery } from "../queries/liveQuery";
+import { collection, doc, documentId, limit, orderBy, query, where } from "firebase/firestore";
+import { createDocumentQuery, createListQuery, fetchItems } from "../queries/liveQuery";
 import type { Session } from "../session/Session";
 
 export const ENTRY_PAGE_SIZE = 25;
@@ -41,4 +41,18 @@ export function createSplitEntryQuery({ backend }: Session, groupId: string, ent
     doc(backend.firestore, "splitGroups", groupId, "entries", entryId),
     splitEntrySchema,
   );
+}
+
+/**
+ * Resolves when this device's listeners have received the server's latest change to an entry.
+ * Firestore answers a new query with a snapshot that is consistent across all of them. A read of
+ * the document would not do: an open listener on it answers at once, with what it already has.
+ */
+export async function waitForEntrySnapshot(
+  { backend }: Session,
+  groupId: string,
+  entryId: string,
+): Promise<void> {
+  const entries = collection(backend.firestore, "splitGroups", groupId, "entries");
+  await fetchItems(query(entries, where(documentId(), "==", entryId)), splitEntrySchema);
 }

@@ -12,12 +12,11 @@ import { getFailureMessage } from "../../../translations/getErrorMessage";
 import { useGroup } from "../GroupProvider";
 
 export function BudgetSwitch() {
-  const { t } = useTranslation("splits");
+  const { t } = useTranslation(["splits", "common"]);
   const session = useSession();
   const { group, ownParticipant } = useGroup();
-  const items = useOutboxItems(countsInBudgetHandler, group.id);
-  const queuedItem = items.filter(({ failure }) => !failure).at(-1);
-  const failedItem = items.find(({ failure }) => failure);
+  const lastItem = useOutboxItems(countsInBudgetHandler, group.id).at(-1);
+  const isQueued = lastItem?.failure === null;
 
   return (
     <>
@@ -25,19 +24,19 @@ export function BudgetSwitch() {
         <SwitchRow
           title={t("settings.countsInBudget")}
           subtitle={t("settings.countsInBudgetHint")}
-          isChecked={queuedItem?.payload ?? ownParticipant.countsInBudget}
+          isChecked={isQueued ? lastItem.payload : ownParticipant.countsInBudget}
           onChange={(value) => enqueueGroupItem(session, countsInBudgetHandler, group.id, value)}
         />
       </ListCard>
-      {failedItem?.failure && (
+      {lastItem?.failure && (
         <Banner
           tone="danger"
           icon="alert-circle-outline"
           title={t("entry.failed")}
-          message={getFailureMessage(failedItem.failure)}
+          message={getFailureMessage(lastItem.failure)}
           action={{
-            label: t("entry.discard"),
-            onPress: () => session.outbox.discardItem(failedItem.id),
+            label: t("common:actions.discard"),
+            onPress: () => session.outbox.discardItem(lastItem.id),
           }}
         />
       )}
