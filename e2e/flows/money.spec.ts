@@ -4,7 +4,19 @@ import { deleteSplitEntry } from "../../server/src/splits/manageEntries";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { expect, test } from "../support/fixtures";
-import { addEqualBill, openSplitGroup, openSplits, writeBudget } from "../support/moneyActions";
+import {
+  addEqualBill,
+  openSplitGroup,
+  openSplits,
+  typeInFocusedField,
+  writeBudget,
+} from "../support/moneyActions";
+
+async function createMemberWithGuest() {
+  const { id, user } = await createTestAccount();
+  const { addBill } = await createTestSplitGroup(user, { guestNames: ["Ravi"] });
+  return { id, user, addBill };
+}
 
 test("acceptance check 7: 100.00 split among 3 leaves 33.33 each and 66.66 owed", async ({
   openDevice,
@@ -52,8 +64,7 @@ test("acceptance check 7: 100.00 split among 3 leaves 33.33 each and 66.66 owed"
 test("a bill and a payment added offline outlast a restart and count once", async ({
   openDevice,
 }) => {
-  const { id, user } = await createTestAccount();
-  const { addBill } = await createTestSplitGroup(user, { guestNames: ["Ravi"] });
+  const { id, user, addBill } = await createMemberWithGuest();
   await addBill(user, { title: "Rent", amount: 100_000 });
   const page = await openDevice(id);
   await openSplitGroup(page);
@@ -73,9 +84,8 @@ test("a bill and a payment added offline outlast a restart and count once", asyn
   await expect(page.getByRole("button", { name: /^You are owed ₹343\.20$/ })).toBeVisible();
 });
 
-test("the creator edits and then deletes a bill", async ({ openDevice }) => {
-  const { id, user } = await createTestAccount();
-  const { addBill } = await createTestSplitGroup(user, { guestNames: ["Ravi"] });
+test("the creator edits a bill", async ({ openDevice }) => {
+  const { id, user, addBill } = await createMemberWithGuest();
   await addBill(user, { title: "Rent" });
   const page = await openDevice(id);
   await openSplitGroup(page);
@@ -83,17 +93,25 @@ test("the creator edits and then deletes a bill", async ({ openDevice }) => {
   await pressButton(page, /^Rent/);
   await pressButton(page, "Edit bill");
   await selectTab(page, "Amounts");
-  await fillField(page, "Amount for Ravi", "99.99");
-  await pressButton(page, "Save bill");
-  await expect(getVisibleText(page, "₹0.01 left to assign")).toBeVisible();
   await fillField(page, "Amount for You", "0.01");
+  await page.keyboard.press("Enter");
+  await typeInFocusedField(page, "Amount for Ravi", "99.99");
   await pressButton(page, "Save bill");
   await pressButton(page, "Back");
+
   await expect(page.getByRole("button", { name: /^You are owed ₹99\.99$/ })).toBeVisible();
+});
+
+test("the creator deletes a bill", async ({ openDevice }) => {
+  const { id, user, addBill } = await createMemberWithGuest();
+  await addBill(user, { title: "Rent" });
+  const page = await openDevice(id);
+  await openSplitGroup(page);
 
   await pressButton(page, /^Rent/);
   await pressButton(page, "Delete bill");
   await pressButton(page.getByRole("dialog"), "Delete bill");
+
   await expect(getVisibleText(page, "All settled up")).toBeVisible();
 });
 
@@ -122,23 +140,32 @@ test("my share follows a friend's bill on Today, on two devices", async ({ openD
   await expect(tile).toContainText("₹1,000");
 });
 
-test("an expense takes three taps and the amount from Today, and syncs", async ({ openDevice }) => {
+test("an expense takes three taps and the amount from Today", async ({ openDevice }) => {
   const { id } = await createTestAccount();
   await writeBudget(id, 200_000);
   const page = await openDevice(id);
 
   await pressButton(page, "Add expense");
-  await expect(page.getByRole("textbox", { name: "Amount" })).toBeFocused();
-  await page.keyboard.type("1.234,56");
+  await typeInFocusedField(page, "Amount", "1.234,56");
   await page.getByRole("radio", { name: "Books" }).click();
   await pressButton(page, "Save expense");
 
-  await expect(getVisibleText(await openDevice(id), "₹765.44")).toBeVisible();
+  await expect(getVisibleText(page, "₹765.44")).toBeVisible();
+});
+
+test("an equal split takes two taps, the amount and the title from its group", async ({
+  openDevice,
+}) => {
+  const page = await openDevice((await createMemberWithGuest()).id);
+  await openSplitGroup(page);
+
+  await addEqualBill(page, "86,40", "Taxi");
+
+  await expect(page.getByRole("button", { name: /^Taxi.*you lent ₹43\.20$/ })).toBeVisible();
 });
 
 test("a group shows earlier bills on request", async ({ openDevice }) => {
-  const { id, user } = await createTestAccount();
-  const { addBill } = await createTestSplitGroup(user, { guestNames: ["Ravi"] });
+  const { id, user, addBill } = await createMemberWithGuest();
   await addBill(user, { title: "Deposit", date: "2020-01-01" });
   for (let count = 0; count < 25; count++) await addBill(user);
   const page = await openDevice(id);

@@ -1,10 +1,10 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import type { Expense } from "@quadmate/common/budget/budgetRecords";
 import { toMonth } from "@quadmate/common/budget/months";
 import { toLocalDate } from "@quadmate/common/dates/localDate";
 import { buildBudget, buildExpense } from "../../dev/fixtures/buildMoney";
 import { writeSyncedRecords } from "../../server/src/records/writeSyncedRecords";
-import { fillField, pressButton, selectTab } from "./actions";
+import { pressButton, selectTab } from "./actions";
 
 /** Sets this month's limit in INR, and adds `expenses` dated today. */
 export async function writeBudget(
@@ -31,10 +31,17 @@ export async function openSplitGroup(page: Page, groupName = "Flat 4B"): Promise
   await pressButton(page, new RegExp(`^${groupName}`));
 }
 
-/** From a group's screen, in two taps. */
+/** Fails unless the app has focused the field itself, so that no tap is needed. */
+export async function typeInFocusedField(page: Page, name: string, text: string): Promise<void> {
+  await expect(page.getByRole("textbox", { name, exact: true })).toBeFocused();
+  await page.keyboard.type(text);
+}
+
+/** From a group's screen, in two taps. Enter stands for the keypad's Next key. */
 export async function addEqualBill(page: Page, amountText: string, title: string): Promise<void> {
   await pressButton(page, "Add bill");
-  await fillField(page, "Amount", amountText);
-  await fillField(page, "Title", title);
+  await typeInFocusedField(page, "Amount", amountText);
+  await page.keyboard.press("Enter");
+  await typeInFocusedField(page, "Title", title);
   await pressButton(page, "Save bill");
 }

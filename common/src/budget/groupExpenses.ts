@@ -1,3 +1,4 @@
+import { groupBy } from "../collections/groupBy";
 import type { LocalDate } from "../dates/localDate";
 import { sumAmounts } from "../money/amount";
 import type { Expense } from "./budgetRecords";
@@ -20,12 +21,7 @@ function groupExpenses<Key>(
   expenses: readonly Expense[],
   getKey: (expense: Expense) => Key,
 ): ExpenseGroup<Key>[] {
-  const expensesByKey = new Map<Key, Expense[]>();
-  for (const expense of [...expenses].sort(compareExpenses)) {
-    const group = expensesByKey.get(getKey(expense)) ?? [];
-    group.push(expense);
-    expensesByKey.set(getKey(expense), group);
-  }
+  const expensesByKey = groupBy([...expenses].sort(compareExpenses), getKey);
   return [...expensesByKey].map(([key, group]) => ({
     key,
     amount: sumAmounts(group),

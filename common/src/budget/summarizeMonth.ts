@@ -1,3 +1,4 @@
+import { groupBy } from "../collections/groupBy";
 import { sumAmounts } from "../money/amount";
 import type { Budget, Expense } from "./budgetRecords";
 import { calculateBudgetStatus, type BudgetStatus } from "./calculateBudgetStatus";
@@ -13,10 +14,16 @@ export interface MonthSummary {
   foreignExpenses: Expense[];
 }
 
-/** Without a budget, a month is in `deviceCurrency` unless all its spending is in another one. */
-function getMonthCurrency(expenses: readonly Expense[], deviceCurrency: string): string {
-  const [currency, ...otherCurrencies] = new Set(expenses.map((expense) => expense.currency));
-  return currency && otherCurrencies.length === 0 ? currency : deviceCurrency;
+/** `deviceCurrency` wins a tie. */
+function findMostUsedCurrency(expenses: readonly Expense[], deviceCurrency: string): string {
+  const expensesByCurrency = groupBy(expenses, (expense) => expense.currency);
+  const countExpenses = (currency: string) => expensesByCurrency.get(currency)?.length ?? 0;
+
+  let mostUsedCurrency = deviceCurrency;
+  for (const currency of [...expensesByCurrency.keys()].sort()) {
+    if (countExpenses(currency) > countExpenses(mostUsedCurrency)) mostUsedCurrency = currency;
+  }
+  return mostUsedCurrency;
 }
 
 export function summarizeMonth(
@@ -24,7 +31,7 @@ export function summarizeMonth(
   monthExpenses: readonly Expense[],
   deviceCurrency: string,
 ): MonthSummary {
-  const currency = budget?.currency ?? getMonthCurrency(monthExpenses, deviceCurrency);
+  const currency = budget?.currency ?? findMostUsedCurrency(monthExpenses, deviceCurrency);
   const expenses = monthExpenses.filter((expense) => expense.currency === currency);
   const spentAmount = sumAmounts(expenses);
   return {

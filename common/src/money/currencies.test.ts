@@ -4,6 +4,8 @@ import { searchCurrencies } from "./searchCurrencies";
 it.each([
   ["EUR", "DE", "EUR"],
   [null, "IN", "INR"],
+  ["BGN", "BG", "EUR"],
+  ["SLL", "SL", "SLE"],
   ["XXX", null, "USD"],
 ])("resolves currencyCode %j and regionCode %j to %s", (currencyCode, regionCode, expected) => {
   expect(getDeviceCurrency(currencyCode, regionCode)).toBe(expected);

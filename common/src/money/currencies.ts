@@ -163,12 +163,20 @@ export const CURRENCIES: Record<string, CurrencyDetails> = {
   ZWG: { name: "Zimbabwean Gold", decimalCount: 2, symbols: [] },
 };
 
+/** A phone whose system is older than a changeover still reports the withdrawn currency. */
+const SUCCESSOR_CURRENCIES: Record<string, string> = { ANG: "XCG", BGN: "EUR", HRK: "EUR" };
+
+export function getCurrencyName(currency: string): string {
+  return CURRENCIES[currency]?.name ?? currency;
+}
+
 export function getDecimalCount(currency: string): number {
   return CURRENCIES[currency]?.decimalCount ?? 2;
 }
 
-/** The code of a national currency starts with its country's code. */
 export function getDeviceCurrency(currencyCode: string | null, regionCode: string | null): string {
-  if (currencyCode && currencyCode in CURRENCIES) return currencyCode;
+  const currency = currencyCode && (SUCCESSOR_CURRENCIES[currencyCode] ?? currencyCode);
+  if (currency && currency in CURRENCIES) return currency;
+  // The code of a national currency starts with its country's code.
   return Object.keys(CURRENCIES).find((code) => code.slice(0, 2) === regionCode) ?? "USD";
 }

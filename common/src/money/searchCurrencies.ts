@@ -1,5 +1,5 @@
 import { matchesName } from "../people/nameSearch";
-import { CURRENCIES } from "./currencies";
+import { CURRENCIES, getCurrencyName } from "./currencies";
 
 const COMMON_CURRENCIES = ["USD", "EUR", "GBP", "INR", "CNY", "JPY"];
 
@@ -10,8 +10,4 @@ export function searchCurrencies(query: string, preferredCurrencies: string[]): 
   return [...new Set([...suggestedCodes, ...Object.keys(CURRENCIES)])].filter((code) =>
     matchesName(`${code} ${getCurrencyName(code)}`, query),
   );
-}
-
-export function getCurrencyName(currency: string): string {
-  return CURRENCIES[currency]?.name ?? currency;
 }

@@ -14,19 +14,21 @@ import { useSession } from "../../providers/SessionProvider";
 import type { ScreenProps } from "../../routes/routeParams";
 import { AmountField } from "../money/AmountField";
 import { createMoneyInput, createMoneyInputSchema } from "../money/moneyInput";
+import { useAmountLocale } from "../money/useMoney";
 import { useMonthSummary } from "./useMonthSummary";
 
 export function BudgetLimitFormScreen({ route }: ScreenProps<"BudgetLimitForm">) {
   const { month } = route.params;
   const { t } = useTranslation("budget");
   const { records } = useSession();
-  const { languageTag, formatDate } = useLocale();
+  const { formatDate } = useLocale();
+  const locale = useAmountLocale();
   const currentMonth = toMonth(useToday());
   const { status, currency } = useMonthSummary(month);
   const monthName = formatDate(getMonthStartDate(month), "month");
 
-  const form = useSchemaForm(z.object({ money: createMoneyInputSchema(languageTag) }), {
-    money: createMoneyInput(status?.limit, currency, languageTag),
+  const form = useSchemaForm(z.object({ money: createMoneyInputSchema(locale) }), {
+    money: createMoneyInput(status?.limit, currency, locale),
   });
   const leaveForm = useDiscardGuard(form.formState.isDirty);
 

@@ -1,9 +1,4 @@
-import {
-  getMonthEndDate,
-  getMonthStartDate,
-  toMonth,
-  type Month,
-} from "@quadmate/common/budget/months";
+import { getMonthEndDate, toMonth, type Month } from "@quadmate/common/budget/months";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,12 +6,11 @@ import { Button } from "../../components/buttons/Button";
 import { FloatingButton } from "../../components/buttons/FloatingButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { ScrollContent } from "../../components/layout/ScrollContent";
-import { useIsFirstPullPending } from "../../hooks/useIsFirstPullPending";
 import { useToday } from "../../hooks/useNow";
-import { useLocale } from "../../providers/LocaleProvider";
 import { SummarySkeleton } from "../money/SummarySkeleton";
 import { MonthSwitcher } from "./MonthSwitcher";
 import { SpendingList } from "./SpendingList";
+import { useIsSummaryLoading } from "./useIsSummaryLoading";
 import { useMonthSummary } from "./useMonthSummary";
 
 export function BudgetPane() {
@@ -27,7 +21,7 @@ export function BudgetPane() {
   const [pastMonth, setPastMonth] = useState<Month | null>(null);
   const month = pastMonth ?? currentMonth;
   const summary = useMonthSummary(month);
-  const isLoading = useIsFirstPullPending("budgets");
+  const isLoading = useIsSummaryLoading(summary);
   const isBlank =
     !summary.status && summary.expenses.length === 0 && summary.foreignExpenses.length === 0;
 
@@ -45,7 +39,7 @@ export function BudgetPane() {
         maximumMonth={currentMonth}
         onChange={(nextMonth) => setPastMonth(nextMonth === currentMonth ? null : nextMonth)}
       />
-      {isBlank && !pastMonth ? (
+      {isLoading || (isBlank && !pastMonth) ? (
         <ScrollContent>
           {isLoading ? <SummarySkeleton /> : <BudgetEmptyState month={month} />}
         </ScrollContent>
@@ -62,11 +56,10 @@ export function BudgetPane() {
 function BudgetEmptyState({ month }: { month: Month }) {
   const { t } = useTranslation("budget");
   const navigation = useNavigation();
-  const { formatDate } = useLocale();
   return (
     <EmptyState icon="wallet-outline" title={t("welcome.title")} message={t("welcome.message")}>
       <Button
-        label={t("welcome.setBudget", { month: formatDate(getMonthStartDate(month), "month") })}
+        label={t("welcome.setBudget")}
         onPress={() => navigation.navigate("BudgetLimitForm", { month })}
       />
       <Button

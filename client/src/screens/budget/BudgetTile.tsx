@@ -7,12 +7,12 @@ import { Skeleton, SkeletonBlock } from "../../components/feedback/Skeleton";
 import { Icon } from "../../components/icons/Icon";
 import { IconTile } from "../../components/icons/IconTile";
 import { Text } from "../../components/text/Text";
-import { useIsFirstPullPending } from "../../hooks/useIsFirstPullPending";
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useToday } from "../../hooks/useNow";
 import { useTheme } from "../../providers/ThemeProvider";
 import { FONT_FAMILIES, type ColorName, type TextVariant } from "../../theme/theme";
 import { useAmountFormatter } from "../money/useMoney";
+import { useIsSummaryLoading } from "./useIsSummaryLoading";
 import { useMonthSummary } from "./useMonthSummary";
 
 const ICON_COLOR_INDEX = 3;
@@ -30,8 +30,9 @@ export function BudgetTile({ isFullWidth = false }: { isFullWidth?: boolean }) {
   const { getSubjectColors } = useTheme();
   const isNarrow = useIsNarrowLayout() && !isFullWidth;
   const month = toMonth(useToday());
-  const { status, currency } = useMonthSummary(month);
-  const isLoading = useIsFirstPullPending("budgets");
+  const summary = useMonthSummary(month);
+  const isLoading = useIsSummaryLoading(summary);
+  const { status, currency } = summary;
 
   function openBudget() {
     if (status) navigation.navigate("Tabs", { screen: "Money", params: { pane: "budget" } });
@@ -41,7 +42,7 @@ export function BudgetTile({ isFullWidth = false }: { isFullWidth?: boolean }) {
   return (
     <View className="flex-1">
       <View className="min-h-[70px] grow flex-row rounded-card bg-surface">
-        {isLoading && !status ? (
+        {isLoading ? (
           <TileSkeleton />
         ) : (
           <Pressable

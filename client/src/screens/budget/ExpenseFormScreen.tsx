@@ -17,13 +17,12 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useToday } from "../../hooks/useNow";
 import { useRecord } from "../../hooks/useRecords";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { useLocale } from "../../providers/LocaleProvider";
 import { useSession } from "../../providers/SessionProvider";
 import type { ScreenProps } from "../../routes/routeParams";
 import { AmountField } from "../money/AmountField";
 import { CategoryGrid } from "../money/CategoryGrid";
 import { createMoneyInput, createMoneyInputSchema } from "../money/moneyInput";
-import { useAmountFormatter } from "../money/useMoney";
+import { useAmountFormatter, useAmountLocale } from "../money/useMoney";
 import { useDeleteExpense } from "./useDeleteExpense";
 import { useMonthSummary } from "./useMonthSummary";
 
@@ -39,23 +38,24 @@ function createExpenseFormSchema(locale: string) {
 export function ExpenseFormScreen({ route }: ScreenProps<"ExpenseForm">) {
   const { t } = useTranslation("budget");
   const { records, services } = useSession();
-  const { languageTag } = useLocale();
+  const locale = useAmountLocale();
   const today = useToday();
   const deleteExpense = useDeleteExpense();
   const expense = useRecord("expenses", route.params?.expenseId);
   // Fixed when the form opens, so that a double tap on Save adds one expense.
   const [id] = useState(() => route.params?.expenseId ?? services.generateId());
   const initialDate = expense?.date ?? route.params?.date ?? today;
-  const summary = useMonthSummary(toMonth(initialDate));
+  const defaultCurrency = useMonthSummary(toMonth(initialDate)).currency;
 
-  const form = useSchemaForm(createExpenseFormSchema(languageTag), {
-    money: createMoneyInput(expense?.amount, expense?.currency ?? summary.currency, languageTag),
+  const form = useSchemaForm(createExpenseFormSchema(locale), {
+    money: createMoneyInput(expense?.amount, expense?.currency ?? defaultCurrency, locale),
     category: expense?.category ?? "food",
     note: expense?.note ?? "",
     date: initialDate,
   });
   const leaveForm = useDiscardGuard(form.formState.isDirty);
-  const { currency } = useWatch({ control: form.control, name: "money" });
+  const [{ currency }, selectedDate] = useWatch({ control: form.control, name: ["money", "date"] });
+  const summary = useMonthSummary(toMonth(selectedDate));
   const formatAmount = useAmountFormatter(currency);
   const isForeign = summary.status !== null && currency !== summary.currency;
 

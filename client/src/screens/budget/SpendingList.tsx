@@ -1,7 +1,6 @@
 import type { Category } from "@quadmate/common/budget/categories";
 import { getMonthStartDate, type Month } from "@quadmate/common/budget/months";
 import type { MonthSummary } from "@quadmate/common/budget/summarizeMonth";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,6 +8,7 @@ import { FLOATING_BUTTON_INSET } from "../../components/buttons/FloatingButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { SectionHeader } from "../../components/layout/SectionHeader";
 import { ListCell } from "../../components/lists/ListCard";
+import { VirtualList } from "../../components/lists/VirtualList";
 import { Text } from "../../components/text/Text";
 import { useDayName } from "../../hooks/useDayName";
 import { useLocale } from "../../providers/LocaleProvider";
@@ -52,7 +52,7 @@ export function SpendingList({ month, summary }: { month: Month; summary: MonthS
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => `${row.type}/${row.key}`}
       getItemType={(row) => row.type}

@@ -7,12 +7,12 @@ import { Icon } from "../../components/icons/Icon";
 import type { ControlledFieldProps } from "../../components/inputs/controlledField";
 import { FieldError } from "../../components/inputs/Field";
 import { Text } from "../../components/text/Text";
-import { useLocale } from "../../providers/LocaleProvider";
 import { useTheme } from "../../providers/ThemeProvider";
 import { FONT_FAMILIES } from "../../theme/theme";
 import { CurrencySheet } from "./CurrencySheet";
 import type { MoneyInput } from "./moneyInput";
 import { useAmountInputProps } from "./useAmountInputProps";
+import { useAmountLocale } from "./useMoney";
 
 const MAX_FONT_SIZE = 52;
 const LINE_HEIGHT = 64;
@@ -27,7 +27,7 @@ interface AmountFieldProps<Values extends FieldValues, Output> extends Controlle
   name: FieldPathByValue<Values, MoneyInput>;
   autoFocus?: boolean;
   canChangeCurrency?: boolean;
-  /** Moves on to the next field. */
+  /** Focuses the next field. */
   onNext?: () => void;
 }
 
@@ -36,15 +36,16 @@ export function AmountField<Values extends FieldValues, Output>(
   props: AmountFieldProps<Values, Output>,
 ) {
   const { colors } = useTheme();
-  const inputProps = useAmountInputProps();
-  const { languageTag } = useLocale();
+  const inputProps = useAmountInputProps(props.onNext);
+  const locale = useAmountLocale();
   const { width } = useWindowDimensions();
   const { field, fieldState } = useController({ control: props.control, name: props.name });
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(field.ref, () => ({ focus: () => inputRef.current?.focus() }));
 
   const { text, currency }: MoneyInput = field.value;
-  const symbol = getCurrencySymbol(currency, languageTag);
+  // A symbol that ends in a letter, such as "JOD", is set apart from the digits.
+  const symbol = getCurrencySymbol(currency, locale).replace(/[a-z]$/i, "$&\u00a0");
   // One spare character on each side: the input needs room for a digit before it is measured again.
   const characterCount = symbol.length + text.length + 2;
   const fontSize = Math.min(
@@ -56,10 +57,18 @@ export function AmountField<Values extends FieldValues, Output>(
   const textStyle = { ...font, lineHeight: LINE_HEIGHT };
 
   return (
-    <View className="items-center gap-1 pb-2 pt-3">
-      <Text variant="small" color="text-muted">
-        {props.label}
-      </Text>
+    <View className="items-center">
+      <View className="min-h-8 flex-row items-center gap-2">
+        <Text variant="small" color="text-muted">
+          {props.label}
+        </Text>
+        {props.canChangeCurrency && (
+          <CurrencyButton
+            currency={currency}
+            onChange={(nextCurrency) => field.onChange({ text, currency: nextCurrency })}
+          />
+        )}
+      </View>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -86,11 +95,9 @@ export function AmountField<Values extends FieldValues, Output>(
             ref={inputRef}
             aria-label={props.label}
             value={text}
-            returnKeyType={props.onNext ? "next" : "done"}
             autoFocus={props.autoFocus}
             allowFontScaling={false}
             onChangeText={(nextText) => field.onChange({ text: nextText, currency })}
-            onSubmitEditing={props.onNext}
             onBlur={field.onBlur}
             className="absolute size-full p-0"
             style={[inputProps.style, font, fieldState.invalid && { color: colors.danger }]}
@@ -98,12 +105,6 @@ export function AmountField<Values extends FieldValues, Output>(
         </View>
       </Pressable>
       <FieldError message={fieldState.error?.message} />
-      {props.canChangeCurrency && (
-        <CurrencyButton
-          currency={currency}
-          onChange={(nextCurrency) => field.onChange({ text, currency: nextCurrency })}
-        />
-      )}
       {props.hint !== undefined && !fieldState.invalid && (
         <Text variant="small" color="text-muted" className="text-center">
           {props.hint}

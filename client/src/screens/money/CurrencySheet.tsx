@@ -1,4 +1,5 @@
-import { getCurrencyName, searchCurrencies } from "@quadmate/common/money/searchCurrencies";
+import { getCurrencyName } from "@quadmate/common/money/currencies";
+import { searchCurrencies } from "@quadmate/common/money/searchCurrencies";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

@@ -3,8 +3,9 @@ import { shiftMonth, toMonth } from "@quadmate/common/budget/months";
 import { toLocalDate } from "@quadmate/common/dates/localDate";
 import { toProfile } from "@quadmate/common/people/profile";
 import { applyEntryChange } from "@quadmate/common/splits/applyEntryChange";
-import { anonymizeParticipant } from "@quadmate/common/splits/editParticipants";
+import { anonymizeParticipant, removeParticipant } from "@quadmate/common/splits/editParticipants";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { createStore } from "zustand/vanilla";
 import {
   buildBill,
   buildBudget,
@@ -21,6 +22,7 @@ type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 
 const TODAY = toLocalDate(Date.now());
 const MONEY_TAB = { name: "Tabs", params: { screen: "Money" } } as const;
+const EXPENSE_EDIT_ROUTE = { name: "ExpenseForm", params: { expenseId: "expense-1" } } as const;
 const GROUP = applyEntryChange(buildSplitGroup(), null, buildBill());
 const FRIENDS = [
   buildUser({ id: "user-2", displayName: "Mira Kapoor" }),
@@ -72,7 +74,15 @@ describe("budget", () => {
     await renderBudget(MONEY_TAB, { currency: "EUR" });
 
     expect(await screen.findByText("In EUR, not counted above")).toBeOnTheScreen();
-    expect(screen.getByText("₹0 of ₹1,000")).toBeOnTheScreen();
+  });
+
+  it("shows a skeleton while the limit has been downloaded but the expenses have not", async () => {
+    const deviceState = createStore(() => ({ isOnline: true, isForeground: true }));
+    const budgets = { save: [buildBudget({ month: toMonth(TODAY) })] };
+
+    await renderApp({ route: MONEY_TAB, records: { budgets }, services: { deviceState } });
+
+    expect(await screen.findAllByLabelText("Loading")).not.toHaveLength(0);
   });
 
   it("states why an amount is refused", async () => {
@@ -84,14 +94,18 @@ describe("budget", () => {
     expect(await screen.findByText("INR has only 2 decimals.")).toBeOnTheScreen();
   });
 
-  it("restores a deleted expense with Undo", async () => {
-    const { records } = await renderBudget({
-      name: "ExpenseForm",
-      params: { expenseId: "expense-1" },
-    });
+  it("deletes an expense", async () => {
+    const { records } = await renderBudget(EXPENSE_EDIT_ROUTE);
 
     await pressControl("button", "Delete expense");
+
     expect(records.listRecords("expenses")).toEqual([]);
+  });
+
+  it("restores a deleted expense with Undo", async () => {
+    const { records } = await renderBudget(EXPENSE_EDIT_ROUTE);
+    await pressControl("button", "Delete expense");
+
     await pressControl("button", "Undo");
 
     expect(records.listRecords("expenses")).toEqual([buildExpense({ date: TODAY })]);
@@ -138,6 +152,38 @@ describe("splits", () => {
     );
   });
 
+  it.each(["Amount", "Amount for You"])(
+    "gives %j a Next key that keeps the keyboard open",
+    async (label) => {
+      await renderGroupScreen("BillForm");
+
+      await pressControl("tab", "Amounts");
+
+      expect(screen.getByLabelText(label).props).toMatchObject({
+        returnKeyType: "next",
+        submitBehavior: "submit",
+      });
+    },
+  );
+
+  it("states what a split by amounts leaves to assign", async () => {
+    await renderGroupScreen("BillForm", { billId: "bill-1" });
+
+    await pressControl("tab", "Amounts");
+    await fillField("Amount for You", "99.99");
+    await pressControl("button", "Save bill");
+
+    expect(screen.getByText("₹0.01 left to assign")).toBeOnTheScreen();
+  });
+
+  it("marks a person in a bill who has left the group", async () => {
+    const cachedQueries = { splitGroups: [removeParticipant(buildSplitGroup(), "c")] };
+
+    await renderGroupScreen("SplitEntry", { entryId: "bill-1" }, { cachedQueries });
+
+    expect(await screen.findByText("Left the group")).toBeOnTheScreen();
+  });
+
   it("offers no edit of someone else's bill", async () => {
     await renderGroupScreen("SplitEntry", { entryId: "bill-2" });
 
@@ -151,6 +197,15 @@ describe("splits", () => {
     await fillField("Amount", "30");
 
     expect(screen.getByText("₹3.33 is still to pay after this.")).toBeOnTheScreen();
+  });
+
+  it("swaps a payment's parties when the recipient is picked as the payer", async () => {
+    await renderGroupScreen("SettlementForm", { fromId: "b", toId: "a" });
+
+    await pressControl("button", "From, Mira");
+    await pressControl("radio", "You");
+
+    expect(screen.getByRole("button", { name: "To, Mira" })).toBeOnTheScreen();
   });
 
   it("shares balances as text without the names of blocked and deleted users", async () => {

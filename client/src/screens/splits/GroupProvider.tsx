@@ -18,6 +18,7 @@ export interface GroupPerson {
   id: string;
   isCurrentUser: boolean;
   isGuest: boolean;
+  hasLeft: boolean;
   /** Null unless their profile can be opened. */
   profileId: string | null;
   /** A name, "Blocked user" or "Deleted user". */
@@ -51,8 +52,11 @@ export function GroupProvider(
   );
 
   function getPerson(id: string): GroupPerson {
-    const { userId = null, guestName = null } =
-      group.participants.find((participant) => participant.id === id) ?? {};
+    const {
+      userId = null,
+      guestName = null,
+      hasLeft = false,
+    } = group.participants.find((participant) => participant.id === id) ?? {};
     const { status, displayName, photoUrl } = getProfile(userId);
     const profileId = status === "available" ? userId : null;
     const fullName = guestName ?? displayName;
@@ -66,6 +70,7 @@ export function GroupProvider(
       id,
       isCurrentUser,
       isGuest: guestName !== null,
+      hasLeft,
       profileId,
       fullName,
       shortName,

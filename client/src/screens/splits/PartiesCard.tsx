@@ -8,27 +8,28 @@ import { useGroup } from "./GroupProvider";
 import { PersonAvatar } from "./PersonAvatar";
 import { usePersonMenu } from "./usePersonMenu";
 
-/** Picks who paid and who was paid. */
-export function PartiesCard(props: {
+interface PartiesCardProps {
   parties: PaymentParties;
   onChange: (parties: PaymentParties) => void;
-}) {
-  const { parties, onChange } = props;
+}
+
+/** Picks who paid and who was paid. Picking the other party swaps the two. */
+export function PartiesCard({ parties: { fromId, toId }, onChange }: PartiesCardProps) {
   const { t } = useTranslation("splits");
   return (
     <Card className="flex-row gap-2">
       <PartyButton
         label={t("payment.from")}
-        participantId={parties.fromId}
-        onChange={(fromId) => onChange({ ...parties, fromId })}
+        participantId={fromId}
+        onChange={(id) => onChange({ fromId: id, toId: id === toId ? fromId : toId })}
       />
       <View className="pt-10">
         <Icon name="arrow-right" color="accent" />
       </View>
       <PartyButton
         label={t("payment.to")}
-        participantId={parties.toId}
-        onChange={(toId) => onChange({ ...parties, toId })}
+        participantId={toId}
+        onChange={(id) => onChange({ fromId: id === fromId ? toId : fromId, toId: id })}
       />
     </Card>
   );

@@ -20,12 +20,12 @@ import { Text } from "../../components/text/Text";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useToday } from "../../hooks/useNow";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { useLocale } from "../../providers/LocaleProvider";
 import { useServices } from "../../providers/ServicesProvider";
 import type { ScreenProps } from "../../routes/routeParams";
 import { i18n } from "../../translations/i18n";
 import { AmountField } from "../money/AmountField";
 import { createMoneyInput, createMoneyInputSchema } from "../money/moneyInput";
+import { useAmountLocale } from "../money/useMoney";
 import { GroupLoader } from "./GroupLoader";
 import { useGroup } from "./GroupProvider";
 import { PartiesCard } from "./PartiesCard";
@@ -36,7 +36,6 @@ function createSettlementFormSchema(group: SplitGroup, recorderId: string, local
     money: createMoneyInputSchema(locale),
     parties: z
       .object({ fromId: idSchema, toId: idSchema })
-      .refine(({ fromId, toId }) => fromId !== toId, i18n.t("splits:payment.samePerson"))
       .refine(
         (parties) => canRecordPayment(group, parties, recorderId),
         i18n.t("splits:errors.notPaymentParty"),
@@ -57,10 +56,10 @@ export function SettlementFormScreen({ route }: ScreenProps<"SettlementForm">) {
 /** Compares the typed amount with the payment that is suggested between `parties`. */
 function useRemainderHint(parties: PaymentParties, amountText: string): string | undefined {
   const { t } = useTranslation("splits");
-  const { languageTag } = useLocale();
+  const locale = useAmountLocale();
   const { group, formatAmount } = useGroup();
   const suggestion = findSuggestion(group, parties);
-  const result = parseAmount(amountText, group.currency, languageTag);
+  const result = parseAmount(amountText, group.currency, locale);
   if (!suggestion || !result.ok) return undefined;
 
   const remainder = suggestion.amount - result.amount;
@@ -72,15 +71,15 @@ function useRemainderHint(parties: PaymentParties, amountText: string): string |
 function SettlementForm({ initialParties }: { initialParties: PaymentParties }) {
   const { t } = useTranslation(["splits", "budget"]);
   const { group, ownParticipant } = useGroup();
-  const { languageTag } = useLocale();
+  const locale = useAmountLocale();
   const { submitChange } = useEntryChanges();
   const today = useToday();
   // Fixed when the form opens, so that a double tap on Save records one payment.
   const [id] = useState(useServices().generateId);
   const suggestedAmount = findSuggestion(group, initialParties)?.amount;
 
-  const form = useSchemaForm(createSettlementFormSchema(group, ownParticipant.id, languageTag), {
-    money: createMoneyInput(suggestedAmount, group.currency, languageTag),
+  const form = useSchemaForm(createSettlementFormSchema(group, ownParticipant.id, locale), {
+    money: createMoneyInput(suggestedAmount, group.currency, locale),
     parties: initialParties,
     date: today,
   });
@@ -106,6 +105,7 @@ function SettlementForm({ initialParties }: { initialParties: PaymentParties }) 
           name="money"
           label={t("budget:amount.label")}
           hint={hint}
+          autoFocus={suggestedAmount === undefined}
         />
         <Controller
           control={form.control}

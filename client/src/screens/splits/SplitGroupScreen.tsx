@@ -1,4 +1,5 @@
 import { getMonthStartDate, toMonth, type Month } from "@quadmate/common/budget/months";
+import { groupBy } from "@quadmate/common/collections/groupBy";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -35,10 +36,10 @@ export function SplitGroupScreen({ route }: ScreenProps<"SplitGroup">) {
 }
 
 function listMonthSections(entries: ListedEntry[]): ListSection<ListedEntry>[] {
-  return [...new Set(entries.map(({ entry }) => toMonth(entry.date)))].map((month) => ({
+  return [...groupBy(entries, ({ entry }) => toMonth(entry.date))].map(([month, items]) => ({
     key: month,
     header: <MonthHeader month={month} />,
-    items: entries.filter(({ entry }) => toMonth(entry.date) === month),
+    items,
   }));
 }
 
@@ -96,7 +97,7 @@ function GroupOverview() {
         }
         footer={
           <View className="pt-3">
-            {!query.items && (
+            {query.isLoading && (
               <LoadingFallback query={query}>
                 <ListSkeleton rowCount={3} />
               </LoadingFallback>

@@ -5,36 +5,42 @@ import {
   type Share,
   type SplitMethod,
 } from "@quadmate/common/splits/splitEntry";
-import type { ComponentType } from "react";
+import { useRef, type ComponentType } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { SegmentedControl } from "../../../components/inputs/SegmentedControl";
 import { Stepper } from "../../../components/inputs/Stepper";
 import { SectionHeader } from "../../../components/layout/SectionHeader";
 import { ListCard } from "../../../components/lists/ListCard";
-import { ListRow } from "../../../components/lists/ListRow";
 import { CheckMark } from "../../../components/lists/SelectionRows";
 import { Text } from "../../../components/text/Text";
 import { useIsNarrowLayout } from "../../../hooks/useIsNarrowLayout";
+import { EntryPersonRow } from "../EntryPersonRow";
 import { useGroup, type GroupPerson } from "../GroupProvider";
 import { PersonAvatar } from "../PersonAvatar";
 import { PartAmountInput } from "./PartAmountInput";
 import type { BillFormControl } from "./useBillForm";
 
-interface PartRowProps {
+interface PartRow {
   person: GroupPerson;
   part: PartDraft;
   shareText: string;
   hasError: boolean;
+}
+
+interface PartListProps {
+  rows: PartRow[];
+  hasAvatars: boolean;
   onChange: (part: PartDraft) => void;
 }
 
 const METHODS: SplitMethod[] = ["equal", "exact", "weighted"];
 
-const PART_ROWS: Record<SplitMethod, ComponentType<PartRowProps>> = {
-  equal: EqualPartRow,
-  exact: ExactPartRow,
-  weighted: WeightedPartRow,
+const PART_LISTS: Record<SplitMethod, ComponentType<PartListProps>> = {
+  equal: EqualPartList,
+  exact: ExactPartList,
+  weighted: WeightedPartList,
 };
 
 interface SplitEditorProps {
@@ -46,10 +52,16 @@ interface SplitEditorProps {
 export function SplitEditor({ control, shares, problem }: SplitEditorProps) {
   const { t } = useTranslation("splits");
   const { getPerson, formatAmount } = useGroup();
+  const isNarrow = useIsNarrowLayout();
   const { field } = useController({ control, name: "splitDraft" });
   const { method, parts } = field.value;
-  const PartRow = PART_ROWS[method];
-  const invalidId = problem?.code === "invalidAmount" ? problem.participantId : null;
+  const PartList = PART_LISTS[method];
+  const rows = parts.map((part) => ({
+    part,
+    person: getPerson(part.participantId),
+    shareText: formatAmount(getShareAmount(shares, part.participantId)),
+    hasError: problem?.code === "invalidAmount" && problem.participantId === part.participantId,
+  }));
 
   function replacePart(nextPart: PartDraft) {
     field.onChange({
@@ -66,76 +78,85 @@ export function SplitEditor({ control, shares, problem }: SplitEditorProps) {
         value={method}
         onChange={(nextMethod) => field.onChange({ method: nextMethod, parts })}
       />
-      <ListCard>
-        {parts.map((part) => (
-          <PartRow
-            key={part.participantId}
-            person={getPerson(part.participantId)}
-            part={part}
-            shareText={formatAmount(getShareAmount(shares, part.participantId))}
-            hasError={part.participantId === invalidId}
-            onChange={replacePart}
-          />
-        ))}
-      </ListCard>
+      <PartList rows={rows} hasAvatars={!isNarrow} onChange={replacePart} />
     </>
   );
 }
 
-function EqualPartRow({ person, part, shareText, onChange }: PartRowProps) {
+function EqualPartList({ rows, hasAvatars, onChange }: PartListProps) {
   return (
-    <ListRow
-      role="checkbox"
-      aria-checked={part.isIncluded}
-      title={person.shortName}
-      leading={
-        <>
-          <CheckMark isChecked={part.isIncluded} />
-          <PersonAvatar person={person} />
-        </>
-      }
-      trailing={part.isIncluded ? <Text bold>{shareText}</Text> : null}
-      onPress={() => onChange({ ...part, isIncluded: !part.isIncluded })}
-    />
+    <ListCard>
+      {rows.map(({ person, part, shareText }) => (
+        <EntryPersonRow
+          key={person.id}
+          role="checkbox"
+          aria-checked={part.isIncluded}
+          person={person}
+          leading={
+            <>
+              <CheckMark isChecked={part.isIncluded} />
+              {hasAvatars && <PersonAvatar person={person} />}
+            </>
+          }
+          trailing={part.isIncluded ? <Text bold>{shareText}</Text> : null}
+          onPress={() => onChange({ ...part, isIncluded: !part.isIncluded })}
+        />
+      ))}
+    </ListCard>
   );
 }
 
-function ExactPartRow({ person, part, hasError, onChange }: PartRowProps) {
+function ExactPartList({ rows, hasAvatars, onChange }: PartListProps) {
   const { t } = useTranslation("splits");
-  const isNarrow = useIsNarrowLayout();
+  const inputsRef = useRef<(TextInput | null)[]>([]);
   return (
-    <ListRow
-      title={person.shortName}
-      leading={!isNarrow && <PersonAvatar person={person} />}
-      action={
-        <PartAmountInput
-          label={t("bill.amountFor", { name: person.shortName })}
-          value={part.amountText}
-          hasError={hasError}
-          onChangeText={(amountText) => onChange({ ...part, amountText })}
+    <ListCard>
+      {rows.map(({ person, part, hasError }, index) => (
+        <EntryPersonRow
+          key={person.id}
+          person={person}
+          leading={hasAvatars && <PersonAvatar person={person} />}
+          action={
+            <PartAmountInput
+              ref={(input) => {
+                inputsRef.current[index] = input;
+              }}
+              label={t("bill.amountFor", { name: person.shortName })}
+              value={part.amountText}
+              hasError={hasError}
+              onChangeText={(amountText) => onChange({ ...part, amountText })}
+              onNext={
+                index < rows.length - 1 ? () => inputsRef.current[index + 1]?.focus() : undefined
+              }
+            />
+          }
         />
-      }
-    />
+      ))}
+    </ListCard>
   );
 }
 
-function WeightedPartRow({ person, part, shareText, onChange }: PartRowProps) {
+function WeightedPartList({ rows, hasAvatars, onChange }: PartListProps) {
   const { t } = useTranslation("splits");
-  const isNarrow = useIsNarrowLayout();
   return (
-    <ListRow
-      title={person.shortName}
-      subtitle={shareText}
-      leading={!isNarrow && <PersonAvatar person={person} />}
-      action={
-        <Stepper
-          label={t("bill.sharesFor", { name: person.shortName })}
-          value={part.weight}
-          min={0}
-          max={MAX_SHARE_WEIGHT}
-          onChange={(weight) => onChange({ ...part, weight })}
+    <ListCard>
+      {rows.map(({ person, part, shareText }) => (
+        <EntryPersonRow
+          key={person.id}
+          person={person}
+          subtitle={shareText}
+          leading={hasAvatars && <PersonAvatar person={person} />}
+          action={
+            <Stepper
+              label={t("bill.sharesFor", { name: person.shortName })}
+              value={part.weight}
+              min={0}
+              max={MAX_SHARE_WEIGHT}
+              onChange={(weight) => onChange({ ...part, weight })}
+            />
+          }
         />
-      }
-    />
+      ))}
+    </ListCard>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "../../../components/icons/Icon";
 import { Text } from "../../../components/text/Text";
-import { useLocale } from "../../../providers/LocaleProvider";
 import { getAmountErrorMessage } from "../../money/moneyInput";
+import { useAmountLocale } from "../../money/useMoney";
 import { useGroup } from "../GroupProvider";
 
 interface SplitStatusProps {
@@ -17,7 +17,7 @@ interface SplitStatusProps {
 /** Says whether the split adds up. It sits above Save, where the keyboard does not cover it. */
 export function SplitStatus({ amount, problem, isSubmitted }: SplitStatusProps) {
   const { t } = useTranslation("splits");
-  const { languageTag } = useLocale();
+  const locale = useAmountLocale();
   const { group, getPerson, formatAmount } = useGroup();
   const problemColor = isSubmitted ? "danger" : "warning";
   const color = problem ? problemColor : "success";
@@ -35,7 +35,7 @@ export function SplitStatus({ amount, problem, isSubmitted }: SplitStatusProps) 
       case "invalidAmount":
         return t("bill.invalidPart", {
           name: getPerson(problem.participantId).shortName,
-          message: getAmountErrorMessage(problem.errorCode, group.currency, languageTag),
+          message: getAmountErrorMessage(problem.errorCode, group.currency, locale),
         });
     }
   }

@@ -14,9 +14,9 @@ import { z } from "zod";
 import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
 import { useToday } from "../../../hooks/useNow";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
-import { useLocale } from "../../../providers/LocaleProvider";
 import { useServices } from "../../../providers/ServicesProvider";
 import { createMoneyInput, createMoneyInputSchema } from "../../money/moneyInput";
+import { useAmountLocale } from "../../money/useMoney";
 import { useGroup } from "../GroupProvider";
 import { useEntryChanges } from "../useEntryChanges";
 
@@ -48,7 +48,7 @@ function createInitialDraft(group: SplitGroup, bill: Bill | undefined, locale: s
 export function useBillForm(bill: Bill | undefined) {
   const { group, ownParticipant } = useGroup();
   const { generateId } = useServices();
-  const { languageTag: locale } = useLocale();
+  const locale = useAmountLocale();
   const { submitChange } = useEntryChanges();
   const today = useToday();
   // Fixed when the form opens, so that a double tap on Save adds one bill.

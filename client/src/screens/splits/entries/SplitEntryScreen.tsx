@@ -1,4 +1,4 @@
-import type { Bill, SplitEntry } from "@quadmate/common/splits/splitEntry";
+import type { Bill, Settlement, SplitEntry } from "@quadmate/common/splits/splitEntry";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,7 +10,6 @@ import { Screen } from "../../../components/layout/Screen";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { SectionHeader } from "../../../components/layout/SectionHeader";
 import { ListCard } from "../../../components/lists/ListCard";
-import { ListRow } from "../../../components/lists/ListRow";
 import { joinDetails } from "../../../components/text/joinDetails";
 import { Text } from "../../../components/text/Text";
 import { useIsSuspended } from "../../../hooks/useIsSuspended";
@@ -21,9 +20,9 @@ import type { ScreenProps } from "../../../routes/routeParams";
 import type { ListedEntry } from "../../../services/splits/mergePendingChanges";
 import { getFailureMessage } from "../../../translations/getErrorMessage";
 import { HeroAmount } from "../../money/HeroAmount";
+import { EntryPersonRow } from "../EntryPersonRow";
 import { GroupLoader } from "../GroupLoader";
 import { useGroup } from "../GroupProvider";
-import { PersonAvatar } from "../PersonAvatar";
 import { useEntryChanges } from "../useEntryChanges";
 import { usePaymentText } from "../usePaymentText";
 import { EntryIcon } from "./EntryIcon";
@@ -64,7 +63,11 @@ function EntryDetails({ entry, pendingItem }: ListedEntry) {
         )}
         {failure && <FailureActions itemId={pendingItem.id} />}
         <EntryHero entry={entry} />
-        {entry.kind === "bill" && <BillShares bill={entry} />}
+        {entry.kind === "bill" ? (
+          <BillShares bill={entry} />
+        ) : (
+          <SettlementParties settlement={entry} />
+        )}
         <Text variant="small" color="text-muted" className="px-4 text-center">
           {t(creator.isCurrentUser ? "entry.addedByYou" : "entry.addedByOther", {
             name: creator.fullName,
@@ -111,15 +114,25 @@ function BillShares({ bill }: { bill: Bill }) {
       <SectionHeader title={t(`entry.splitMethods.${bill.split.method}`)} />
       <ListCard>
         {bill.shares.map(({ participantId, amount }) => (
-          <ListRow
+          <EntryPersonRow
             key={participantId}
-            title={getPerson(participantId).shortName}
-            leading={<PersonAvatar person={getPerson(participantId)} />}
+            person={getPerson(participantId)}
             trailing={<Text bold>{formatAmount(amount)}</Text>}
           />
         ))}
       </ListCard>
     </>
+  );
+}
+
+function SettlementParties({ settlement }: { settlement: Settlement }) {
+  const { t } = useTranslation("splits");
+  const { getPerson } = useGroup();
+  return (
+    <ListCard>
+      <EntryPersonRow person={getPerson(settlement.fromId)} value={t("payment.paid")} />
+      <EntryPersonRow person={getPerson(settlement.toId)} value={t("payment.received")} />
+    </ListCard>
   );
 }
 

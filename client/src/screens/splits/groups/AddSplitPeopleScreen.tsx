@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { showToast } from "../../../components/feedback/showToast";
+import { StatusBanner } from "../../../components/feedback/StatusBanner";
 import { Screen } from "../../../components/layout/Screen";
 import { ListCard } from "../../../components/lists/ListCard";
 import { ListRow } from "../../../components/lists/ListRow";
@@ -55,6 +56,7 @@ function PeopleSelection() {
         />
       }
     >
+      <StatusBanner offlineMessage={t("needsConnection")} />
       <MultiPeoplePicker
         selection={selection}
         onChange={setSelection}

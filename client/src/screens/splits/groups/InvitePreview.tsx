@@ -1,5 +1,5 @@
 import type { OperationResponse } from "@quadmate/common/api/operations";
-import { getCurrencyName } from "@quadmate/common/money/searchCurrencies";
+import { getCurrencyName } from "@quadmate/common/money/currencies";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";

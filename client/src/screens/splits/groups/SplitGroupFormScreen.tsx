@@ -1,4 +1,4 @@
-import { getCurrencyName } from "@quadmate/common/money/searchCurrencies";
+import { getCurrencyName } from "@quadmate/common/money/currencies";
 import { splitOperations } from "@quadmate/common/splits/splitOperations";
 import { useState } from "react";
 import { useController } from "react-hook-form";

@@ -1,4 +1,4 @@
-import { getCurrencyName } from "@quadmate/common/money/searchCurrencies";
+import { getCurrencyName } from "@quadmate/common/money/currencies";
 import { groupNameSchema } from "@quadmate/common/splits/splitGroup";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
@@ -7,6 +7,7 @@ import { IconButton } from "../../../components/buttons/IconButton";
 import { StatusBanner } from "../../../components/feedback/StatusBanner";
 import { SuspendedBanner } from "../../../components/feedback/SuspendedBanner";
 import { Icon } from "../../../components/icons/Icon";
+import { IconTile } from "../../../components/icons/IconTile";
 import { Screen } from "../../../components/layout/Screen";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { ListCard } from "../../../components/lists/ListCard";
@@ -15,6 +16,7 @@ import { NameSheet } from "../../../components/sheets/NameSheet";
 import { useIsSuspended } from "../../../hooks/useIsSuspended";
 import { useDialogs } from "../../../providers/DialogProvider";
 import { useServices } from "../../../providers/ServicesProvider";
+import { useTheme } from "../../../providers/ThemeProvider";
 import type { ScreenProps } from "../../../routes/routeParams";
 import { GroupLoader } from "../GroupLoader";
 import { useGroup, type GroupPerson } from "../GroupProvider";
@@ -36,6 +38,7 @@ function GroupSettings() {
   const navigation = useNavigation();
   const isSuspended = useIsSuspended();
   const { group, ownParticipant, people, getPerson } = useGroup();
+  const { tones } = useTheme();
   const [removePerson, isRemoving] = useParticipantRemoval();
 
   return (
@@ -47,13 +50,13 @@ function GroupSettings() {
         <BudgetSwitch />
         <ListCard title={t("peopleCount", { count: people.length })}>
           <ListRow
-            icon="account-plus-outline"
+            leading={<IconTile icon="account-plus-outline" colors={tones.accent} />}
             title={t("settings.addPeople")}
             isDisabled={isSuspended}
             onPress={() => navigation.navigate("AddSplitPeople", { groupId: group.id })}
           />
           <ListRow
-            icon="qrcode"
+            leading={<IconTile icon="qrcode" colors={tones.accent} />}
             title={t("invite.title")}
             isDisabled={isSuspended}
             onPress={() => navigation.navigate("SplitInvite", { groupId: group.id })}
