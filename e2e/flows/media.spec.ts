@@ -4,6 +4,7 @@ import { ROOT_DIRECTORY } from "../../dev/backend/profiles";
 import { blobStore } from "../../server/src/media/blobStore";
 import { listOwnerMedia } from "../../server/src/media/mediaFiles";
 import { getVisibleText, pressButton } from "../support/actions";
+import { setAirplaneMode } from "../support/airplaneMode";
 import { getBubbles, getStatusIcon, openChat } from "../support/chats";
 import { expect, test } from "../support/fixtures";
 import {
@@ -54,18 +55,15 @@ test("a geotagged photo is stored without its EXIF data", async ({ openDevice })
   expect(contents.map((bytes) => bytes.includes("Exif"))).toEqual([true, false]);
 });
 
-test("a voice note is recorded, sent and played from where it is tapped", async ({
-  openDevice,
-}) => {
+test("a sent voice note plays offline, from where it is tapped", async ({ openDevice }) => {
   const page = await openDevice((await createMediaChat()).ashaId);
   await openChat(page, "Mira Kapoor");
 
   await pressButton(page, "Record a voice note");
   await page.getByRole("timer", { name: /^Recording, 0:0[3-9]/ }).waitFor();
-  await Promise.all([
-    page.waitForResponse(MEDIA_REQUEST_PATTERN),
-    pressButton(page, "Send voice note"),
-  ]);
+  await pressButton(page, "Send voice note");
+  await getStatusIcon(page, "", "Sent").waitFor();
+  await setAirplaneMode(page, true);
   const seekBar = page.getByRole("slider", { name: "Voice note position" });
   await seekBar.click({ position: { x: 130, y: 20 } });
 

@@ -1,7 +1,9 @@
 import { buildMessage } from "../../dev/fixtures/buildChats";
 import { createTestPhoto, writeTestMessages } from "../../dev/fixtures/chatFixtures";
+import { seedVoiceNote } from "../../dev/seed/seedMedia";
 import { removeOwnerMedia } from "../../server/src/media/removeMedia";
 import { getVisibleText, pressButton } from "../support/actions";
+import { setAirplaneMode } from "../support/airplaneMode";
 import { captureScreen } from "../support/captureScreen";
 import { openChat } from "../support/chats";
 import { test } from "../support/fixtures";
@@ -73,6 +75,39 @@ test("photos", async ({ openDevice }) => {
 
   await pressButton(page, "Photo from Asha Rao");
   await captureScreen(page, "media-viewer");
+});
+
+test("slow connection and offline", async ({ openDevice }) => {
+  const { ashaId, miraId, conversationId } = await createMediaChat();
+  const photo = await createTestPhoto(conversationId, miraId, "photo");
+  const note = await seedVoiceNote({
+    ownerId: miraId,
+    audience: { kind: "conversation", conversationId },
+  });
+  const now = Date.now();
+  await writeTestMessages(conversationId, [
+    buildMessage({ id: "wide", ...photo, w: 1500, h: 1000, createdAt: now }),
+    buildMessage({ id: "panorama", ...photo, w: 1600, h: 380, createdAt: now + 1 }),
+    buildMessage({ id: "note", kind: "voice", senderId: miraId, ...note, createdAt: now + 2 }),
+  ]);
+  const page = await openDevice(ashaId);
+  // Downloads never get a response.
+  await page.route(MEDIA_REQUEST_PATTERN, () => undefined);
+  await openChat(page, "Mira Kapoor");
+  await pressButton(page, "Play voice note");
+  await captureScreen(page, "media-loading");
+
+  await page.getByRole("button", { name: "Photo from Mira Kapoor" }).first().click();
+  await captureScreen(page, "media-viewer-loading");
+
+  await setAirplaneMode(page, true);
+  await getVisibleText(page, "That didn’t load").waitFor();
+  await captureScreen(page, "media-viewer-failed");
+
+  await pressButton(page, "Close");
+  await pressButton(page, "Play voice note");
+  await getVisibleText(page, "Go online to play this.").waitFor();
+  await captureScreen(page, "media-offline");
 });
 
 test("view-once photo", async ({ openDevice }) => {

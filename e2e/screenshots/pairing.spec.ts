@@ -1,3 +1,4 @@
+import type { Route } from "@playwright/test";
 import { DAY_MS } from "@quadmate/common/dates/durations";
 import { PAIRING_CODE_LIFETIME_MS } from "@quadmate/common/pairing/pairedDevice";
 import { buildMark, buildSlot, buildSubject, buildTerm } from "../../dev/fixtures/buildRecords";
@@ -38,6 +39,7 @@ test("pairing in mid-term", async ({ openDevice, computer }) => {
   await pressButton(computer, "Unpair");
   await getVisibleText(phone, "That code has been used").waitFor();
   await captureScreen(phone, "pairing-used");
+  await capturePage(computer, "companion-unpaired");
 });
 
 test("code entry", async ({ computer }) => {
@@ -102,6 +104,11 @@ test("empty and crowded weeks", async ({ openDevice, computer }) => {
   await pressButton(computer, "Add task");
   await computer.getByRole("alert").waitFor();
   await capturePage(computer, "companion-crowded");
+
+  await computer.context().setOffline(true);
+  await computer.getByRole("checkbox", { name: LONG_NAME }).click();
+  await computer.getByText("That didn’t save").waitFor();
+  await capturePage(computer, "companion-offline");
 });
 
 test("several computers, expiry, failure and offline", async ({ openDevice }) => {
@@ -116,8 +123,11 @@ test("several computers, expiry, failure and offline", async ({ openDevice }) =>
   await phone.clock.setSystemTime(Date.now() + PAIRING_CODE_LIFETIME_MS);
   await getVisibleText(phone, "That code has expired").scrollIntoViewIfNeeded();
   await captureScreen(phone, "pairing-expired");
-  await phone.route("**/handleApiRequest", (route) => route.abort());
+  const pendingRoutes: Route[] = [];
+  await phone.route("**/handleApiRequest", (route) => pendingRoutes.push(route));
   await pressButton(phone, "Get a new code");
+  await captureScreen(phone, "pairing-loading");
+  await Promise.all(pendingRoutes.map((route) => route.abort()));
   await getVisibleText(phone, "That didn’t load").waitFor();
   await captureScreen(phone, "pairing-error");
   await setAirplaneMode(phone, true);

@@ -13,8 +13,8 @@ import { useMediaImage } from "./useMediaImage";
 import { useUploadProgress } from "./useUploadProgress";
 
 const DEFAULT_MAX_HEIGHT = 420;
-/** A frame that is more elongated, such as a panorama's, has no room for text. */
-const MAX_CAPTIONED_ASPECT_RATIO = 2.25;
+/** A narrower or flatter frame, such as a panorama's, has no room for text. */
+const CAPTIONED_ASPECT_RATIOS = { min: 0.45, max: 1.5 };
 
 interface MediaImageProps {
   mediaUrl: string;
@@ -36,7 +36,9 @@ export function MediaImage({ mediaUrl, width, height, label, ...props }: MediaIm
   const { status, imageProps, retryLoad } = useMediaImage(mediaUrl);
   const uploadProgress = useUploadProgress(mediaUrl);
   const isMotionReduced = useReducedMotion();
-  const aspectRatio = Math.max(width / height, height / width);
+  const aspectRatio = width / height;
+  const hasCaption =
+    aspectRatio >= CAPTIONED_ASPECT_RATIOS.min && aspectRatio <= CAPTIONED_ASPECT_RATIOS.max;
   const openViewer = () => navigation.navigate("PhotoViewer", { mediaUrl, width, height });
 
   return (
@@ -55,9 +57,7 @@ export function MediaImage({ mediaUrl, width, height, label, ...props }: MediaIm
             <Icon name="image-outline" size={32} color="text-muted" />
           </Skeleton>
         )}
-        {status === "failed" && (
-          <LoadFailure hasCaption={aspectRatio <= MAX_CAPTIONED_ASPECT_RATIO} />
-        )}
+        {status === "failed" && <LoadFailure hasCaption={hasCaption} />}
         {uploadProgress !== null && (
           <View className="rounded-full bg-black/60 p-1.5">
             <UploadRing progress={uploadProgress} color="on-hero" />

@@ -57,7 +57,7 @@ export function VoicePlayer({ mediaUrl, durationMs, waveform, ...props }: VoiceP
         </Text>
       </View>
       {phase === "failed" && (
-        <Text role="alert" variant="caption" color={colorNames.text}>
+        <Text role="alert" variant="caption" color={colorNames.text} className="px-1">
           {t(isConnected ? "voice.playFailed" : "voice.offline")}
         </Text>
       )}

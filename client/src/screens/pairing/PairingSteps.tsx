@@ -24,7 +24,7 @@ export function PairingSteps({ code, remainingMs }: PairingStepsProps) {
     <>
       <StepHeading stepNumber={1} title={t("steps.open")} />
       <Card className="flex-row items-center gap-3">
-        <Text testID="page-address" selectable bold color="accent" className="flex-1">
+        <Text testID="page-address" selectable bold color="accent" className="min-w-0 flex-1">
           {pageUrl.replace(/^https:\/\//, "")}
         </Text>
         <IconButton
