@@ -32,7 +32,7 @@ export function useScheduleEditor() {
   /** Resolves to true at once for an edit that clears no marks. */
   async function confirmEdit(
     { clearedMarkCount: count }: TimetableEdit,
-    wording?: Partial<ConfirmOptions>,
+    confirmOptions?: Partial<ConfirmOptions>,
   ): Promise<boolean> {
     if (count === 0) return true;
     return confirmAction({
@@ -40,7 +40,7 @@ export function useScheduleEditor() {
       message: t("clearMarks.message", { count }),
       confirmLabel: t("clearMarks.confirm"),
       isDestructive: true,
-      ...wording,
+      ...confirmOptions,
     });
   }
 
@@ -48,9 +48,9 @@ export function useScheduleEditor() {
   async function commitEdit(
     edit: TimetableEdit,
     message: string,
-    wording?: Partial<ConfirmOptions>,
+    confirmOptions?: Partial<ConfirmOptions>,
   ): Promise<boolean> {
-    const isConfirmed = await confirmEdit(edit, wording);
+    const isConfirmed = await confirmEdit(edit, confirmOptions);
     if (isConfirmed) showUndoToast(message, records.applyChanges(edit.changes));
     return isConfirmed;
   }

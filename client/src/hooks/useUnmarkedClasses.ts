@@ -3,24 +3,15 @@ import { partitionByEnd } from "@quadmate/common/attendance/classProgress";
 import { groupBy } from "@quadmate/common/collections/groupBy";
 import {
   compareOccurrences,
-  expandClassSlots,
   type ClassOccurrence,
 } from "@quadmate/common/timetable/expandClassSlots";
 import type { ClassSlot } from "@quadmate/common/timetable/timetableRecords";
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import type { RecordStore } from "../services/records/RecordStore";
+import { useAllClasses } from "./useAllClasses";
 import { useNow } from "./useNow";
-import { useRecords, useRecordSelector } from "./useRecords";
-
-/** Each slot is bounded by its own term dates. */
-const UNBOUNDED_RANGE = { startDate: "1970-01-01", endDate: "9999-12-31" };
-
-/** Every class of `slots`, in chronological order. */
-export function useAllClasses(slots: readonly ClassSlot[]) {
-  const holidays = useRecords("holidays");
-  return useMemo(() => expandClassSlots(slots, holidays, UNBOUNDED_RANGE), [holidays, slots]);
-}
+import { useRecordSelector } from "./useRecords";
 
 /** Caches its result by the subject's list of marks, so a new mark rescans only its own subject. */
 function createUnmarkedSelector(subjectId: string, classes: readonly ClassOccurrence[]) {

@@ -1,35 +1,50 @@
 import fc from "fast-check";
 import { calculateAttendance } from "./calculateAttendance";
 
-const calculate = (attendedCount, skippedCount, targetPct = 75) =>
+const calculateFromCounts = (attendedCount, skippedCount, targetPct = 75) =>
   calculateAttendance({ attendedCount, skippedCount, targetPct });
 
 it("allows 2 skips at 9 of 10 with a target of 75", () => {
-  expect(calculate(9, 1)).toMatchObject({ percentage: 90, skippableCount: 2, requiredCount: 0 });
+  expect(calculateFromCounts(9, 1)).toMatchObject({
+    percentage: 90,
+    skippableCount: 2,
+    requiredCount: 0,
+  });
 });
 
 it("requires 6 classes at 6 of 10 with a target of 75", () => {
-  expect(calculate(6, 4)).toMatchObject({ percentage: 60, skippableCount: 0, requiredCount: 6 });
+  expect(calculateFromCounts(6, 4)).toMatchObject({
+    percentage: 60,
+    skippableCount: 0,
+    requiredCount: 6,
+  });
 });
 
 it("requires 5 classes at 7 of 10 with a target of 80, where floating point gives 6", () => {
-  expect(calculate(7, 3, 80).requiredCount).toBe(5);
+  expect(calculateFromCounts(7, 3, 80).requiredCount).toBe(5);
 });
 
 it("rounds 74.6% down", () => {
-  expect(calculate(373, 127).percentage).toBe(74);
+  expect(calculateFromCounts(373, 127).percentage).toBe(74);
 });
 
 it("has no percentage without classes", () => {
-  expect(calculate(0, 0)).toMatchObject({ percentage: null, requiredCount: 0, status: "empty" });
+  expect(calculateFromCounts(0, 0)).toMatchObject({
+    percentage: null,
+    requiredCount: 0,
+    status: "empty",
+  });
 });
 
 it("reports a target of 100 as unreachable after one skip", () => {
-  expect(calculate(9, 1, 100)).toMatchObject({ requiredCount: null, status: "unreachable" });
+  expect(calculateFromCounts(9, 1, 100)).toMatchObject({
+    requiredCount: null,
+    status: "unreachable",
+  });
 });
 
 it("is at the limit when exactly on target", () => {
-  expect(calculate(9, 3).status).toBe("atLimit");
+  expect(calculateFromCounts(9, 3).status).toBe("atLimit");
 });
 
 describe("for any counts and target", () => {
@@ -42,7 +57,7 @@ describe("for any counts and target", () => {
       let expected = 0;
       while (meetsTarget(attended, skipped + expected + 1, target)) expected += 1;
 
-      expect(calculate(attended, skipped, target).skippableCount).toBe(expected);
+      expect(calculateFromCounts(attended, skipped, target).skippableCount).toBe(expected);
     });
     fc.assert(property, { seed: 1 });
   });
@@ -52,7 +67,7 @@ describe("for any counts and target", () => {
       let expected = 0;
       while (!meetsTarget(attended + expected, skipped, target)) expected += 1;
 
-      expect(calculate(attended, skipped, target).requiredCount).toBe(expected);
+      expect(calculateFromCounts(attended, skipped, target).requiredCount).toBe(expected);
     });
     fc.assert(property, { seed: 1 });
   });

@@ -24,17 +24,17 @@ export function changeTermDates(
 
   function getSlotStart(slot: ClassSlot): LocalDate {
     const isFirst = slot === listRecurringSlots(schedule.slots, slot.seriesId)[0];
-    const follows =
+    const isAtBound =
       slot.termStart < next.startDate || (isFirst && reachesTermStart(slot, previous));
-    return hasStartMoved && follows
+    return hasStartMoved && isAtBound
       ? alignStartDate(getRecurrence(slot), next.startDate)
       : slot.termStart;
   }
 
   function getSlotEnd(slot: ClassSlot): LocalDate {
     const isLast = slot === listRecurringSlots(schedule.slots, slot.seriesId).at(-1);
-    const follows = slot.termEnd > next.endDate || (isLast && reachesTermEnd(slot, previous));
-    return hasEndMoved && follows ? next.endDate : slot.termEnd;
+    const isAtBound = slot.termEnd > next.endDate || (isLast && reachesTermEnd(slot, previous));
+    return hasEndMoved && isAtBound ? next.endDate : slot.termEnd;
   }
 
   function resizeSlot(slot: ClassSlot): ClassSlot[] {

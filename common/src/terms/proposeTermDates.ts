@@ -10,10 +10,9 @@ const DEFAULT_TERM_WEEK_COUNT = 16;
 
 /** Returns a term of typical length that starts on the Monday on or before `today`. */
 export function proposeTermDates(today: LocalDate): DateRange {
-  const startDate = getWeekStartDate(today, MONDAY);
-  return { startDate, endDate: proposeTermEndDate(startDate) };
+  return createDefaultTermRange(getWeekStartDate(today, MONDAY));
 }
 
-export function proposeTermEndDate(startDate: LocalDate): LocalDate {
-  return addDaysToDate(startDate, DEFAULT_TERM_WEEK_COUNT * 7 - 1);
+export function createDefaultTermRange(startDate: LocalDate): DateRange {
+  return { startDate, endDate: addDaysToDate(startDate, DEFAULT_TERM_WEEK_COUNT * 7 - 1) };
 }

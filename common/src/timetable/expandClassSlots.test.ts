@@ -1,6 +1,6 @@
-import { execFileSync } from "node:child_process";
 import { buildSlot } from "../../../dev/fixtures/buildRecords";
 import { expandClassSlots } from "./expandClassSlots";
+import { evaluateInTimeZone } from "./test/evaluateInTimeZone";
 import type { ClassSlot, Holiday } from "./timetableRecords";
 
 const JANUARY = { startDate: "2027-01-01", endDate: "2027-01-31" };
@@ -53,19 +53,15 @@ describe("expandClassSlots", () => {
 });
 
 describe("a 9:00 class across a DST change", () => {
-  /** A Jest worker cannot change its time zone, so the expansion runs in a child process. */
   function listStartInstants(timeZone: string, startDate: string, endDate: string): unknown {
-    const script = `
-      const { toInstant } = require("../dates/localDate.ts");
-      const { expandClassSlots } = require("./expandClassSlots.ts");
-      const classes = expandClassSlots(...${JSON.stringify([[buildSlot()], [], { startDate, endDate }])});
-      console.log(JSON.stringify(classes.map(({ date, slot }) => toInstant(date, slot.start))));`;
-    const output = execFileSync(process.execPath, ["--require", "tsx/cjs", "--eval", script], {
-      cwd: __dirname,
-      env: { ...process.env, TZ: timeZone },
-      encoding: "utf8",
-    });
-    return JSON.parse(output);
+    return evaluateInTimeZone(
+      timeZone,
+      `const { toInstant } = require("./dates/localDate.ts");
+      const { expandClassSlots } = require("./timetable/expandClassSlots.ts");
+      const slots = ${JSON.stringify([buildSlot()])};
+      const classes = expandClassSlots(slots, [], ${JSON.stringify({ startDate, endDate })});
+      return classes.map(({ date, slot }) => toInstant(date, slot.start));`,
+    );
   }
 
   it("stays at 9:00 when the clocks go forward in New York", () => {

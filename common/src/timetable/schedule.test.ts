@@ -5,9 +5,10 @@ import { toClassTime } from "./classTime";
 import { editOccurrence, removeOccurrence } from "./editOccurrence";
 import { editSeries } from "./editSeries";
 import { listAllSlotDates } from "./recurrence";
+import { listRegularSlots } from "./regularSlots";
 import { createEdit, type Schedule } from "./schedule";
 import { removeSeries } from "./splitSeries";
-import { listRegularSlots, substituteDay } from "./substituteDay";
+import { substituteDay } from "./substituteDay";
 import { CONTEXT, listClasses, MARKED_SCHEDULE, TERM } from "./test/scheduleFixtures";
 import { classSlotSchema } from "./timetableRecords";
 

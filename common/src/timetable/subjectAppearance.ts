@@ -8,14 +8,14 @@ const ICON_PATTERNS = [
   ["code-braces", /algorithm|program|software|comput|informati|data struct/i],
   ["function-variant", /math|algebra|calculus|analysis|geometr/i],
   ["chart-bell-curve", /statisti|probab/i],
-  ["flask-outline", /chemi|\blab/i],
-  ["atom", /physi[ck]|quantum/i],
+  ["flask-outline", /chemi|\blabs?\b|laborator/i],
+  ["atom", /physics|physik|quantum/i],
   ["dna", /bio|geneti/i],
   ["stethoscope", /medic|anatom|nurs|pharma|health/i],
   ["chart-line", /econ|financ|account|market/i],
   ["briefcase-outline", /business|manage/i],
   ["scale-balance", /\blaw|legal|politi|ethic/i],
-  ["palette-outline", /design|\bart|studio|draw/i],
+  ["palette-outline", /design|\barts?\b|studio|draw/i],
   ["chip", /electr|circuit|signal/i],
   ["cog-outline", /mechani|engineer|thermo/i],
   ["translate", /language|english|french|german|spanish|writing/i],
@@ -23,7 +23,7 @@ const ICON_PATTERNS = [
   ["earth", /geo|environment|climate/i],
   ["brain", /psych|neuro|sociolog/i],
   ["music-note", /music/i],
-  ["run", /\bsport|fitness|yoga/i],
+  ["run", /\bsport|physical ed|fitness|yoga/i],
 ] as const;
 
 export const SUBJECT_ICON_NAMES = [

@@ -1,6 +1,7 @@
 import { buildMark, buildSlot } from "../../../dev/fixtures/buildRecords";
+import { listRegularSlots } from "./regularSlots";
 import { createEdit, type Schedule } from "./schedule";
-import { listRegularSlots, substituteDay } from "./substituteDay";
+import { substituteDay } from "./substituteDay";
 import { listClasses, MARKED_SCHEDULE, MONDAY_SLOT } from "./test/scheduleFixtures";
 
 const [MONDAY, THURSDAY, SATURDAY] = ["2027-01-11", "2027-01-14", "2027-01-16"];

@@ -2,17 +2,8 @@ import { getWeekday, type LocalDate } from "../dates/localDate";
 import { deriveId } from "../records/deriveId";
 import { createOneOffSlot } from "./classTime";
 import { excludeDate } from "./editOccurrence";
-import { findNextDate, getRecurrence, isOneOff } from "./recurrence";
 import type { Schedule } from "./schedule";
 import type { ClassSlot } from "./timetableRecords";
-
-/** Lists the recurring slots that fall on `date`, ignoring holidays and one-off changes. */
-export function listRegularSlots(slots: readonly ClassSlot[], date: LocalDate): ClassSlot[] {
-  return slots
-    .filter((slot) => !isOneOff(slot) && slot.termStart <= date && date <= slot.termEnd)
-    .filter((slot) => findNextDate(getRecurrence(slot), date) === date)
-    .sort((left, right) => left.start.localeCompare(right.start));
-}
 
 /**
  * Replaces the classes on `date` with those of `sourceSlots`. Source slots of the date's own

@@ -31,6 +31,7 @@ export function TargetSheet({ targetPct, onSave, onClose }: TargetSheetProps) {
       message={t("target.message")}
       isDraggable={false}
       onClose={onClose}
+      footer={<Button label={t("common:actions.save")} onPress={saveTarget} />}
     >
       <Card>
         <SliderField
@@ -51,7 +52,6 @@ export function TargetSheet({ targetPct, onSave, onClose }: TargetSheetProps) {
           />
         ))}
       </View>
-      <Button label={t("common:actions.save")} onPress={saveTarget} />
     </FormSheet>
   );
 }

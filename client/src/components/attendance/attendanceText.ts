@@ -1,6 +1,6 @@
 import type { Attendance, AttendanceStatus } from "@quadmate/common/attendance/calculateAttendance";
-import { i18n } from "../../translations/i18n";
 import type { ColorName } from "../../theme/theme";
+import { i18n } from "../../translations/i18n";
 
 export const STATUS_COLORS: Record<AttendanceStatus, { onSurface: ColorName; onHero: ColorName }> =
   {
@@ -24,4 +24,15 @@ export function formatAdvice(
 export function formatAttendanceSummary(attendance: Attendance): string {
   const advice = formatAdvice(attendance);
   return attendance.percentage === null ? advice : `${attendance.percentage}% · ${advice}`;
+}
+
+/** Replaces the advice for a subject of an archived term, which has no class left to skip. */
+export function describeFinalResult({ status, meetsTarget }: Attendance): {
+  label: string;
+  color: ColorName;
+} {
+  if (status === "empty")
+    return { label: i18n.t("attendance:finalResult.empty"), color: "text-muted" };
+  if (meetsTarget) return { label: i18n.t("attendance:finalResult.met"), color: "success" };
+  return { label: i18n.t("attendance:finalResult.missed"), color: "danger" };
 }

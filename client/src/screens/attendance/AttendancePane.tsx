@@ -5,6 +5,7 @@ import { Banner } from "../../components/feedback/Banner";
 import { ListSkeleton } from "../../components/feedback/Skeleton";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { useAttendanceList } from "../../hooks/useAttendance";
+import { useCatchUpClasses } from "../../hooks/useCatchUpClasses";
 import { useIsFirstPullPending } from "../../hooks/useIsFirstPullPending";
 import { useTimetable } from "../../hooks/useTimetable";
 import { useUnmarkedClasses } from "../../hooks/useUnmarkedClasses";
@@ -15,24 +16,24 @@ import { SubjectCard } from "./SubjectCard";
 export function AttendancePane() {
   const { t } = useTranslation("attendance");
   const navigation = useNavigation();
-  const { subjects, slots } = useTimetable();
-  const entries = useAttendanceList(subjects);
-  const ended = useUnmarkedClasses(slots, "ended");
-  const remaining = useUnmarkedClasses(slots, "remaining");
+  const timetable = useTimetable();
+  const entries = useAttendanceList(timetable.subjects);
+  const unmarkedCount = useCatchUpClasses(timetable).length;
+  const remainingClasses = useUnmarkedClasses(timetable.slots, "remaining");
   const isLoading = useIsFirstPullPending("subjects");
 
-  if (subjects.length === 0) {
+  if (entries.length === 0) {
     return <ScrollContent>{isLoading ? <ListSkeleton /> : <TimetableEmptyState />}</ScrollContent>;
   }
 
   return (
     <ScrollContent>
-      <NextDayCard subjects={entries} remainingClasses={remaining} />
-      {ended.length > 0 && (
+      <NextDayCard subjects={entries} remainingClasses={remainingClasses} />
+      {unmarkedCount > 0 && (
         <Banner
           tone="accent"
           icon="playlist-check"
-          title={t("list.unmarked", { count: ended.length })}
+          title={t("list.unmarked", { count: unmarkedCount })}
           action={{ label: t("list.catchUp"), onPress: () => navigation.navigate("CatchUp") }}
         />
       )}

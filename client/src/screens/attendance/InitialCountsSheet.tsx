@@ -1,5 +1,6 @@
+import { sumInitialCounts, type InitialCounts } from "@quadmate/common/attendance/initialCounts";
 import { normalizeNumerals } from "@quadmate/common/text/normalizeNumerals";
-import { MAX_INITIAL_COUNT, type Subject } from "@quadmate/common/timetable/timetableRecords";
+import { MAX_INITIAL_COUNT } from "@quadmate/common/timetable/timetableRecords";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
@@ -8,8 +9,6 @@ import { TextField } from "../../components/inputs/TextField";
 import { FormSheet } from "../../components/sheets/FormSheet";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { i18n } from "../../translations/i18n";
-
-type InitialCounts = Pick<Subject, "initialAttendedCount" | "initialSkippedCount">;
 
 /** An empty field counts as 0. */
 const countSchema = z
@@ -38,7 +37,7 @@ export function InitialCountsSheet({ counts, onSave, onClose }: InitialCountsShe
   const { t } = useTranslation(["attendance", "common"]);
   const { control, formState, handleSubmit } = useSchemaForm(formSchema, {
     attendedCount: String(counts.initialAttendedCount),
-    totalCount: String(counts.initialAttendedCount + counts.initialSkippedCount),
+    totalCount: String(sumInitialCounts(counts)),
   });
   const fieldProps = {
     control,
@@ -61,12 +60,17 @@ export function InitialCountsSheet({ counts, onSave, onClose }: InitialCountsShe
       title={t("initialCounts.title")}
       message={t("initialCounts.message")}
       onClose={onClose}
+      footer={
+        <Button
+          label={t("common:actions.save")}
+          onPress={formState.isDirty ? saveCounts : onClose}
+        />
+      }
     >
       <View className="flex-row gap-3">
         <TextField {...fieldProps} name="attendedCount" label={t("initialCounts.attended")} />
         <TextField {...fieldProps} name="totalCount" label={t("initialCounts.total")} />
       </View>
-      <Button label={t("common:actions.save")} onPress={saveCounts} />
     </FormSheet>
   );
 }

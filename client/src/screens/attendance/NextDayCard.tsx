@@ -7,6 +7,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "../../components/icons/Icon";
 import { Text } from "../../components/text/Text";
 import { useDayName } from "../../hooks/useDayName";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useToday } from "../../hooks/useNow";
 import { summarizeProjections } from "./summarizeProjections";
 
@@ -20,6 +21,7 @@ export function NextDayCard({ subjects, remainingClasses }: NextDayCardProps) {
   const { t } = useTranslation("attendance");
   const navigation = useNavigation();
   const getDayName = useDayName();
+  const isNarrow = useIsNarrowLayout();
   const today = useToday();
   const date = (remainingClasses.find((entry) => entry.date > today) ?? remainingClasses[0])?.date;
   if (!date) return null;
@@ -33,9 +35,14 @@ export function NextDayCard({ subjects, remainingClasses }: NextDayCardProps) {
       onPress={() => navigation.navigate("SkipPlanner", { date })}
       className="flex-row items-center gap-3 rounded-hero bg-hero p-4 active:opacity-80"
     >
-      <View className="size-10 items-center justify-center rounded-xl bg-white/15">
-        <Icon name={isSafe ? "beach" : "alarm"} color={isSafe ? "hero-success" : "hero-warning"} />
-      </View>
+      {!isNarrow && (
+        <View className="size-10 items-center justify-center rounded-xl bg-white/15">
+          <Icon
+            name={isSafe ? "beach" : "alarm"}
+            color={isSafe ? "hero-success" : "hero-warning"}
+          />
+        </View>
+      )}
       <View className="flex-1">
         <Text bold color="on-hero">
           {t(isSafe ? "planner.daySafe" : "planner.dayUnsafe", { day: getDayName(date) })}

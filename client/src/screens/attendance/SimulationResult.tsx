@@ -14,6 +14,17 @@ import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useTheme } from "../../providers/ThemeProvider";
 import type { ColorName } from "../../theme/theme";
 
+const RESULT_STYLES = {
+  empty: { tone: "neutral", icon: "information-outline", color: "text-muted" },
+  pass: { tone: "success", icon: "check-circle", color: "success" },
+  fail: { tone: "danger", icon: "alert-circle", color: "danger" },
+} as const;
+
+function getResultKind({ status, meetsTarget }: Attendance): keyof typeof RESULT_STYLES {
+  if (status === "empty") return "empty";
+  return meetsTarget ? "pass" : "fail";
+}
+
 interface SimulationResultProps {
   attendance: Attendance;
   plan: AttendanceCounts;
@@ -44,7 +55,7 @@ export function SimulationResult({ attendance, plan, remainingCount }: Simulatio
         <Figure
           label={t("simulator.after", { count: classCount })}
           value={to}
-          color={projected.meetsTarget ? "success" : "danger"}
+          color={RESULT_STYLES[getResultKind(projected)].color}
         />
       </View>
       <LineChart
@@ -56,7 +67,7 @@ export function SimulationResult({ attendance, plan, remainingCount }: Simulatio
         threshold={{ value: targetPct, label: t("target.value", { targetPct }) }}
         accessibilityLabel={t("simulator.chartLabel", { from, to })}
       />
-      <Verdict projected={projected} remainingCount={remainingCount - classCount} />
+      <TargetResult projected={projected} remainingCount={remainingCount - classCount} />
     </Card>
   );
 }
@@ -74,10 +85,18 @@ function Figure({ label, value, color }: { label: string; value: string; color: 
   );
 }
 
-function Verdict({ projected, remainingCount }: { projected: Attendance; remainingCount: number }) {
+function TargetResult({
+  projected,
+  remainingCount,
+}: {
+  projected: Attendance;
+  remainingCount: number;
+}) {
   const { t } = useTranslation("attendance");
-  const { meetsTarget, targetPct, status, requiredCount, skippableCount } = projected;
-  const { soft, strong } = useTheme().tones[meetsTarget ? "success" : "danger"];
+  const { targetPct, status, requiredCount, skippableCount } = projected;
+  const resultKind = getResultKind(projected);
+  const { tone, icon } = RESULT_STYLES[resultKind];
+  const { soft, strong } = useTheme().tones[tone];
   const count = requiredCount || skippableCount;
   const isTermTooShort = status === "belowTarget" && count > remainingCount;
 
@@ -88,15 +107,15 @@ function Verdict({ projected, remainingCount }: { projected: Attendance; remaini
       className="flex-row items-center gap-2.5 rounded-control p-3"
       style={{ backgroundColor: soft }}
     >
-      <Icon name={meetsTarget ? "check-circle" : "alert-circle"} tint={strong} />
+      <Icon name={icon} tint={strong} />
       <View className="flex-1">
         <Text bold tint={strong}>
-          {t(meetsTarget ? "simulator.passes" : "simulator.fails", { targetPct })}
+          {t(`simulator.results.${resultKind}`, { targetPct })}
         </Text>
         <Text variant="small" tint={strong}>
           {isTermTooShort
             ? t("simulator.cannotRecover")
-            : t(`simulator.outlook.${status}`, { count })}
+            : t(`simulator.advice.${status}`, { count })}
         </Text>
       </View>
     </View>

@@ -12,7 +12,7 @@ import { useTimetable } from "../../hooks/useTimetable";
 import type { ScreenProps } from "../../routes/routeParams";
 import { MissingSubjectScreen } from "./MissingSubjectScreen";
 import { SimulationResult } from "./SimulationResult";
-import { useSubjectOutlook } from "./useSubjectOutlook";
+import { useSubjectProjection } from "./useSubjectProjection";
 
 /** Leaves room for extra classes when few remain in the timetable. */
 const MIN_SLIDER_RANGE = 10;
@@ -54,7 +54,7 @@ export function SimulatorScreen({ route }: ScreenProps<"Simulator">) {
 
 function Simulation({ subject }: { subject: Subject }) {
   const { t } = useTranslation("attendance");
-  const { attendance, remainingCount, bestPossibleLabel } = useSubjectOutlook(subject);
+  const { attendance, remainingCount, bestPossibleLabel } = useSubjectProjection(subject);
   const [attendedCount, setAttendedCount] = useState(0);
   const [skippedCount, setSkippedCount] = useState(0);
   const bounds = { min: 0, max: Math.max(remainingCount, MIN_SLIDER_RANGE) };

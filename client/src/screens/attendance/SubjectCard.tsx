@@ -4,10 +4,15 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { formatAdvice, STATUS_COLORS } from "../../components/attendance/attendanceText";
+import {
+  describeFinalResult,
+  formatAdvice,
+  STATUS_COLORS,
+} from "../../components/attendance/attendanceText";
 import { SubjectIcon } from "../../components/icons/SubjectIcon";
 import { Text } from "../../components/text/Text";
 import { useSubjectAttendance } from "../../hooks/useAttendance";
+import { useRecord } from "../../hooks/useRecords";
 import { useTheme } from "../../providers/ThemeProvider";
 
 export const SubjectCard = memo(function SubjectCard({ subject }: { subject: Subject }) {
@@ -16,6 +21,10 @@ export const SubjectCard = memo(function SubjectCard({ subject }: { subject: Sub
   const { strong } = useTheme().getSubjectColors(subject.colorIndex);
   const attendance = useSubjectAttendance(subject);
   const { attendedCount, totalCount, percentage, status } = attendance;
+  const isArchived = useRecord("terms", subject.termId)?.archived;
+  const { label, color } = isArchived
+    ? describeFinalResult(attendance)
+    : { label: formatAdvice(attendance), color: STATUS_COLORS[status].onSurface };
 
   return (
     <Pressable
@@ -29,12 +38,16 @@ export const SubjectCard = memo(function SubjectCard({ subject }: { subject: Sub
           <Text bold numberOfLines={2}>
             {subject.name}
           </Text>
-          <Text variant="small" color="text-muted">
-            {totalCount > 0 && `${t("ratio", { attendedCount, totalCount })} · `}
-            <Text variant="small" bold color={STATUS_COLORS[status].onSurface}>
-              {formatAdvice(attendance)}
+          <View className="flex-row flex-wrap gap-x-1">
+            {totalCount > 0 && (
+              <Text variant="small" color="text-muted">
+                {t("ratio", { attendedCount, totalCount })} ·
+              </Text>
+            )}
+            <Text variant="small" bold color={color} className="shrink">
+              {label}
             </Text>
-          </Text>
+          </View>
         </View>
         <Text variant="heading" style={{ fontSize: 23, lineHeight: 28 }}>
           {formatPercentage(percentage)}

@@ -1,5 +1,4 @@
-import { listClassHistory, type HistoryEntry } from "@quadmate/common/attendance/listClassHistory";
-import { FlashList } from "@shopify/flash-list";
+import type { HistoryEntry } from "@quadmate/common/attendance/listClassHistory";
 import { useTranslation } from "react-i18next";
 import { MarkBadge } from "../../components/attendance/MarkBadge";
 import { IconButton } from "../../components/buttons/IconButton";
@@ -7,16 +6,16 @@ import { Icon } from "../../components/icons/Icon";
 import { Screen } from "../../components/layout/Screen";
 import { ListCard, ListCell } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
-import { joinDetails } from "../../components/text/joinDetails";
+import { VirtualList } from "../../components/lists/VirtualList";
 import { useClassMarking } from "../../hooks/useClassMarking";
-import { useToday } from "../../hooks/useNow";
-import { useRecord, useRecordGroup } from "../../hooks/useRecords";
-import { useAllClasses } from "../../hooks/useUnmarkedClasses";
+import { useDescribeClass } from "../../hooks/useDescribeClass";
+import { useRecord } from "../../hooks/useRecords";
 import { useDialogs } from "../../providers/DialogProvider";
 import { useLocale } from "../../providers/LocaleProvider";
 import type { ScreenProps } from "../../routes/routeParams";
 import { MissingSubjectScreen } from "./MissingSubjectScreen";
 import { SubjectOverview } from "./SubjectOverview";
+import { useClassHistory } from "./useClassHistory";
 
 export function SubjectDetailScreen({ route, navigation }: ScreenProps<"SubjectDetail">) {
   const { subjectId } = route.params;
@@ -36,7 +35,7 @@ export function SubjectDetailScreen({ route, navigation }: ScreenProps<"SubjectD
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={history}
         keyExtractor={({ target }) => target.id}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
@@ -61,31 +60,21 @@ export function SubjectDetailScreen({ route, navigation }: ScreenProps<"SubjectD
   );
 }
 
-function useClassHistory(subjectId: string): HistoryEntry[] {
-  const today = useToday();
-  const classes = useAllClasses(useRecordGroup("classSlots", subjectId));
-  const marks = useRecordGroup("attendanceMarks", subjectId);
-  return listClassHistory(
-    classes.filter(({ date }) => date <= today),
-    marks,
-  );
-}
-
 function HistoryRow({ target, value, slot }: HistoryEntry) {
   const { t } = useTranslation("attendance");
-  const { formatDate, formatTimeRange } = useLocale();
+  const { formatDate } = useLocale();
+  const describeClass = useDescribeClass();
   const { showMenu } = useDialogs();
   const { listMarkMenuItems } = useClassMarking();
-  const details = joinDetails(
-    slot && formatTimeRange(slot.start, slot.end),
-    slot?.room,
-    target.attendanceWeight > 1 && t("weight", { count: target.attendanceWeight }),
-  );
 
   return (
     <ListRow
       title={formatDate(target.date)}
-      subtitle={details}
+      subtitle={
+        slot
+          ? describeClass({ ...slot, attendanceWeight: target.attendanceWeight })
+          : t("subject.classRemoved")
+      }
       trailing={
         <>
           <MarkBadge value={value} />

@@ -3,7 +3,7 @@ import type { Subject } from "@quadmate/common/timetable/timetableRecords";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { formatAdvice } from "../../components/attendance/attendanceText";
+import { describeFinalResult, formatAdvice } from "../../components/attendance/attendanceText";
 import { Button } from "../../components/buttons/Button";
 import { ProgressRing } from "../../components/charts/ProgressRing";
 import { Card } from "../../components/layout/Card";
@@ -14,14 +14,15 @@ import { useTheme } from "../../providers/ThemeProvider";
 import type { ColorName } from "../../theme/theme";
 import { LectureChatButton } from "../chats/LectureChatButton";
 import { SubjectSettings } from "./SubjectSettings";
-import { useSubjectOutlook } from "./useSubjectOutlook";
+import { useSubjectProjection } from "./useSubjectProjection";
 
 /** Everything on the subject's screen above its history. */
 export function SubjectOverview({ subject }: { subject: Subject }) {
   const { t } = useTranslation("attendance");
   const navigation = useNavigation();
   const { colors, getSubjectColors } = useTheme();
-  const { attendance, isArchived, remainingCount, bestPossibleLabel } = useSubjectOutlook(subject);
+  const { attendance, isArchived, remainingCount, bestPossibleLabel } =
+    useSubjectProjection(subject);
   const { id: subjectId, code, section, targetPct } = subject;
   const { soft, strong } = getSubjectColors(subject.colorIndex);
   const extraClassAction = {
@@ -44,7 +45,9 @@ export function SubjectOverview({ subject }: { subject: Subject }) {
           </Text>
         </ProgressRing>
         <Text variant="heading" className="mt-2 text-center">
-          {formatAdvice(attendance, "headline")}
+          {isArchived
+            ? describeFinalResult(attendance).label
+            : formatAdvice(attendance, "headline")}
         </Text>
         <Text variant="small" tint={strong} className="text-center">
           {joinDetails(

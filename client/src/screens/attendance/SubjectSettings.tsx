@@ -1,21 +1,32 @@
+import {
+  createInitialCountChanges,
+  sumInitialCounts,
+  type InitialCounts,
+} from "@quadmate/common/attendance/initialCounts";
 import type { Subject } from "@quadmate/common/timetable/timetableRecords";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TargetSheet } from "../../components/attendance/TargetSheet";
 import { ListCard } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
+import { useToday } from "../../hooks/useNow";
 import { useSession } from "../../providers/SessionProvider";
 import { InitialCountsSheet } from "./InitialCountsSheet";
 
 export function SubjectSettings({ subject }: { subject: Subject }) {
   const { t } = useTranslation("attendance");
   const { records } = useSession();
+  const today = useToday();
   const [openSheet, setOpenSheet] = useState<"target" | "initialCounts" | null>(null);
   const attendedCount = subject.initialAttendedCount;
-  const totalCount = attendedCount + subject.initialSkippedCount;
+  const totalCount = sumInitialCounts(subject);
 
-  function saveSubject(edit: Partial<Subject>) {
-    records.saveRecord("subjects", { ...subject, ...edit });
+  function saveTarget(targetPct: number) {
+    records.saveRecord("subjects", { ...subject, targetPct });
+  }
+
+  function saveInitialCounts(counts: InitialCounts) {
+    records.applyChanges(createInitialCountChanges(subject, counts, today));
   }
 
   return (
@@ -39,14 +50,14 @@ export function SubjectSettings({ subject }: { subject: Subject }) {
       {openSheet === "target" && (
         <TargetSheet
           targetPct={subject.targetPct}
-          onSave={(targetPct) => saveSubject({ targetPct })}
+          onSave={saveTarget}
           onClose={() => setOpenSheet(null)}
         />
       )}
       {openSheet === "initialCounts" && (
         <InitialCountsSheet
           counts={subject}
-          onSave={saveSubject}
+          onSave={saveInitialCounts}
           onClose={() => setOpenSheet(null)}
         />
       )}

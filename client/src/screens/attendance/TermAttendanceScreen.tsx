@@ -18,13 +18,14 @@ export function TermAttendanceScreen({ route }: ScreenProps<"TermAttendance">) {
   const { t } = useTranslation("attendance");
   const term = useRecord("terms", route.params.termId);
   const entries = useAttendanceList(useRecordGroup("subjects", route.params.termId));
+  const { percentage, belowTargetCount } = calculateOverallAttendance(entries);
 
   return (
     <Screen title={term?.name}>
       <ScrollContent>
         {entries.length === 0 ? (
           <EmptyState
-            icon="chart-donut"
+            icon="percent-circle-outline"
             title={t("list.emptyTermTitle")}
             message={t("list.emptyTermMessage")}
           />
@@ -34,8 +35,13 @@ export function TermAttendanceScreen({ route }: ScreenProps<"TermAttendance">) {
               {t("list.overall")}
             </Text>
             <Text variant="display" color="on-hero">
-              {formatPercentage(calculateOverallAttendance(entries).percentage)}
+              {formatPercentage(percentage)}
             </Text>
+            {belowTargetCount > 0 && (
+              <Text variant="small" bold color="hero-danger">
+                {t("list.belowTarget", { count: belowTargetCount })}
+              </Text>
+            )}
           </HeroCard>
         )}
         {sortByUrgency(entries).map(({ subject }) => (

@@ -1,22 +1,27 @@
 import { toInstant } from "@quadmate/common/dates/localDate";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
   buildMark,
   buildSlot,
   buildSubject,
   buildTerm,
 } from "../../../../dev/fixtures/buildRecords";
+import { advanceClockTo } from "../../../test/advanceClockTo";
 import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
+import { Button } from "../../components/buttons/Button";
 
 const SUBJECT_ROUTE = { name: "SubjectDetail", params: { subjectId: "subject-1" } };
 
-// A Monday, after the third of the term's seven classes.
-jest.useFakeTimers({ now: toInstant("2027-01-18", "12:00") });
+jest.useFakeTimers();
 
-function renderSemester(route, records = {}) {
+// A Monday, after the third of the term's seven classes.
+beforeEach(() => jest.setSystemTime(toInstant("2027-01-18", "12:00")));
+
+function renderSemester(route, records = {}, services = {}) {
   return renderApp({
     route,
+    services,
     records: {
       terms: { save: [buildTerm({ endDate: "2027-02-15" })] },
       subjects: { save: [buildSubject({ initialAttendedCount: 6, initialSkippedCount: 4 })] },
@@ -24,6 +29,10 @@ function renderSemester(route, records = {}) {
       ...records,
     },
   });
+}
+
+function LastWeekPicker({ onConfirm }) {
+  return <Button label="Pick last Monday" onPress={() => onConfirm(toInstant("2027-01-11"))} />;
 }
 
 const listMarkValues = ({ records }) =>
@@ -36,6 +45,41 @@ describe("Today", () => {
     await pressControl("button", "Went, Algorithms");
 
     expect(listMarkValues(session)).toEqual(["went"]);
+  });
+
+  it("says that a lab counts as 2", async () => {
+    await renderSemester(undefined, { classSlots: { save: [buildSlot({ attendanceWeight: 2 })] } });
+
+    expect(screen.getAllByText(/Counts as 2/)[0]).toBeOnTheScreen();
+  });
+
+  it("marks the new day's class when midnight has passed on an earlier day's screen", async () => {
+    const { records } = await renderSemester(undefined, {}, { DateTimeDialog: LastWeekPicker });
+    await pressControl("button", "Go to a day");
+    await pressControl("button", "Pick last Monday");
+
+    await advanceClockTo("2027-01-25", "00:00");
+    await pressControl("button", "Went, Algorithms");
+
+    expect(records.listRecords("attendanceMarks")).toMatchObject([{ date: "2027-01-25" }]);
+  });
+
+  it("marks a class of an earlier day", async () => {
+    const { records } = await renderSemester(undefined, {}, { DateTimeDialog: LastWeekPicker });
+    await pressControl("button", "Go to a day");
+    await pressControl("button", "Pick last Monday");
+
+    await pressControl("button", "Went, Algorithms");
+
+    expect(records.listRecords("attendanceMarks")).toMatchObject([{ date: "2027-01-11" }]);
+  });
+
+  it("says when the term has not started", async () => {
+    jest.setSystemTime(toInstant("2027-01-03", "23:59"));
+
+    await renderSemester();
+
+    expect(screen.getByText("Spring term hasn’t started")).toBeOnTheScreen();
   });
 
   it("offers no mark on a holiday", async () => {
@@ -67,13 +111,44 @@ describe("Today", () => {
   });
 });
 
-it("marks every past class from the catch-up list", async () => {
-  const session = await renderSemester({ name: "CatchUp" });
+describe("Catch up", () => {
+  it("marks every past class", async () => {
+    const session = await renderSemester({ name: "CatchUp" });
 
-  await pressControl("button", "Mark the rest");
-  await pressControl("button", "Mark all as Went");
+    await pressControl("button", "Mark the rest");
+    await pressControl("button", "Mark all as Went");
 
-  expect(listMarkValues(session)).toEqual(["went", "went", "went"]);
+    expect(listMarkValues(session)).toEqual(["went", "went", "went"]);
+  });
+
+  it("lists a class that ends while the screen is open", async () => {
+    await renderSemester({ name: "CatchUp" });
+
+    await advanceClockTo("2027-01-25", "10:00");
+
+    expect(screen.getAllByRole("button", { name: "Went, Algorithms" })).toHaveLength(4);
+  });
+
+  it("leaves out the classes that initial counts cover", async () => {
+    await renderSemester(SUBJECT_ROUTE);
+    await pressControl("button", /Earlier classes/);
+    fireEvent.changeText(screen.getByLabelText("Classes held"), "12");
+    await pressControl("button", "Save");
+
+    await pressControl("button", "Back");
+
+    expect(await screen.findByText("1 unmarked")).toBeOnTheScreen();
+  });
+
+  it("is not offered while a new device pulls its marks", async () => {
+    const session = await renderSemester();
+    // Stops sync, so that the pull stays pending once the device is online.
+    session.stop();
+
+    act(() => session.services.deviceState.setState({ isOnline: true }));
+
+    expect(screen.queryByText("3 unmarked")).toBeNull();
+  });
 });
 
 describe("Subject detail", () => {
@@ -137,10 +212,20 @@ describe("Subject detail", () => {
   });
 });
 
-it("says in the simulator when too few classes remain to recover", async () => {
-  await renderSemester({ ...SUBJECT_ROUTE, name: "Simulator" });
+describe("Simulator", () => {
+  const route = { ...SUBJECT_ROUTE, name: "Simulator" };
 
-  expect(screen.getByText("Too few classes are left this term to recover.")).toBeOnTheScreen();
+  it("says when too few classes remain to recover", async () => {
+    await renderSemester(route);
+
+    expect(screen.getByText("Too few classes are left this term to recover.")).toBeOnTheScreen();
+  });
+
+  it("neither passes nor fails a subject without marks", async () => {
+    await renderSemester(route, { subjects: { save: [buildSubject()] } });
+
+    expect(screen.getByText("No marks yet")).toBeOnTheScreen();
+  });
 });
 
 it("projects a skipped day without saving a mark", async () => {
@@ -150,11 +235,13 @@ it("projects a skipped day without saving a mark", async () => {
   expect(listMarkValues(session)).toEqual([]);
 });
 
-it("shows an archived term's attendance", async () => {
+it("shows the result of an archived term in place of advice", async () => {
   await renderSemester(
     { name: "TermAttendance", params: { termId: "term-1" } },
     { terms: { save: [buildTerm({ archived: true })] } },
   );
 
-  expect(screen.getByText(/6 of 10/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /Algorithms/ })).toHaveTextContent(
+    /6 of 10.+Below target/,
+  );
 });

@@ -2,11 +2,12 @@ import type { SkipProjection } from "@quadmate/common/attendance/projectAttendan
 import { i18n } from "../../translations/i18n";
 
 export function summarizeProjections(projections: readonly SkipProjection[]) {
-  const t = i18n.getFixedT(null, "attendance");
   const failures = projections.filter(({ projected }) => !projected.meetsTarget);
-  const [firstFailure] = failures;
-  const message = firstFailure
-    ? t("planner.failing", { count: failures.length, subjectName: firstFailure.subject.name })
-    : t("planner.passing", { count: projections.length });
-  return { isSafe: !firstFailure, message };
+  const isSafe = failures.length === 0;
+  const reportedProjections = isSafe ? projections : failures;
+  const message = i18n.t(isSafe ? "attendance:planner.passing" : "attendance:planner.failing", {
+    count: reportedProjections.length,
+    subjectName: reportedProjections[0]?.subject.name,
+  });
+  return { isSafe, message };
 }

@@ -1,7 +1,6 @@
 import { matchesAreaName, searchCountries } from "@quadmate/common/colleges/countries";
 import { HOLIDAY_AREA_SETTING } from "@quadmate/common/holidays/holidayAreaSetting";
 import type { HolidayArea } from "@quadmate/common/holidays/publicHolidays";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,6 +9,7 @@ import { SearchInput } from "../../components/inputs/SearchInput";
 import { Screen } from "../../components/layout/Screen";
 import { ListCell } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
+import { VirtualList } from "../../components/lists/VirtualList";
 import { useSetting } from "../../hooks/useSetting";
 import type { ScreenProps } from "../../routes/routeParams";
 import { HolidayLibraryGate } from "./HolidayLibraryGate";
@@ -57,7 +57,7 @@ function AreaList({
       <View className="px-4 pb-3">
         <SearchInput label={t("import.search")} value={query} onChangeText={setQuery} />
       </View>
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={(area) => area.code}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { countRangeDays, isDateInRange } from "@quadmate/common/dates/dateRanges";
+import { isDateInRange } from "@quadmate/common/dates/dateRanges";
 import type { LocalDate } from "@quadmate/common/dates/localDate";
 import {
   createHolidayEdit,
@@ -8,14 +8,12 @@ import {
 } from "@quadmate/common/holidays/holidayPeriods";
 import { expandClassSlots } from "@quadmate/common/timetable/expandClassSlots";
 import { holidaySchema, type Holiday } from "@quadmate/common/timetable/timetableRecords";
-import { localDateSchema } from "@quadmate/common/validation/fieldSchemas";
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
+import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { DeleteButton } from "../../components/buttons/DeleteButton";
 import { Banner } from "../../components/feedback/Banner";
-import { DateField } from "../../components/inputs/DateTimeFields";
 import { TextField } from "../../components/inputs/TextField";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
@@ -26,10 +24,12 @@ import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useTimetable } from "../../hooks/useTimetable";
 import { useSession } from "../../providers/SessionProvider";
 import type { ScreenProps } from "../../routes/routeParams";
+import { createDateRangeSchema } from "../timetable/fields/createDateRangeSchema";
+import { DateRangeFields } from "../timetable/fields/DateRangeFields";
 
 /** Edits the holiday period that contains `date`, or adds one that starts on it. */
 export function HolidayFormScreen({ route }: ScreenProps<"HolidayForm">) {
-  const { t } = useTranslation(["holidays", "timetable", "common"]);
+  const { t } = useTranslation(["holidays", "common"]);
   const { records } = useSession();
   const { commitEdit } = useScheduleEditor();
   const { slots, holidays } = useTimetable();
@@ -39,21 +39,13 @@ export function HolidayFormScreen({ route }: ScreenProps<"HolidayForm">) {
     groupHolidays(holidays).find((period) => date && isDateInRange(date, period)),
   );
 
-  const schema = holidaySchema
-    .pick({ name: true })
-    .extend({ startDate: localDateSchema, endDate: localDateSchema })
-    .refine((period) => period.startDate <= period.endDate, {
-      path: ["endDate"],
-      error: t("timetable:dateRange.endsBeforeStart"),
-    })
-    .refine((period) => countRangeDays(period) <= MAX_HOLIDAY_DAY_COUNT, {
-      path: ["endDate"],
-      error: t("form.tooLong", { count: MAX_HOLIDAY_DAY_COUNT }),
-    });
-  const { control, formState, handleSubmit, setValue } = useSchemaForm(
-    schema,
+  const tooLongMessage = t("form.tooLong", { count: MAX_HOLIDAY_DAY_COUNT });
+  const rangeSchema = createDateRangeSchema(MAX_HOLIDAY_DAY_COUNT, tooLongMessage);
+  const form = useSchemaForm(
+    rangeSchema.safeExtend({ name: holidaySchema.shape.name }),
     editedPeriod ?? { name: "", startDate: date ?? today, endDate: date ?? today },
   );
+  const { control, formState, handleSubmit, setValue } = form;
   const leaveForm = useDiscardGuard(formState.isDirty);
   const [startDate, endDate] = useWatch({ control, name: ["startDate", "endDate"] });
   const classCount = expandClassSlots(slots, [], { startDate, endDate }).length;
@@ -98,20 +90,9 @@ export function HolidayFormScreen({ route }: ScreenProps<"HolidayForm">) {
           placeholder={t("form.namePlaceholder")}
           returnKeyType="done"
         />
-        <DateField
-          control={control}
-          name="startDate"
-          label={t("timetable:dateRange.start")}
-          dateStyle="long"
-          onChange={adjustEndDate}
-        />
-        <DateField
-          control={control}
-          name="endDate"
-          label={t("timetable:dateRange.end")}
-          dateStyle="long"
-          minimumDate={startDate}
-        />
+        <FormProvider {...form}>
+          <DateRangeFields dateStyle="long" onChangeStartDate={adjustEndDate} />
+        </FormProvider>
         <Banner tone="accent" icon="beach" message={t("form.classCount", { count: classCount })} />
       </ScrollContent>
     </Screen>

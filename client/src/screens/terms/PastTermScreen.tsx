@@ -92,7 +92,7 @@ export function PastTermScreen({ route, navigation }: ScreenProps<"PastTerm">) {
     >
       <WeekBrowser term={pastTerm} slots={slots} />
       <FloatingButton
-        icon="chart-donut"
+        icon="percent-circle-outline"
         label={t("terms.viewAttendance")}
         onPress={() => navigation.navigate("TermAttendance", { termId })}
       />

@@ -1,17 +1,15 @@
-import { countRangeDays } from "@quadmate/common/dates/dateRanges";
 import type { LocalDate } from "@quadmate/common/dates/localDate";
 import { activateTerm } from "@quadmate/common/terms/activateTerm";
 import { changeTermDates } from "@quadmate/common/terms/changeTermDates";
-import { proposeTermEndDate } from "@quadmate/common/terms/proposeTermDates";
+import { createDefaultTermRange } from "@quadmate/common/terms/proposeTermDates";
 import { countTermWeeks } from "@quadmate/common/terms/termWeeks";
 import { createEdit, type TimetableEdit } from "@quadmate/common/timetable/schedule";
 import { termSchema, type Term } from "@quadmate/common/timetable/timetableRecords";
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
+import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { Banner } from "../../components/feedback/Banner";
-import { DateField } from "../../components/inputs/DateTimeFields";
 import { TextField } from "../../components/inputs/TextField";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
@@ -24,6 +22,8 @@ import { useTimetable } from "../../hooks/useTimetable";
 import { useLocale } from "../../providers/LocaleProvider";
 import { useSession } from "../../providers/SessionProvider";
 import type { ScreenProps } from "../../routes/routeParams";
+import { createDateRangeSchema } from "../timetable/fields/createDateRangeSchema";
+import { DateRangeFields } from "../timetable/fields/DateRangeFields";
 
 const MAX_TERM_DAY_COUNT = 731;
 
@@ -38,41 +38,33 @@ export function TermFormScreen({ route }: ScreenProps<"TermForm">) {
   const editedTerm = useRecord("terms", route.params?.termId);
   const [initialTerm] = useState(() => editedTerm ?? proposeTerm());
 
-  const schema = termSchema
-    .refine((term) => term.startDate <= term.endDate, {
-      path: ["endDate"],
-      error: t("dateRange.endsBeforeStart"),
-    })
-    .refine((term) => countRangeDays(term) <= MAX_TERM_DAY_COUNT, {
-      path: ["endDate"],
-      error: t("terms.tooLong"),
-    });
-  const { control, formState, handleSubmit, setValue } = useSchemaForm(schema, initialTerm);
+  const rangeSchema = createDateRangeSchema(MAX_TERM_DAY_COUNT, t("terms.tooLong"));
+  const form = useSchemaForm(rangeSchema.safeExtend({ name: termSchema.shape.name }), initialTerm);
+  const { control, formState, handleSubmit, setValue } = form;
   const leaveForm = useDiscardGuard(formState.isDirty);
   const [name, startDate, endDate] = useWatch({ control, name: ["name", "startDate", "endDate"] });
   const weekCount = countTermWeeks({ startDate, endDate }, firstWeekday);
 
   /** A proposed name and end follow the first day until the user changes them. */
   function updateProposal(nextStartDate: LocalDate) {
-    const previous = proposeTerm({ startDate, endDate: proposeTermEndDate(startDate) });
-    const next = proposeTerm({
-      startDate: nextStartDate,
-      endDate: proposeTermEndDate(nextStartDate),
-    });
+    const previous = proposeTerm(createDefaultTermRange(startDate));
+    const next = proposeTerm(createDefaultTermRange(nextStartDate));
     if (name === previous.name) setValue("name", next.name);
     if (!editedTerm && endDate === previous.endDate) setValue("endDate", next.endDate);
   }
 
   function createTermEdit(term: Term): TimetableEdit {
-    if (!editedTerm)
+    if (!editedTerm) {
       return { changes: activateTerm(records.listRecords("terms"), term), clearedMarkCount: 0 };
+    }
     const previous = readSchedule(records.listGroup("subjects", term.id));
     return createEdit(previous, changeTermDates(previous, editedTerm, term), {
       terms: { save: [term] },
     });
   }
 
-  const submitForm = handleSubmit(async (term) => {
+  const submitForm = handleSubmit(async (values) => {
+    const term = { ...(editedTerm ?? initialTerm), ...values };
     if (await commitEdit(createTermEdit(term), t("terms.saved"))) leaveForm();
   });
 
@@ -90,20 +82,13 @@ export function TermFormScreen({ route }: ScreenProps<"TermForm">) {
           selectTextOnFocus
           returnKeyType="done"
         />
-        <DateField
-          control={control}
-          name="startDate"
-          label={t("dateRange.start")}
-          dateStyle="longWithYear"
-          onChange={updateProposal}
-        />
-        <DateField
-          control={control}
-          name="endDate"
-          label={t("dateRange.end")}
-          dateStyle="longWithYear"
-          hint={weekCount > 0 ? t("terms.weekCount", { count: weekCount }) : undefined}
-        />
+        <FormProvider {...form}>
+          <DateRangeFields
+            dateStyle="longWithYear"
+            hint={weekCount > 0 ? t("terms.weekCount", { count: weekCount }) : undefined}
+            onChangeStartDate={updateProposal}
+          />
+        </FormProvider>
         {!editedTerm && currentTerm && currentTerm.id !== initialTerm.id && (
           <Banner
             tone="accent"

@@ -5,7 +5,10 @@ import type { Subject, Term } from "@quadmate/common/timetable/timetableRecords"
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { formatAttendanceSummary } from "../../components/attendance/attendanceText";
+import {
+  describeFinalResult,
+  formatAttendanceSummary,
+} from "../../components/attendance/attendanceText";
 import { MarkBadge } from "../../components/attendance/MarkBadge";
 import { MarkButtons } from "../../components/attendance/MarkButtons";
 import { IconButton } from "../../components/buttons/IconButton";
@@ -46,7 +49,7 @@ export function ClassSheet({ occurrence, subject, term, onClose }: ClassSheetPro
   const isEditable = !term.archived;
   const isMarkable = isEditable && date <= today;
 
-  function closeAndRun(action: () => void) {
+  function runAfterClosing(action: () => void) {
     onClose();
     action();
   }
@@ -80,22 +83,26 @@ export function ClassSheet({ occurrence, subject, term, onClose }: ClassSheetPro
           <IconButton
             icon="dots-horizontal"
             label={t("classSheet.otherMarks")}
-            onPress={() => closeAndRun(showMarkMenu)}
+            onPress={() => runAfterClosing(showMarkMenu)}
           />
         </View>
       )}
       <ListCard>
         <ListRow
-          icon="chart-donut"
+          icon="percent-circle-outline"
           title={t("classSheet.attendance")}
-          subtitle={formatAttendanceSummary(attendance)}
-          onPress={() => closeAndRun(openSubject)}
+          subtitle={
+            term.archived
+              ? describeFinalResult(attendance).label
+              : formatAttendanceSummary(attendance)
+          }
+          onPress={() => runAfterClosing(openSubject)}
         />
         {isEditable && (
           <ListRow
             icon="pencil-outline"
             title={t("classSheet.edit")}
-            onPress={() => closeAndRun(showEditMenu)}
+            onPress={() => runAfterClosing(showEditMenu)}
           />
         )}
         {isEditable && (
@@ -104,7 +111,7 @@ export function ClassSheet({ occurrence, subject, term, onClose }: ClassSheetPro
             title={t("classSheet.remove")}
             isDestructive
             trailing={null}
-            onPress={() => closeAndRun(showRemoveMenu)}
+            onPress={() => runAfterClosing(showRemoveMenu)}
           />
         )}
       </ListCard>

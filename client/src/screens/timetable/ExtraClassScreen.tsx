@@ -33,11 +33,11 @@ export function ExtraClassScreen({ route: { params } }: ScreenProps<"ExtraClass"
     subjectId: z.string(),
     date: createClassDateSchema(holidays),
   });
-  const usualClass =
+  const defaultDetails =
     slots.find((slot) => slot.subjectId === params?.subjectId) ?? DEFAULT_CLASS_DETAILS;
   const form = useSchemaForm(schema, {
-    ...getClassDetails(usualClass),
-    room: usualClass.room ?? "",
+    ...getClassDetails(defaultDetails),
+    room: defaultDetails.room ?? "",
     subjectId: params?.subjectId ?? "",
     date: clampDate(params?.date ?? today, term),
   });

@@ -2,8 +2,9 @@ import { clampDate } from "@quadmate/common/dates/dateRanges";
 import { getNextWeekdayDate } from "@quadmate/common/dates/localDate";
 import { MONDAY, SATURDAY } from "@quadmate/common/dates/weekdays";
 import { getDateInSameWeek } from "@quadmate/common/timetable/recurrence";
+import { listRegularSlots } from "@quadmate/common/timetable/regularSlots";
 import { createEdit } from "@quadmate/common/timetable/schedule";
-import { listRegularSlots, substituteDay } from "@quadmate/common/timetable/substituteDay";
+import { substituteDay } from "@quadmate/common/timetable/substituteDay";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -14,7 +15,7 @@ import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { ListCard } from "../../components/lists/ListCard";
 import { CheckRow } from "../../components/lists/SelectionRows";
-import { joinDetails } from "../../components/text/joinDetails";
+import { useDescribeClass } from "../../hooks/useDescribeClass";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useToday } from "../../hooks/useNow";
 import { useScheduleEditor } from "../../hooks/useScheduleEditor";
@@ -29,7 +30,8 @@ import { WeekdayPicker } from "./fields/WeekdayPicker";
 
 export function SubstituteDayScreen({ route }: ScreenProps<"SubstituteDay">) {
   const { t } = useTranslation(["timetable", "common"]);
-  const { formatDate, formatTimeRange, firstWeekday } = useLocale();
+  const { formatDate, firstWeekday } = useLocale();
+  const describeClass = useDescribeClass();
   const { subjects, subjectsById, slots, holidays } = useTimetable();
   const { readSchedule, commitEdit } = useScheduleEditor();
   const term = useTerm();
@@ -37,18 +39,18 @@ export function SubstituteDayScreen({ route }: ScreenProps<"SubstituteDay">) {
 
   const schema = z.object({
     date: createClassDateSchema(holidays),
-    weekdays: z.array(z.int()),
+    weekday: z.int(),
     omittedSlotIds: z.array(z.string()),
   });
   const { control, formState, handleSubmit, setValue } = useSchemaForm(schema, {
     date: clampDate(route.params?.date ?? getNextWeekdayDate(today, SATURDAY), term),
-    weekdays: [MONDAY],
+    weekday: MONDAY,
     omittedSlotIds: [],
   });
   const leaveForm = useDiscardGuard(formState.isDirty);
-  const [date, [weekday = MONDAY], omittedSlotIds] = useWatch({
+  const [date, weekday, omittedSlotIds] = useWatch({
     control,
-    name: ["date", "weekdays", "omittedSlotIds"],
+    name: ["date", "weekday", "omittedSlotIds"],
   });
 
   const sourceDate = getDateInSameWeek(date, weekday, firstWeekday);
@@ -86,7 +88,7 @@ export function SubstituteDayScreen({ route }: ScreenProps<"SubstituteDay">) {
         <WeekdayPicker
           label={t("substituteDay.source")}
           weekdays={[weekday]}
-          onChange={(weekdays) => setValue("weekdays", weekdays, { shouldDirty: true })}
+          onSelect={(selected) => setValue("weekday", selected, { shouldDirty: true })}
         />
         {sourceSlots.length > 0 && (
           <ListCard title={t("substituteDay.classes", labels)}>
@@ -98,7 +100,7 @@ export function SubstituteDayScreen({ route }: ScreenProps<"SubstituteDay">) {
                     key={slot.id}
                     leading={<SubjectIcon subject={subject} />}
                     title={subject.name}
-                    subtitle={joinDetails(formatTimeRange(slot.start, slot.end), slot.room)}
+                    subtitle={describeClass(slot)}
                     isChecked={selectedSlots.includes(slot)}
                     onChange={(isChecked) => setSlotSelected(slot.id, isChecked)}
                   />

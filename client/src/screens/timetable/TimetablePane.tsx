@@ -37,7 +37,8 @@ export function TimetablePane() {
         />
       )}
       <WeekBrowser
-        key={term.id}
+        // A new term or a new day returns the grid to the current week.
+        key={`${term.id} ${today}`}
         term={term}
         slots={slots}
         onPressDay={showDayMenu}

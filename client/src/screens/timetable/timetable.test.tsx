@@ -6,6 +6,7 @@ import {
   buildSubject,
   buildTerm,
 } from "../../../../dev/fixtures/buildRecords";
+import { advanceClockTo } from "../../../test/advanceClockTo";
 import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 import type { RouteParams } from "../../routes/routeParams";
@@ -25,7 +26,9 @@ async function renderRoute<Name extends keyof RouteParams>(name: Name, params?: 
   return (await renderApp({ route: { name, params }, records: RECORDS })).records;
 }
 
-jest.useFakeTimers({ now: WEDNESDAY_MORNING });
+jest.useFakeTimers();
+
+beforeEach(() => jest.setSystemTime(WEDNESDAY_MORNING));
 
 describe("week grid", () => {
   const renderGrid = () => renderRoute("Tabs", { screen: "Academics" });
@@ -51,6 +54,31 @@ describe("week grid", () => {
     await pressControl("button", "This week");
 
     expect(screen.getByTestId("now-line")).toBeOnTheScreen();
+  });
+
+  it("shows the current week on Monday after the next week was left open", async () => {
+    await renderGrid();
+    await pressControl("button", "Next week");
+
+    await advanceClockTo("2027-02-01", "00:00");
+
+    expect(screen.getByText(/Week 5/)).toBeOnTheScreen();
+  });
+
+  it("extends a change of one class to the following classes", async () => {
+    const records = await renderGrid();
+
+    for (const scopeName of [/This class only/, /From this date/]) {
+      await pressControl("button", /^Algorithms · Tuesday/);
+      await pressControl("button", "Edit or move");
+      await pressControl("button", scopeName);
+      fireEvent.changeText(screen.getByLabelText("Room"), "Lab 1");
+      await pressControl("button", "Save");
+    }
+
+    expect(records.listRecords("classSlots")).toContainEqual(
+      expect.objectContaining({ room: "Lab 1", termEnd: "2027-04-30" }),
+    );
   });
 
   it("keeps a marked class when the student declines to clear its mark", async () => {

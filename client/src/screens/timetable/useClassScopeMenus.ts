@@ -1,6 +1,6 @@
 import { removeOccurrence } from "@quadmate/common/timetable/editOccurrence";
 import type { ClassOccurrence } from "@quadmate/common/timetable/expandClassSlots";
-import { isOneOff } from "@quadmate/common/timetable/recurrence";
+import { findRegularSlot, isStandaloneClass } from "@quadmate/common/timetable/regularSlots";
 import { createEdit, type EditScope } from "@quadmate/common/timetable/schedule";
 import { removeSeries } from "@quadmate/common/timetable/splitSeries";
 import type { Subject } from "@quadmate/common/timetable/timetableRecords";
@@ -22,7 +22,9 @@ export function useClassScopeMenus(occurrence: ClassOccurrence, subject: Subject
   const { slot, date } = occurrence;
 
   function openClassForm(scope: EditScope) {
-    navigation.navigate("ClassForm", { slotId: slot.id, date, scope });
+    const { slots } = readSchedule([subject]);
+    const editedSlot = scope === "occurrence" ? slot : findRegularSlot(slots, occurrence);
+    navigation.navigate("ClassForm", { slotId: editedSlot.id, date, scope });
   }
 
   const [removeClasses] = useAsyncAction((scope: EditScope) => {
@@ -35,15 +37,12 @@ export function useClassScopeMenus(occurrence: ClassOccurrence, subject: Subject
     return commitEdit(createEdit(previous, next), message);
   });
 
-  function askForScope(title: string, applyScope: (scope: EditScope) => unknown): void {
+  function promptForScope(title: string, applyScope: (scope: EditScope) => unknown): void {
     function createItem(scope: EditScope, icon: IconName, description: string) {
       return { label: t(`scope.${scope}`), icon, description, onPress: () => applyScope(scope) };
     }
 
-    const seriesSlots = readSchedule([subject]).slots.filter(
-      ({ seriesId }) => seriesId === slot.seriesId,
-    );
-    if (isOneOff(slot) && seriesSlots.length === 1) {
+    if (isStandaloneClass(readSchedule([subject]).slots, slot)) {
       applyScope("occurrence");
       return;
     }
@@ -58,7 +57,7 @@ export function useClassScopeMenus(occurrence: ClassOccurrence, subject: Subject
   }
 
   return {
-    showEditMenu: () => askForScope(t("scope.editTitle"), openClassForm),
-    showRemoveMenu: () => askForScope(t("scope.removeTitle"), removeClasses),
+    showEditMenu: () => promptForScope(t("scope.editTitle"), openClassForm),
+    showRemoveMenu: () => promptForScope(t("scope.removeTitle"), removeClasses),
   };
 }

@@ -14,17 +14,15 @@ import type { ColorName } from "../../theme/theme";
 export function AttendanceTile({ subjects }: { subjects: readonly Subject[] }) {
   const { t } = useTranslation("today");
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const isNarrow = useIsNarrowLayout();
   const { percentage, belowTargetCount } = calculateOverallAttendance(useAttendanceList(subjects));
-  const textVariant = isNarrow ? "caption" : "small";
+  const Content = isNarrow ? StackedContent : RingContent;
 
-  function getVerdict(): { label: string; color: ColorName } {
+  function getStatus(): ContentProps["status"] {
     if (percentage === null) return { label: t("attendance.empty"), color: "text" };
     if (belowTargetCount === 0) return { label: t("attendance.onTrack"), color: "success" };
     return { label: t("attendance.belowTarget", { count: belowTargetCount }), color: "danger" };
   }
-  const verdict = getVerdict();
 
   return (
     <View className="flex-1">
@@ -33,28 +31,61 @@ export function AttendanceTile({ subjects }: { subjects: readonly Subject[] }) {
         onPress={() =>
           navigation.navigate("Tabs", { screen: "Academics", params: { pane: "attendance" } })
         }
-        className="grow flex-row items-center gap-2 rounded-card bg-surface py-3 pl-3 pr-1 active:opacity-70"
+        className="grow justify-center rounded-card bg-surface active:opacity-70"
       >
-        <ProgressRing
-          size={isNarrow ? 46 : 54}
-          strokeWidth={isNarrow ? 4 : 5}
-          progress={(percentage ?? 0) / 100}
-          color={colors.accent}
-          trackColor={colors["surface-muted"]}
-        >
-          <Text variant={textVariant} bold allowFontScaling={false}>
-            {formatPercentage(percentage)}
-          </Text>
-        </ProgressRing>
-        <View className="flex-1">
-          <Text variant={textVariant} color="text-muted" numberOfLines={1} adjustsFontSizeToFit>
-            {t("attendance.title")}
-          </Text>
-          <Text variant={textVariant} bold color={verdict.color}>
-            {verdict.label}
-          </Text>
-        </View>
+        <Content percentage={percentage} status={getStatus()} />
       </Pressable>
+    </View>
+  );
+}
+
+interface ContentProps {
+  percentage: number | null;
+  status: { label: string; color: ColorName };
+}
+
+function RingContent({ percentage, status }: ContentProps) {
+  const { t } = useTranslation("today");
+  const { colors } = useTheme();
+
+  return (
+    <View className="flex-row items-center gap-2 py-3 pl-3 pr-2">
+      <ProgressRing
+        size={52}
+        strokeWidth={5}
+        progress={(percentage ?? 0) / 100}
+        color={colors.accent}
+        trackColor={colors["surface-muted"]}
+      >
+        <Text variant="small" bold allowFontScaling={false}>
+          {formatPercentage(percentage)}
+        </Text>
+      </ProgressRing>
+      <View className="flex-1">
+        <Text variant="small" color="text-muted" numberOfLines={1} adjustsFontSizeToFit>
+          {t("attendance.title")}
+        </Text>
+        <Text variant="small" bold color={status.color}>
+          {status.label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** Omits the ring, beside which a narrow tile has no room for the text. */
+function StackedContent({ percentage, status }: ContentProps) {
+  const { t } = useTranslation("today");
+
+  return (
+    <View className="px-3 py-2.5">
+      <Text variant="caption" color="text-muted">
+        {t("attendance.title")}
+      </Text>
+      <Text variant="heading">{formatPercentage(percentage)}</Text>
+      <Text variant="caption" bold color={status.color}>
+        {status.label}
+      </Text>
     </View>
   );
 }

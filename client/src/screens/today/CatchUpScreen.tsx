@@ -1,7 +1,7 @@
 import { toMarkTarget } from "@quadmate/common/attendance/markClasses";
 import { countDaysBetween } from "@quadmate/common/dates/localDate";
 import type { ClassOccurrence } from "@quadmate/common/timetable/expandClassSlots";
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,10 +9,12 @@ import { Button } from "../../components/buttons/Button";
 import { HeroCard } from "../../components/layout/Card";
 import { Screen } from "../../components/layout/Screen";
 import { SectionHeader } from "../../components/layout/SectionHeader";
+import { VirtualList } from "../../components/lists/VirtualList";
 import { Text } from "../../components/text/Text";
+import { useAllClasses } from "../../hooks/useAllClasses";
+import { useCatchUpClasses } from "../../hooks/useCatchUpClasses";
 import { useClassMarking } from "../../hooks/useClassMarking";
 import { useTimetable } from "../../hooks/useTimetable";
-import { useAllClasses, useUnmarkedClasses } from "../../hooks/useUnmarkedClasses";
 import { useDialogs } from "../../providers/DialogProvider";
 import { useLocale } from "../../providers/LocaleProvider";
 import type { ScreenProps } from "../../routes/routeParams";
@@ -23,18 +25,18 @@ export function CatchUpScreen({ navigation }: ScreenProps<"CatchUp">) {
   const { formatDate } = useLocale();
   const { showMenu } = useDialogs();
   const { markClassesWithUndo, listMarkAllMenuItems } = useClassMarking();
-  const { slots, subjectsById } = useTimetable();
-  const unmarkedTargets = useUnmarkedClasses(slots, "ended").map(toMarkTarget);
-  // A class stays listed once it is marked, so that rows do not move under the thumb.
-  const [listedIds] = useState(() => new Set(unmarkedTargets.map(({ id }) => id)));
-  const classes = useAllClasses(slots)
+  const timetable = useTimetable();
+  const unmarkedTargets = useCatchUpClasses(timetable).map(toMarkTarget);
+  // A class stays listed once it is marked, so that the rows do not move between presses.
+  const listedIds = useAccumulatedIds(unmarkedTargets.map(({ id }) => id));
+  const classes = useAllClasses(timetable.slots)
     .filter(({ id }) => listedIds.has(id))
     .sort((left, right) => countDaysBetween(left.date, right.date));
   const title = t("catchUp.remaining", { count: unmarkedTargets.length });
   const isComplete = unmarkedTargets.length === 0;
 
   function renderClass({ item, index }: ListRenderItemInfo<ClassOccurrence>) {
-    const subject = subjectsById.get(item.slot.subjectId);
+    const subject = timetable.subjectsById.get(item.slot.subjectId);
     const dayTargets = unmarkedTargets.filter(({ date }) => date === item.date);
     const dayAction = {
       label: t("catchUp.wentAllDay"),
@@ -68,7 +70,7 @@ export function CatchUpScreen({ navigation }: ScreenProps<"CatchUp">) {
         )
       }
     >
-      <FlashList
+      <VirtualList
         data={classes}
         keyExtractor={({ id }) => id}
         renderItem={renderClass}
@@ -90,4 +92,13 @@ export function CatchUpScreen({ navigation }: ScreenProps<"CatchUp">) {
       />
     </Screen>
   );
+}
+
+/** Returns every id that `ids` has held since the component mounted. */
+function useAccumulatedIds(ids: string[]): Set<string> {
+  const [accumulatedIds, setAccumulatedIds] = useState(() => new Set(ids));
+  if (ids.some((id) => !accumulatedIds.has(id))) {
+    setAccumulatedIds(new Set([...accumulatedIds, ...ids]));
+  }
+  return accumulatedIds;
 }

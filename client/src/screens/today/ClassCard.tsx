@@ -11,9 +11,8 @@ import { useClassCard, type ClassCardProps } from "./useClassCard";
 
 export const ClassCard = memo(function ClassCard(props: ClassCardProps & { isMarkable: boolean }) {
   const { occurrence, subject, isMarkable } = props;
-  const { attendance, timeRange, isCancelled, openSubject, showClassMenu } = useClassCard(props);
+  const { attendance, details, isCancelled, openSubject, showClassMenu } = useClassCard(props);
   const { soft, strong } = useTheme().getSubjectColors(subject.colorIndex);
-  const { room } = occurrence.slot;
   const isNarrow = useIsNarrowLayout();
   const handlePress = isMarkable ? showClassMenu : openSubject;
 
@@ -33,14 +32,9 @@ export const ClassCard = memo(function ClassCard(props: ClassCardProps & { isMar
           <Text bold numberOfLines={2} className={isCancelled ? "line-through" : "no-underline"}>
             {subject.name}
           </Text>
-          <View className="flex-row flex-wrap gap-x-1">
-            <Text variant="small" tint={strong}>
-              {room ? `${timeRange} ·` : timeRange}
-            </Text>
-            <Text variant="small" tint={strong} numberOfLines={1} className="shrink">
-              {room}
-            </Text>
-          </View>
+          <Text variant="small" tint={strong} numberOfLines={2}>
+            {details}
+          </Text>
           <View className="flex-row items-center gap-1">
             {!attendance.meetsTarget && <Icon name="alert-circle" size={15} tint={strong} />}
             <Text variant="small" bold tint={strong} className="shrink">

@@ -6,11 +6,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../components/buttons/IconButton";
 import { SectionHeader } from "../../components/layout/SectionHeader";
+import { useAllClasses } from "../../hooks/useAllClasses";
+import { useCatchUpClasses } from "../../hooks/useCatchUpClasses";
 import { useClassMarking } from "../../hooks/useClassMarking";
 import { useDayName } from "../../hooks/useDayName";
 import { useNow } from "../../hooks/useNow";
 import type { Timetable } from "../../hooks/useTimetable";
-import { useAllClasses, useUnmarkedClasses } from "../../hooks/useUnmarkedClasses";
 import { useDialogs } from "../../providers/DialogProvider";
 import { ClassCard } from "./ClassCard";
 import { FeaturedClassCard } from "./FeaturedClassCard";
@@ -46,7 +47,11 @@ export function DayClasses({ timetable, date }: { timetable: Timetable; date: Lo
 
   return (
     <>
-      <ClassesHeader timetable={timetable} markableClasses={date <= today ? classes : []} />
+      <ClassesHeader
+        timetable={timetable}
+        markableClasses={date <= today ? classes : []}
+        isToday={date === today}
+      />
       {classes.length > 0 ? (
         classes.map(renderClass)
       ) : (
@@ -62,12 +67,19 @@ export function DayClasses({ timetable, date }: { timetable: Timetable; date: Lo
   );
 }
 
-function ClassesHeader(props: { timetable: Timetable; markableClasses: ClassOccurrence[] }) {
+interface ClassesHeaderProps {
+  timetable: Timetable;
+  markableClasses: ClassOccurrence[];
+  isToday: boolean;
+}
+
+/** The unmarked count covers the whole term, so another day's header omits it. */
+function ClassesHeader(props: ClassesHeaderProps) {
   const { t } = useTranslation("today");
   const navigation = useNavigation();
   const { showMenu } = useDialogs();
   const { listMarkAllMenuItems } = useClassMarking();
-  const unmarkedCount = useUnmarkedClasses(props.timetable.slots, "ended").length;
+  const unmarkedCount = useCatchUpClasses(props.timetable).length;
   const catchUpAction = {
     label: t("classes.unmarked", { count: unmarkedCount }),
     onPress: () => navigation.navigate("CatchUp"),
@@ -81,7 +93,7 @@ function ClassesHeader(props: { timetable: Timetable; markableClasses: ClassOccu
   return (
     <SectionHeader
       title={t("classes.title")}
-      action={unmarkedCount > 0 ? catchUpAction : undefined}
+      action={props.isToday && unmarkedCount > 0 ? catchUpAction : undefined}
       trailing={
         props.markableClasses.length > 0 && (
           <IconButton

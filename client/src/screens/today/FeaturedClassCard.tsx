@@ -1,6 +1,6 @@
+import { calculateCountdown } from "@quadmate/common/attendance/classProgress";
 import { MINUTE_MS } from "@quadmate/common/dates/durations";
-import { toLocalTime, toMinuteOfDay } from "@quadmate/common/dates/localDate";
-import type { ClassSlot } from "@quadmate/common/timetable/timetableRecords";
+import type { ClassOccurrence } from "@quadmate/common/timetable/expandClassSlots";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { formatAttendanceSummary, STATUS_COLORS } from "../../components/attendance/attendanceText";
@@ -17,7 +17,7 @@ export function FeaturedClassCard(props: ClassCardProps & { now: number }) {
   const { occurrence, subject, now } = props;
   const { t } = useTranslation(["today", "attendance"]);
   const { attendance, details, isCancelled, openSubject, showClassMenu } = useClassCard(props);
-  const countdown = useCountdownLabel(occurrence.slot, now);
+  const countdown = useCountdownLabel(occurrence, now);
   const statusColor = STATUS_COLORS[attendance.status].onHero;
 
   return (
@@ -59,11 +59,9 @@ export function FeaturedClassCard(props: ClassCardProps & { now: number }) {
   );
 }
 
-function useCountdownLabel({ start, end }: ClassSlot, now: number): string {
+function useCountdownLabel(occurrence: ClassOccurrence, now: number): string {
   const { t } = useTranslation("today");
-  const time = toLocalTime(now);
-  const hasStarted = start <= time;
-  const minuteCount = toMinuteOfDay(hasStarted ? end : start) - toMinuteOfDay(time);
+  const { hasStarted, minuteCount } = calculateCountdown(occurrence, now);
   const hours = Math.floor(minuteCount / 60);
   const minutes = minuteCount % 60;
   const duration =

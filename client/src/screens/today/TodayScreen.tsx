@@ -4,44 +4,41 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
-import { ListSkeleton } from "../../components/feedback/Skeleton";
 import { DateDialog } from "../../components/inputs/DateTimeFields";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
 import { useDayName } from "../../hooks/useDayName";
 import { useIsFirstPullPending } from "../../hooks/useIsFirstPullPending";
 import { useToday } from "../../hooks/useNow";
-import { useTimetable } from "../../hooks/useTimetable";
+import { useTimetable, type Timetable } from "../../hooks/useTimetable";
 import { useLocale } from "../../providers/LocaleProvider";
 import { BudgetTile } from "../budget/BudgetTile";
 import { UpcomingTasks } from "../tasks/UpcomingTasks";
 import { TimetableEmptyState } from "../timetable/TimetableEmptyState";
 import { AttendanceTile } from "./AttendanceTile";
 import { DayClasses } from "./DayClasses";
+import { TodaySkeleton } from "./TodaySkeleton";
 
 export function TodayScreen() {
+  const today = useToday();
+  // A new day resets the selected date, so that the app never resumes on an outdated one.
+  return <DayBrowser key={today} today={today} />;
+}
+
+function DayBrowser({ today }: { today: LocalDate }) {
   const { t } = useTranslation("today");
   const { formatDate } = useLocale();
   const getDayName = useDayName();
-  const today = useToday();
   const timetable = useTimetable();
-  const isLoading = useIsFirstPullPending("subjects");
-  // Null follows the current date, also across midnight.
-  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const [date, setDate] = useState(today);
   const [isPickingDate, setIsPickingDate] = useState(false);
-  const date = selectedDate ?? today;
-  const hasTimetable = timetable.subjects.length > 0;
-
-  function selectDate(nextDate: LocalDate) {
-    setSelectedDate(nextDate === today ? null : nextDate);
-  }
 
   return (
     <TabScreen
       title={getDayName(date)}
       caption={formatDate(date, "long")}
       actions={
-        hasTimetable && (
+        timetable.subjects.length > 0 && (
           <IconButton
             icon="calendar-month-outline"
             label={t("pickDay")}
@@ -51,26 +48,42 @@ export function TodayScreen() {
       }
     >
       <ScrollContent>
-        {date !== today && <DayNavigation date={date} today={today} onSelect={selectDate} />}
-        {!hasTimetable && (isLoading ? <ListSkeleton rowCount={3} /> : <TimetableEmptyState />)}
-        {date === today && (
-          <View className="flex-row gap-3">
-            {hasTimetable && <AttendanceTile subjects={timetable.subjects} />}
-            <BudgetTile isFullWidth={!hasTimetable} />
-          </View>
+        {date === today ? (
+          <TodayContent timetable={timetable} today={today} />
+        ) : (
+          <>
+            <DayNavigation date={date} today={today} onSelect={setDate} />
+            <DayClasses timetable={timetable} date={date} />
+          </>
         )}
-        {hasTimetable && <DayClasses timetable={timetable} date={date} />}
-        {date === today && <UpcomingTasks />}
       </ScrollContent>
       {isPickingDate && (
         <DateDialog
           title={t("pickDay")}
           initialDate={date}
-          onConfirm={selectDate}
+          onConfirm={setDate}
           onClose={() => setIsPickingDate(false)}
         />
       )}
     </TabScreen>
+  );
+}
+
+function TodayContent({ timetable, today }: { timetable: Timetable; today: LocalDate }) {
+  const isLoading = useIsFirstPullPending("subjects");
+  const hasTimetable = timetable.subjects.length > 0;
+  if (isLoading && !hasTimetable) return <TodaySkeleton />;
+
+  return (
+    <>
+      {!hasTimetable && <TimetableEmptyState />}
+      <View className="flex-row gap-3">
+        {hasTimetable && <AttendanceTile subjects={timetable.subjects} />}
+        <BudgetTile isFullWidth={!hasTimetable} />
+      </View>
+      {hasTimetable && <DayClasses timetable={timetable} date={today} />}
+      <UpcomingTasks />
+    </>
   );
 }
 

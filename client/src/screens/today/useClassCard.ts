@@ -3,12 +3,11 @@ import type { ClassOccurrence } from "@quadmate/common/timetable/expandClassSlot
 import type { Subject } from "@quadmate/common/timetable/timetableRecords";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { joinDetails } from "../../components/text/joinDetails";
 import { useSubjectAttendance } from "../../hooks/useAttendance";
 import { useClassMarking } from "../../hooks/useClassMarking";
+import { useDescribeClass } from "../../hooks/useDescribeClass";
 import { useRecord } from "../../hooks/useRecords";
 import { useDialogs } from "../../providers/DialogProvider";
-import { useLocale } from "../../providers/LocaleProvider";
 
 export interface ClassCardProps {
   occurrence: ClassOccurrence;
@@ -18,14 +17,12 @@ export interface ClassCardProps {
 export function useClassCard({ occurrence, subject }: ClassCardProps) {
   const { t } = useTranslation("today");
   const navigation = useNavigation();
-  const { formatTimeRange } = useLocale();
+  const describeClass = useDescribeClass();
   const { showMenu } = useDialogs();
   const { listMarkMenuItems } = useClassMarking();
   const attendance = useSubjectAttendance(subject);
   const isCancelled = useRecord("attendanceMarks", occurrence.id)?.value === "cancelled";
-  const { start, end, room } = occurrence.slot;
-  const timeRange = formatTimeRange(start, end);
-  const details = joinDetails(timeRange, room);
+  const details = describeClass(occurrence.slot);
 
   function openSubject() {
     navigation.navigate("SubjectDetail", { subjectId: subject.id });
@@ -37,10 +34,10 @@ export function useClassCard({ occurrence, subject }: ClassCardProps) {
       message: details,
       items: [
         ...listMarkMenuItems(toMarkTarget(occurrence)),
-        { label: t("classes.viewSubject"), icon: "chart-donut", onPress: openSubject },
+        { label: t("classes.viewSubject"), icon: "percent-circle-outline", onPress: openSubject },
       ],
     });
   }
 
-  return { attendance, timeRange, details, isCancelled, openSubject, showClassMenu };
+  return { attendance, details, isCancelled, openSubject, showClassMenu };
 }

@@ -4,11 +4,12 @@ import { Pressable, View } from "react-native";
 import { Field } from "../../../components/inputs/Field";
 import { Text } from "../../../components/text/Text";
 import { useFormatWeekday } from "../../../hooks/useFormatWeekday";
+import { useIsNarrowLayout } from "../../../hooks/useIsNarrowLayout";
 import { useLocale } from "../../../providers/LocaleProvider";
 
 interface WeekdayPickerProps {
   weekdays: number[];
-  onChange: (weekdays: number[]) => void;
+  onSelect: (weekday: number) => void;
   allowsMultiple?: boolean;
   label?: string;
   error?: string;
@@ -16,7 +17,7 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({
   weekdays,
-  onChange,
+  onSelect,
   allowsMultiple,
   label,
   error,
@@ -24,16 +25,12 @@ export function WeekdayPicker({
   const { t } = useTranslation("timetable");
   const { firstWeekday } = useLocale();
   const formatWeekday = useFormatWeekday();
-
-  function toggleWeekday(weekday: number): number[] {
-    return weekdays.includes(weekday)
-      ? weekdays.filter((other) => other !== weekday)
-      : [...weekdays, weekday];
-  }
+  // Seven 44-point buttons do not fit in one narrow row.
+  const widthClassName = useIsNarrowLayout() ? "w-1/4" : "flex-1";
 
   return (
     <Field label={label ?? t(allowsMultiple ? "fields.days" : "fields.day")} error={error}>
-      <View className="-mx-0.5 flex-row">
+      <View className="-m-0.5 flex-row flex-wrap">
         {listWeekdays(firstWeekday).map((weekday) => {
           const isSelected = weekdays.includes(weekday);
           return (
@@ -42,8 +39,8 @@ export function WeekdayPicker({
               role={allowsMultiple ? "checkbox" : "radio"}
               aria-checked={isSelected}
               aria-label={formatWeekday(weekday)}
-              onPress={() => onChange(allowsMultiple ? toggleWeekday(weekday) : [weekday])}
-              className="flex-1 px-0.5 active:opacity-70"
+              onPress={() => onSelect(weekday)}
+              className={`p-0.5 active:opacity-70 ${widthClassName}`}
             >
               <View
                 className={`min-h-11 items-center justify-center rounded-xl ${isSelected ? "bg-accent" : "bg-surface"}`}

@@ -16,11 +16,19 @@ export function WeeklyTimeFields({
   ...repeatProps
 }: WeeklyTimeFieldsProps) {
   const { field, fieldState } = useController<WeeklyTimeValues, "weekdays">({ name: "weekdays" });
+  const weekdays = field.value;
+
+  function selectWeekday(weekday: number) {
+    if (!allowsMultipleDays) field.onChange([weekday]);
+    else if (weekdays.includes(weekday)) field.onChange(weekdays.filter((day) => day !== weekday));
+    else field.onChange([...weekdays, weekday]);
+  }
+
   return (
     <>
       <WeekdayPicker
-        weekdays={field.value}
-        onChange={field.onChange}
+        weekdays={weekdays}
+        onSelect={selectWeekday}
         allowsMultiple={allowsMultipleDays}
         error={fieldState.error?.message}
       />

@@ -1,6 +1,6 @@
 import type { MarkValue } from "@quadmate/common/attendance/attendanceMark";
 import { abbreviateName } from "@quadmate/common/timetable/abbreviateName";
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Text, type TextProps } from "../../../components/text/Text";
 import { GRID_MAX_FONT_SCALE, MARK_ICON_SIZE } from "./gridMetrics";
 import { VerticalLabel } from "./VerticalLabel";
@@ -23,7 +23,6 @@ export function ClassLabel({ name, room, tint, markValue, width, height }: Class
   const fontScale = Math.min(useWindowDimensions().fontScale, GRID_MAX_FONT_SCALE);
   const lineLength = Math.floor(width / (AVERAGE_CHARACTER_WIDTH * fontScale));
   const lineCount = Math.max(1, Math.floor(height / (LABEL_STYLE.lineHeight * fontScale)));
-  const showsRoom = room !== null && lineCount > 1;
 
   const textProps = {
     tint,
@@ -44,12 +43,25 @@ export function ClassLabel({ name, room, tint, markValue, width, height }: Class
       </VerticalLabel>
     );
   }
+
+  // The mark's icon can share the last line.
+  const lastLineStyle = { paddingRight: markValue ? MARK_ICON_SIZE : 0 };
+  const shortName = abbreviateName(name, lineLength);
+  if (lineCount === 1) {
+    return (
+      <View style={lastLineStyle}>
+        <Text {...nameProps}>{shortName}</Text>
+      </View>
+    );
+  }
   return (
     <>
-      <Text {...nameProps} numberOfLines={showsRoom ? lineCount - 1 : lineCount}>
-        {abbreviateName(name, lineLength)}
+      <Text {...nameProps} numberOfLines={room || markValue ? lineCount - 1 : lineCount}>
+        {shortName}
       </Text>
-      {showsRoom && <Text {...textProps}>{room}</Text>}
+      <View style={lastLineStyle}>
+        <Text {...textProps}>{room}</Text>
+      </View>
     </>
   );
 }

@@ -1,6 +1,7 @@
-import { clampDate, isDateInRange } from "@quadmate/common/dates/dateRanges";
-import { addDaysToDate, getWeekStartDate } from "@quadmate/common/dates/localDate";
+import { isDateInRange } from "@quadmate/common/dates/dateRanges";
+import { addDaysToDate, type LocalDate } from "@quadmate/common/dates/localDate";
 import type { ClassOccurrence } from "@quadmate/common/timetable/expandClassSlots";
+import { findDefaultWeekStart } from "@quadmate/common/timetable/findDefaultWeekStart";
 import type { ClassSlot, Term } from "@quadmate/common/timetable/timetableRecords";
 import { layOutWeek } from "@quadmate/common/timetable/weekGeometry";
 import { useMemo, useState } from "react";
@@ -21,22 +22,21 @@ interface WeekBrowserProps extends Pick<WeekGridProps, "onPressCell" | "onPressD
   slots: readonly ClassSlot[];
 }
 
-/** Opens on the week of `term` that is nearest to today. */
 export function WeekBrowser({ term, slots, ...gridActions }: WeekBrowserProps) {
   const { t } = useTranslation("timetable");
   const { firstWeekday } = useLocale();
   const today = useToday();
   const holidays = useRecords("holidays");
-  const [weekOffset, setWeekOffset] = useState(0);
+  const [selectedWeekStart, setSelectedWeekStart] = useState<LocalDate | null>(null);
   const [selectedClass, setSelectedClass] = useState<ClassOccurrence | null>(null);
   const selectedSubject = useRecord("subjects", selectedClass?.slot.subjectId);
 
-  const initialWeekStart = getWeekStartDate(clampDate(today, term), firstWeekday);
-  const weekStart = addDaysToDate(initialWeekStart, weekOffset * 7);
+  const defaultWeekStart = findDefaultWeekStart({ term, slots, holidays }, today, firstWeekday);
+  const weekStart = selectedWeekStart ?? defaultWeekStart;
   const week = useMemo(() => layOutWeek(slots, holidays, weekStart), [holidays, slots, weekStart]);
 
   function stepWeek(weekCount: number) {
-    setWeekOffset((offset) => offset + weekCount);
+    setSelectedWeekStart(addDaysToDate(weekStart, weekCount * 7));
   }
 
   return (
@@ -45,12 +45,16 @@ export function WeekBrowser({ term, slots, ...gridActions }: WeekBrowserProps) {
       <WeekSwipeArea onStep={stepWeek}>
         <WeekGrid week={week} onPressClass={setSelectedClass} {...gridActions} />
       </WeekSwipeArea>
-      {weekOffset !== 0 && isDateInRange(today, term) && (
+      {weekStart !== defaultWeekStart && isDateInRange(today, term) && (
         <View
           className="absolute bottom-4 left-4 rounded-control bg-background"
           style={FLOATING_SHADOW}
         >
-          <Button variant="secondary" label={t("grid.thisWeek")} onPress={() => setWeekOffset(0)} />
+          <Button
+            variant="secondary"
+            label={t(defaultWeekStart > today ? "grid.comingWeek" : "grid.thisWeek")}
+            onPress={() => setSelectedWeekStart(null)}
+          />
         </View>
       )}
       {selectedClass && selectedSubject && (

@@ -1,4 +1,3 @@
-import { isDateInRange } from "@quadmate/common/dates/dateRanges";
 import { toLocalDate, type LocalDate } from "@quadmate/common/dates/localDate";
 import type { WeekLayout } from "@quadmate/common/timetable/weekGeometry";
 import { ScrollView, useWindowDimensions, View } from "react-native";
@@ -42,7 +41,7 @@ export function WeekGrid({ week, onPressDay, ...columnActions }: WeekGridProps) 
       <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={CONTENT_STYLE}>
         <View>
           <HourLines hours={week.hours} />
-          {isDateInRange(today, week.visibleRange) && <NowLine week={week} now={now} />}
+          {week.days.some(({ date }) => date === today) && <NowLine week={week} now={now} />}
           <View className="absolute inset-y-0 flex-row" style={{ left: GUTTER_WIDTH }}>
             {week.days.map((day) =>
               day.holiday ? (

@@ -21,7 +21,11 @@ export function AppearanceSheet({ colorIndex, iconName, onClose, ...props }: App
   const { getSubjectColors } = useTheme();
 
   return (
-    <Sheet title={t("subjectForm.appearance")} onClose={onClose}>
+    <Sheet
+      title={t("subjectForm.appearance")}
+      onClose={onClose}
+      footer={<Button label={t("common:actions.done")} onPress={onClose} />}
+    >
       <OptionGroup label={t("subjectForm.color")}>
         {t("colorNames", { returnObjects: true }).map((colorName, index) => (
           <Option
@@ -56,7 +60,6 @@ export function AppearanceSheet({ colorIndex, iconName, onClose, ...props }: App
           </Option>
         ))}
       </OptionGroup>
-      <Button label={t("common:actions.done")} onPress={onClose} />
     </Sheet>
   );
 }

@@ -30,15 +30,15 @@ export function SubjectNameField({ subjects, namedSubject, appearance }: Subject
     .filter(({ name }) => namedSubject !== undefined || normalizeName(name).includes(query))
     .sort((left, right) => left.name.localeCompare(right.name));
 
-  function getUsualRoom(subject: Subject | undefined): string | null {
+  function getMostUsedRoom(subject: Subject | undefined): string | null {
     return (subject && listUsedRooms(records.listGroup("classSlots", subject.id))[0]) ?? null;
   }
 
-  /** Also fills in the subject's usual room, unless the user has chosen another. */
+  /** Also fills in the subject's most used room, unless the user has chosen another. */
   function selectSubject(subject: Subject) {
     const times = getValues("times").map((time) =>
-      time.room === null || time.room === getUsualRoom(namedSubject)
-        ? { ...time, room: getUsualRoom(subject) }
+      time.room === null || time.room === getMostUsedRoom(namedSubject)
+        ? { ...time, room: getMostUsedRoom(subject) }
         : time,
     );
     setValue("times", times);

@@ -34,7 +34,7 @@ export function TimeSheet({ time, term, otherClasses, onSave, onClose }: TimeShe
     weekdays: initialWeekday === null ? [] : [initialWeekday],
   });
 
-  function saveAndClose({ weekdays, ...values }: z.output<typeof weeklyTimeSchema>) {
+  function saveTimes({ weekdays, ...values }: z.output<typeof weeklyTimeSchema>) {
     onSave(weekdays.map((weekday) => ({ ...values, weekday, seriesId })));
     onClose();
   }
@@ -45,6 +45,7 @@ export function TimeSheet({ time, term, otherClasses, onSave, onClose }: TimeShe
       title={t("subjectForm.timeTitle")}
       isDraggable={false}
       onClose={onClose}
+      footer={<Button label={t("common:actions.done")} onPress={form.handleSubmit(saveTimes)} />}
     >
       <FormProvider {...form}>
         <WeeklyTimeFields
@@ -54,7 +55,6 @@ export function TimeSheet({ time, term, otherClasses, onSave, onClose }: TimeShe
           allowsMultipleDays={seriesId === null}
         />
       </FormProvider>
-      <Button label={t("common:actions.done")} onPress={form.handleSubmit(saveAndClose)} />
     </FormSheet>
   );
 }

@@ -15,7 +15,7 @@ export function useStartDatePrompt(term: DateRange) {
   const today = useToday();
   const [request, setRequest] = useState<{ onSelect: StartDateHandler } | null>(null);
 
-  function askForStartDate(onSelect: StartDateHandler): void {
+  function promptForStartDate(onSelect: StartDateHandler): void {
     showMenu({
       title: t("scope.timesTitle"),
       items: [
@@ -51,5 +51,5 @@ export function useStartDatePrompt(term: DateRange) {
     />
   );
 
-  return { askForStartDate, startDateDialog };
+  return { promptForStartDate, startDateDialog };
 }

@@ -5,9 +5,9 @@ import {
   suggestNextTimeRange,
   suggestTimeRange,
 } from "@quadmate/common/timetable/entrySuggestions";
+import { listRegularSlots } from "@quadmate/common/timetable/regularSlots";
 import { suggestColorIndex } from "@quadmate/common/timetable/subjectAppearance";
 import type { SubjectTime } from "@quadmate/common/timetable/subjectTimes";
-import { listRegularSlots } from "@quadmate/common/timetable/substituteDay";
 import {
   DEFAULT_TARGET_PCT,
   type ClassSlot,

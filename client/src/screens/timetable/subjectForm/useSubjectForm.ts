@@ -29,7 +29,7 @@ export function useSubjectForm(editedSubject: Subject | undefined, cell: GridCel
   const today = useToday();
   const term = useTerm(editedSubject?.termId);
   const { getEditValues, getNewValues, getCellTime, getNextTime } = useSubjectDefaults(term);
-  const { askForStartDate, startDateDialog } = useStartDatePrompt(term);
+  const { promptForStartDate, startDateDialog } = useStartDatePrompt(term);
 
   const [initialSlots] = useState(() =>
     editedSubject
@@ -102,7 +102,7 @@ export function useSubjectForm(editedSubject: Subject | undefined, cell: GridCel
       async function saveFromDate(fromDate: LocalDate | null) {
         if (await saveSubject(values, fromDate)) onSaved(values);
       }
-      if (needsStartDate(values)) askForStartDate(saveFromDate);
+      if (needsStartDate(values)) promptForStartDate(saveFromDate);
       else await saveFromDate(null);
     });
   }

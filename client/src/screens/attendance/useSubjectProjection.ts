@@ -8,8 +8,8 @@ import { useSubjectAttendance } from "../../hooks/useAttendance";
 import { useRecord, useRecordGroup } from "../../hooks/useRecords";
 import { useUnmarkedClasses } from "../../hooks/useUnmarkedClasses";
 
-/** A subject's attendance, and what the rest of its term allows. */
-export function useSubjectOutlook(subject: Subject) {
+/** A subject's attendance, and the best percentage that its remaining classes can reach. */
+export function useSubjectProjection(subject: Subject) {
   const { t } = useTranslation("attendance");
   const attendance = useSubjectAttendance(subject);
   const isArchived = useRecord("terms", subject.termId)?.archived ?? false;
