@@ -14,7 +14,7 @@ async function pickCalendarFile(): Promise<CalendarFile | null> {
   const file = input.files?.[0];
   if (!file) return null;
   enforceSizeLimit(file.size);
-  return { name: file.name, text: await file.text() };
+  return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
 }
 
 export function createPreviewImportServices(): ImportServices {

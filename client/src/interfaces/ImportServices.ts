@@ -9,7 +9,7 @@ export interface QrScannerProps {
 
 export interface CalendarFile {
   name: string;
-  text: string;
+  bytes: Uint8Array;
 }
 
 export interface ImportServices {

@@ -11,8 +11,7 @@ export async function pickCalendarFile(): Promise<CalendarFile | null> {
   const cachedCopy = new File(asset.uri);
   try {
     enforceSizeLimit(cachedCopy.size);
-    // On iOS `File.text` rejects the whole file if one byte is not valid UTF-8.
-    return { name: asset.name, text: new TextDecoder().decode(await cachedCopy.bytes()) };
+    return { name: asset.name, bytes: await cachedCopy.bytes() };
   } finally {
     cachedCopy.delete();
   }

@@ -20,6 +20,10 @@ function listSeriesMeetings(slot: ClassSlot): SeriesMeeting[] {
   return listMeetings([slot]).map((meeting) => ({ ...meeting, seriesId, attendanceWeight }));
 }
 
+function haveSameItems(left: readonly SeriesMeeting[], right: readonly SeriesMeeting[]): boolean {
+  return left.length === right.length && left.every((meeting, index) => meeting === right[index]);
+}
+
 /** After a student's edits, the meetings of a series can differ in weekday, time and weight. */
 function createPatterns(meetings: SeriesMeeting[]): SlotPattern[] {
   const meetingsByKey = groupBy(
@@ -45,13 +49,21 @@ export function createGroupSlots(
     const attendanceWeight = storedSlot?.attendanceWeight ?? 1;
     return series.meetings.map((meeting) => ({ ...meeting, seriesId, attendanceWeight }));
   });
+  const storedMeetings = storedSlots.flatMap(listSeriesMeetings);
   const meetings = mergeMeetings({
     ...mergeInput,
     fileMeetings,
-    storedMeetings: storedSlots.flatMap(listSeriesMeetings),
+    storedMeetings,
     otherMeetings: listMeetings(otherSlots),
   });
-  return [...groupBy(meetings, ({ seriesId }) => seriesId)].flatMap(([seriesId, seriesMeetings]) =>
-    createSlots(createPatterns(seriesMeetings), seriesId, subject.id),
+
+  const storedMeetingsBySeriesId = groupBy(storedMeetings, ({ seriesId }) => seriesId);
+  const meetingsBySeriesId = groupBy(meetings, ({ seriesId }) => seriesId);
+  return [...meetingsBySeriesId].flatMap(([seriesId, seriesMeetings]) =>
+    haveSameItems(seriesMeetings, storedMeetingsBySeriesId.get(seriesId) ?? [])
+      ? storedSlots
+          .filter((slot) => slot.seriesId === seriesId)
+          .map((slot) => ({ ...slot, subjectId: subject.id }))
+      : createSlots(createPatterns(seriesMeetings), seriesId, subject.id),
   );
 }

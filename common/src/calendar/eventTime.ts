@@ -8,6 +8,9 @@ export interface EventTime {
   isDate: boolean;
 }
 
+/** A later time can have a five-digit year in some zone. */
+export const MAX_WALL_TIME: WallTime = Date.UTC(9999, 11, 30);
+
 /** RFC 5545's form, and the ISO 8601 forms that exporters write: separators, no seconds, offsets. */
 const TIME_PATTERN =
   /^(\d{4})-?(0[1-9]|1[0-2])-?(\d\d)(?:[T ]([01]\d|2[0-4]):?([0-5]\d)(?::?([0-6]\d)(?:\.\d+)?)?)?(Z|[+-]\d\d:?\d\d)?$/i;

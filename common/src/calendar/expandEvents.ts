@@ -64,7 +64,7 @@ function expandEvent(
     return [{ event, start: start.wallTime, originalStart: undefined }];
   }
 
-  const starts = new Set(rules.flatMap((rule) => expandRule(rule, start, previousCount)));
+  const starts = new Set(rules.flatMap((rule) => expandRule(rule, previousCount)));
   if (rules.length === 0) starts.add(start.wallTime);
   for (const time of addedTimes) {
     const timeOfDay = time.isDate ? start.wallTime % DAY_MS : 0;

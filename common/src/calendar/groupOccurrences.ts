@@ -2,6 +2,7 @@ import { groupBy } from "../collections/groupBy";
 import {
   addDaysToDate,
   getWeekday,
+  toInstant,
   type DateRange,
   type LocalDate,
   type LocalTime,
@@ -37,6 +38,7 @@ export interface CalendarEntry extends DateRange {
   dueDate: LocalDate;
   /** Undefined for an all-day entry. */
   dueTime: LocalTime | undefined;
+  dueAt: number;
 }
 
 export interface CalendarContents {
@@ -44,7 +46,7 @@ export interface CalendarContents {
   entries: CalendarEntry[];
 }
 
-export const END_OF_DAY: LocalTime = "23:59";
+const END_OF_DAY: LocalTime = "23:59";
 const MAX_TEXT_LENGTH = 120;
 const GROUP_ID_LENGTH = 36;
 /** A shorter UID, such as "1", can also occur in an unrelated calendar. */
@@ -110,6 +112,8 @@ function createEntry(
   kind: EntryKind,
 ): CalendarEntry {
   const { sourceId, date, endDate = date, startTime, endTime, category } = occurrence;
+  const dueDate = kind === "exam" ? date : endDate;
+  const dueTime = kind === "exam" ? startTime : endTime;
   return {
     id: getEntryId(sourceId, title),
     kind,
@@ -117,8 +121,9 @@ function createEntry(
     category,
     startDate: date,
     endDate: endTime === "00:00" && endDate > date ? addDaysToDate(endDate, -1) : endDate,
-    dueDate: kind === "exam" ? date : endDate,
-    dueTime: kind === "exam" ? startTime : endTime,
+    dueDate,
+    dueTime,
+    dueAt: Math.max(0, toInstant(dueDate, dueTime ?? END_OF_DAY).getTime()),
   };
 }
 

@@ -1,8 +1,10 @@
 import { getMarkId } from "../attendance/attendanceMark";
-import type { LocalDate } from "../dates/localDate";
+import { groupBy } from "../collections/groupBy";
+import { getWeekStartDate, type LocalDate } from "../dates/localDate";
+import { MONDAY } from "../dates/weekdays";
 import { createOverlapCheck, type Meeting } from "../imports/slotPattern";
 import type { ClassSlot } from "../timetable/timetableRecords";
-import { hashRoom } from "./importLog";
+import { hashRoom } from "./classLog";
 
 export type SeriesMeeting = Meeting & Pick<ClassSlot, "seriesId" | "attendanceWeight">;
 
@@ -11,7 +13,7 @@ interface MergeInput {
   fileMeetings: readonly SeriesMeeting[];
   /** The meetings of the previous file, by occurrence id. */
   loggedRoomHashes: ReadonlyMap<string, string>;
-  /** Stored meetings before this date are kept, because many exports omit the past. */
+  /** Stored meetings before this date stay even if the file lacks them. */
   cutoffDate: LocalDate;
   /** The subject's meetings from other sources, such as the class form. */
   otherMeetings: readonly Meeting[];
@@ -21,7 +23,20 @@ function getOccurrenceId({ seriesId, date }: SeriesMeeting): string {
   return getMarkId(seriesId, date);
 }
 
-/** Applies only what changed since the previous file, which preserves the student's own edits. */
+/** Returns the function that finds the meeting that a new one replaces: on its date, or in its week. */
+function createPredecessorFinder(removedMeetings: readonly SeriesMeeting[]) {
+  const meetingsByWeek = groupBy(removedMeetings, ({ date }) => getWeekStartDate(date, MONDAY));
+  return ({ date }: SeriesMeeting): SeriesMeeting | undefined => {
+    if (meetingsByWeek.size === 0) return undefined;
+    const candidates = meetingsByWeek.get(getWeekStartDate(date, MONDAY));
+    return candidates?.find((candidate) => candidate.date === date) ?? candidates?.[0];
+  };
+}
+
+/**
+ * Applies only what changed since the previous file, which preserves the student's own edits. An
+ * unchanged meeting is returned as the same object.
+ */
 export function mergeMeetings(input: MergeInput): SeriesMeeting[] {
   const { storedMeetings, fileMeetings, loggedRoomHashes, cutoffDate, otherMeetings } = input;
   const knownIds = new Set([...loggedRoomHashes.keys(), ...storedMeetings.map(getOccurrenceId)]);
@@ -34,17 +49,32 @@ export function mergeMeetings(input: MergeInput): SeriesMeeting[] {
   );
   const overlapsAddedMeeting = createOverlapCheck(addedMeetings);
 
-  function updateStoredMeeting(meeting: SeriesMeeting): SeriesMeeting[] {
-    const fileMeeting = fileMeetingsById.get(getOccurrenceId(meeting));
-    const loggedRoomHash = loggedRoomHashes.get(getOccurrenceId(meeting));
-    if (fileMeeting) {
-      const { room } = fileMeeting;
-      return hashRoom(room) === loggedRoomHash ? [meeting] : [{ ...meeting, room }];
-    }
-    const isRemovedFromFile = loggedRoomHash !== undefined && meeting.date >= cutoffDate;
+  function isRemoved(stored: SeriesMeeting): boolean {
+    const id = getOccurrenceId(stored);
+    if (fileMeetingsById.has(id)) return false;
     // An overlap means that the file now has a move that the student made first.
-    return isRemovedFromFile || overlapsAddedMeeting(meeting) ? [] : [meeting];
+    return (loggedRoomHashes.has(id) && stored.date >= cutoffDate) || overlapsAddedMeeting(stored);
   }
 
-  return [...storedMeetings.flatMap(updateStoredMeeting), ...addedMeetings];
+  function mergeRoom(stored: SeriesMeeting, fileRoom: string | null): string | null {
+    const isUnchangedInFile = hashRoom(fileRoom) === loggedRoomHashes.get(getOccurrenceId(stored));
+    return isUnchangedInFile ? stored.room : fileRoom;
+  }
+
+  function updateRoom(stored: SeriesMeeting): SeriesMeeting {
+    const fileMeeting = fileMeetingsById.get(getOccurrenceId(stored));
+    const room = fileMeeting ? mergeRoom(stored, fileMeeting.room) : stored.room;
+    return room === stored.room ? stored : { ...stored, room };
+  }
+
+  const findPredecessor = createPredecessorFinder(storedMeetings.filter(isRemoved));
+  function inheritEdits(added: SeriesMeeting): SeriesMeeting {
+    const predecessor = findPredecessor(added);
+    if (!predecessor) return added;
+    const { attendanceWeight } = predecessor;
+    return { ...added, attendanceWeight, room: mergeRoom(predecessor, added.room) };
+  }
+
+  const keptMeetings = storedMeetings.filter((stored) => !isRemoved(stored));
+  return [...keptMeetings.map(updateRoom), ...addedMeetings.map(inheritEdits)];
 }

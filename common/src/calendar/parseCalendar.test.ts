@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import fc from "fast-check";
+import ICAL from "ical.js";
 import { buildCalendar } from "../../../dev/fixtures/buildCalendar";
 import samples from "../../../dev/fixtures/calendars/expected.json";
 import { ApiError } from "../api/ApiError";
@@ -232,6 +233,8 @@ describe("events", () => {
 describe.each([
   ["date", ["DTSTART:20270230T090000"]],
   ["rule", ["DTSTART:20270105T090000", "RRULE:FREQ=FORTNIGHTLY"]],
+  ["duration", ["DTSTART:20270105T090000", "DURATION:P99999999999W"]],
+  ["interval", ["DTSTART:20270105T090000", "RRULE:FREQ=WEEKLY;INTERVAL=999999999"]],
   ["line", ['DTSTART;TZID="Europe/Berlin:20270105T090000']],
 ])("an event with an invalid %s", (_description, lines) => {
   const events = [["SUMMARY:Optics", ...lines], MONDAY_CLASS];
@@ -249,12 +252,53 @@ describe.each([
   });
 });
 
+describe("the occurrence limit", () => {
+  function buildRuleCalendar(eventCount: number, rule: string): string {
+    const events = Array.from({ length: eventCount }, (_, index) => [
+      `SUMMARY:Course ${index}`,
+      "DTSTART:20270104T090000",
+      `RRULE:${rule}`,
+    ]);
+    return buildCalendar(events);
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    [1, "FREQ=SECONDLY"],
+    [1, "FREQ=DAILY;COUNT=50001"],
+    [1, "FREQ=DAILY;BYDAY=MO;UNTIL=99991231"],
+    [1, "FREQ=WEEKLY;BYDAY=MO,WE;UNTIL=99991231"],
+    [1, "FREQ=MONTHLY;BYDAY=1MO;UNTIL=99991231"],
+    [1, "FREQ=YEARLY;BYDAY=MO;UNTIL=99991231"],
+    [137, "FREQ=DAILY"],
+  ])("refuses %i × %s without iterating", (eventCount, rule) => {
+    const iterate = jest.spyOn(ICAL.RecurIterator.prototype, "next");
+
+    const reason = getRefusalReason(buildRuleCalendar(eventCount, rule));
+
+    expect(reason).toBe("calendarTooManyOccurrences");
+    expect(iterate).not.toHaveBeenCalled();
+  });
+
+  it("accepts exactly 50,000 occurrences", () => {
+    const text = buildRuleCalendar(100, "FREQ=DAILY;BYDAY=MO,TU,WE,TH,FR;UNTIL=20281203");
+
+    expect(parseCalendar(text, "Europe/Berlin")).toHaveLength(50_000);
+  });
+
+  it("refuses an excess that only the expansion shows", () => {
+    expect(getRefusalReason(buildRuleCalendar(1, "FREQ=MONTHLY;UNTIL=61940101"))).toBe(
+      "calendarTooManyOccurrences",
+    );
+  });
+});
+
 describe("refusals", () => {
   it.each([
     ["notCalendar", "<!doctype html><title>Sign in</title>"],
     ["calendarTruncated", buildCalendar([MONDAY_CLASS]).slice(0, -40)],
     ["calendarTooLarge", " ".repeat(MAX_CALENDAR_BYTES + 1)],
-    ["calendarTooManyOccurrences", buildCalendar([[...MONDAY_CLASS, "RRULE:FREQ=SECONDLY"]])],
     ["calendarInvalidEvent", buildCalendar([["DTSTART:20270230T090000"]])],
     ["calendarInvalidEvent", buildCalendar([[...MONDAY_CLASS, "RRULE:FREQ=FORTNIGHTLY"]])],
     ["calendarInvalidEvent", buildCalendar([['DTSTART;TZID="Europe/Berlin:20270104T090000']])],

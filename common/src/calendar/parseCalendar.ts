@@ -1,13 +1,36 @@
 import { ApiError } from "../api/ApiError";
 import { createIanaZone } from "../dates/timeZones";
-import { enforceSizeLimit } from "./calendarLimits";
+import { enforceOccurrenceLimit, enforceSizeLimit } from "./calendarLimits";
 import type { CalendarOccurrence } from "./calendarOccurrence";
 import { createOccurrences } from "./createOccurrences";
 import { createZoneResolver } from "./createZoneResolver";
+import { estimateOccurrenceCount } from "./estimateOccurrenceCount";
 import { expandEvents } from "./expandEvents";
 import { findRawTitle, parseProperties, readComponents } from "./readComponents";
-import { readEvent } from "./readEvent";
+import { readEvent, type CalendarEvent, type CalendarZones } from "./readEvent";
 import { skipInvalidEvent, type InvalidEventHandler } from "./skipInvalidEvent";
+
+/** Stops at the event with which the calendar is estimated to exceed the occurrence limit. */
+function readEvents(
+  eventLines: readonly string[][],
+  zones: CalendarZones,
+  onInvalidEvent: InvalidEventHandler,
+): CalendarEvent[] {
+  enforceOccurrenceLimit(eventLines.length);
+  const events: CalendarEvent[] = [];
+  let estimatedCount = 0;
+  for (const lines of eventLines) {
+    const event = skipInvalidEvent(
+      () => readEvent(parseProperties(lines), zones),
+      () => onInvalidEvent(findRawTitle(lines)),
+    );
+    if (!event) continue;
+    events.push(event);
+    estimatedCount += estimateOccurrenceCount(event);
+    enforceOccurrenceLimit(estimatedCount);
+  }
+  return events;
+}
 
 /**
  * Lists the occurrences of the iCalendar `text` in chronological order, in the local time of the
@@ -32,13 +55,7 @@ export function parseCalendar(
     onInvalidEvent?.(title);
   }
 
-  const events = components.events.flatMap(
-    (lines) =>
-      skipInvalidEvent(
-        () => readEvent(parseProperties(lines), zones),
-        () => reportInvalidEvent(findRawTitle(lines)),
-      ) ?? [],
-  );
+  const events = readEvents(components.events, zones, reportInvalidEvent);
   const instances = expandEvents(events, reportInvalidEvent);
   if (instances.length === 0 && firstInvalidTitle !== undefined) {
     throw new ApiError(

@@ -11,8 +11,7 @@ import { createSubjectDrafts, type SubjectDraft } from "./createSubjectDrafts";
 import type { CalendarContents } from "./groupOccurrences";
 import { listEmptiedSubjects } from "./listEmptiedSubjects";
 import { planClasses } from "./planClasses";
-import { planHolidays } from "./planHolidays";
-import { planTasks } from "./planTasks";
+import { planEntries } from "./planEntries";
 
 /** Two devices derive the same id. A renamed subject can still hold the id of its first name. */
 function deriveSubjectId(name: string, termId: string, storedSubjects: readonly Subject[]): string {
@@ -44,9 +43,11 @@ export function planCalendarImport(
   proposeTerm: (range: DateRange | undefined) => Term,
 ): RecordChanges {
   const { classGroups } = contents;
-  const isSelected = ({ id }: { id: string }) => selection.selectedIds.has(id);
+  const { selectedIds } = selection;
 
-  const selectedSeries = classGroups.flatMap((group) => group.series.filter(isSelected));
+  const selectedSeries = classGroups
+    .flatMap((group) => group.series)
+    .filter(({ id }) => selectedIds.has(id));
   const range = getPatternRange(selectedSeries.flatMap((series) => series.patterns));
   const term = target.term ?? proposeTerm(range);
 
@@ -58,19 +59,21 @@ export function planCalendarImport(
     });
   const subjects = [...new Set(importedGroups.map(({ subject }) => subject))];
 
-  const entries = applyEntryKinds(contents, selection).filter(isSelected);
-  const holidayEntries = entries.filter(({ kind }) => kind === "holiday");
-  const taskEntries = entries.filter(({ kind }) => kind !== "holiday");
-  const allSubjects = [...subjects, ...target.subjects];
+  const entries = applyEntryKinds(contents, selection);
+  const classChanges = planClasses(classGroups, importedGroups, selectedIds, target);
+  const entryChanges = planEntries(entries, selectedIds, [...subjects, ...target.subjects], target);
 
   return {
-    terms: { save: planTerms(target, term, range) },
+    terms: { save: planTerms(target, term, getPatternRange(classChanges.classSlots.save)) },
     subjects: {
       save: omitUnchanged(subjects, target.subjects),
       removeIds: listEmptiedSubjects(importedGroups, target).map(({ id }) => id),
     },
-    ...planClasses(classGroups, importedGroups, selection.selectedIds, target),
-    tasks: { save: planTasks(contents.entries, taskEntries, allSubjects, target.tasks) },
-    holidays: { save: planHolidays(holidayEntries, target) },
+    ...classChanges,
+    ...entryChanges,
+    settings: {
+      save: [...classChanges.settings.save, ...entryChanges.settings.save],
+      removeIds: classChanges.settings.removeIds,
+    },
   };
 }

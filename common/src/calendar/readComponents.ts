@@ -1,5 +1,6 @@
 import ICAL from "ical.js";
 import { ApiError } from "../api/ApiError";
+import { enforceUtf8 } from "./calendarEncoding";
 
 export interface CalendarProperty {
   value: string;
@@ -84,8 +85,9 @@ function listEventLines(unfoldedText: string): string[][] {
 }
 
 export function readComponents(text: string): CalendarComponents {
-  // `\s` includes the byte order mark.
-  if (!/^\s{0,80}BEGIN: ?VCALENDAR/im.test(text)) {
+  const unfoldedText = text.replace(LINE_FOLD_PATTERN, "");
+  enforceUtf8(unfoldedText);
+  if (!/^[\ufeff \t]*BEGIN: ?VCALENDAR/im.test(text)) {
     throw new ApiError("notCalendar", "text is not a calendar: it has no BEGIN:VCALENDAR line");
   }
   // Some exporters stop after the last event.
@@ -93,7 +95,6 @@ export function readComponents(text: string): CalendarComponents {
     throw new ApiError("calendarTruncated", "text is truncated: it has no END:VCALENDAR line");
   }
 
-  const unfoldedText = text.replace(LINE_FOLD_PATTERN, "");
   return {
     events: listEventLines(unfoldedText),
     timeZoneDefinitions: unfoldedText.match(/BEGIN:VTIMEZONE[^]*?(?:END:VTIMEZONE|$)/gi) ?? [],

@@ -2,8 +2,9 @@ import ICAL from "ical.js";
 import { SECOND_MS } from "../dates/durations";
 import { UTC_ZONE, type TimeZone } from "../dates/timeZones";
 import type { ResolveZone } from "./createZoneResolver";
-import { convertTime, parseEventTime, type EventTime } from "./eventTime";
+import { convertTime, MAX_WALL_TIME, parseEventTime, type EventTime } from "./eventTime";
 import type { CalendarProperty, EventProperties } from "./readComponents";
+import { parseRule, type RecurrenceRule } from "./recurrenceRule";
 
 export interface CalendarEvent {
   uid: string | undefined;
@@ -19,7 +20,7 @@ export interface CalendarEvent {
   recurrenceId: EventTime | undefined;
   /** Whether this event also changes the occurrences after `recurrenceId`. */
   changesFuture: boolean;
-  rules: string[];
+  rules: RecurrenceRule[];
   addedTimes: EventTime[];
   excludedTimes: EventTime[];
 }
@@ -80,6 +81,10 @@ export function readEvent(
   const [writtenStart] = readTimes(startProperty, localZone, resolveZone);
   if (!writtenStart) return undefined;
   const start = convertTime(writtenStart, getRecurrenceZone(writtenStart, zones));
+  const durationMs = Math.max(0, readDuration(properties, start, resolveZone));
+  if (start.wallTime + durationMs > MAX_WALL_TIME) {
+    throw new RangeError(`durationMs ${durationMs} ends the event after the year 9999`);
+  }
 
   return {
     uid: properties.uid?.[0]?.value,
@@ -89,10 +94,10 @@ export function readEvent(
     isCancelled: /^CANCELL?ED$/i.test(properties.status?.[0]?.value ?? ""),
     sequence: Number(properties.sequence?.[0]?.value) || 0,
     start,
-    durationMs: Math.max(0, readDuration(properties, start, resolveZone)),
+    durationMs,
     recurrenceId: readTimes(properties["recurrence-id"], start.zone, resolveZone)[0],
     changesFuture: properties["recurrence-id"]?.[0]?.range === "THISANDFUTURE",
-    rules: properties.rrule?.map(({ value }) => value) ?? [],
+    rules: properties.rrule?.map(({ value }) => parseRule(value, start)) ?? [],
     addedTimes: readTimes(properties.rdate, start.zone, resolveZone),
     excludedTimes: readTimes(properties.exdate, start.zone, resolveZone),
   };

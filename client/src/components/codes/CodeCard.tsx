@@ -1,16 +1,16 @@
 import { formatShortCode } from "@quadmate/common/codes/shortCode";
-import { setStringAsync } from "expo-clipboard";
+import { lazy, Suspense } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { playSelectionHaptic } from "../../platform/haptics";
 import { useTheme } from "../../providers/ThemeProvider";
 import { IconButton } from "../buttons/IconButton";
-import { showToast } from "../feedback/showToast";
+import { copyText } from "../feedback/copyText";
 import { Skeleton, SkeletonBlock } from "../feedback/Skeleton";
 import { HeroCard } from "../layout/Card";
 import { Text } from "../text/Text";
+
+/** Loaded on first use, because it imports a CSS parser that would slow every launch. */
+const QRCode = lazy(() => import("react-native-qrcode-svg"));
 
 const MAX_QR_SIZE = 184;
 const QUIET_ZONE_SIZE = 24;
@@ -35,12 +35,6 @@ export function CodeCard({ code, qrValue, caption }: CodeCardProps) {
   const qrSize = useQrSize();
   const formattedCode = formatShortCode(code);
 
-  const [copyCode] = useAsyncAction(async () => {
-    await setStringAsync(formattedCode);
-    playSelectionHaptic();
-    showToast({ message: t("code.copied"), icon: "check" });
-  });
-
   return (
     <HeroCard className="items-center gap-3 py-6">
       {/* Scanners need dark modules on white in both colour schemes. */}
@@ -51,7 +45,9 @@ export function CodeCard({ code, qrValue, caption }: CodeCardProps) {
         className="rounded-card bg-white"
         style={{ padding: QUIET_ZONE_SIZE }}
       >
-        <QRCode value={qrValue ?? formattedCode} size={qrSize} color={colors.hero} />
+        <Suspense fallback={<View style={{ width: qrSize, height: qrSize }} />}>
+          <QRCode value={qrValue ?? formattedCode} size={qrSize} color={colors.hero} />
+        </Suspense>
       </View>
       <View className="flex-row items-center gap-3 pt-1">
         <Text
@@ -70,7 +66,7 @@ export function CodeCard({ code, qrValue, caption }: CodeCardProps) {
           color="on-hero"
           className="bg-white/15"
           label={t("code.copy")}
-          onPress={copyCode}
+          onPress={() => copyText(formattedCode)}
         />
       </View>
       {caption !== undefined && (

@@ -1,7 +1,6 @@
 import type { SubjectDraft } from "@quadmate/common/calendar/createSubjectDrafts";
 import type { CalendarEntry } from "@quadmate/common/calendar/groupOccurrences";
 import { foldText } from "@quadmate/common/text/foldText";
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,6 +9,7 @@ import { SearchInput } from "../../components/inputs/SearchInput";
 import { SegmentedControl } from "../../components/inputs/SegmentedControl";
 import { SectionHeader } from "../../components/layout/SectionHeader";
 import { ListCell } from "../../components/lists/ListCard";
+import { VirtualList } from "../../components/lists/VirtualList";
 import { EntryRow } from "./EntryRow";
 import { SubjectDraftCard } from "./SubjectDraftCard";
 import type { CalendarImport } from "./useCalendarImport";
@@ -58,7 +58,7 @@ export function CalendarItemList({ calendarImport, header, onEditDraft }: Calend
       <ListCell isFirst={index === 0} isLast={index === items.length - 1}>
         <EntryRow
           entry={item}
-          storedTask={calendarImport.findTask(item)}
+          match={calendarImport.matchEntry(item)}
           classDates={classDates}
           isSelected={selectedIds.has(item.id)}
           onChange={(isSelected) => selectIds([item.id], isSelected)}
@@ -76,7 +76,7 @@ export function CalendarItemList({ calendarImport, header, onEditDraft }: Calend
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => ("kind" in item ? item.id : item.name)}

@@ -1,21 +1,20 @@
 import type { EntryKind } from "@quadmate/common/calendar/classifyOccurrence";
+import type { EntryMatch } from "@quadmate/common/calendar/entryLog";
 import type { CalendarEntry } from "@quadmate/common/calendar/groupOccurrences";
 import { listEntryDates } from "@quadmate/common/calendar/planHolidays";
-import { getDueAt } from "@quadmate/common/calendar/planTasks";
 import type { LocalDate } from "@quadmate/common/dates/localDate";
-import type { Task } from "@quadmate/common/tasks/task";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../components/buttons/IconButton";
 import type { IconName } from "../../components/icons/Icon";
 import { IconTile } from "../../components/icons/IconTile";
 import { CheckRow } from "../../components/lists/SelectionRows";
 import { joinDetails } from "../../components/text/joinDetails";
+import { useFormatDateRange } from "../../hooks/useFormatDateRange";
 import { useToday } from "../../hooks/useNow";
 import { useDialogs } from "../../providers/DialogProvider";
 import { useLocale } from "../../providers/LocaleProvider";
 import { useTheme } from "../../providers/ThemeProvider";
 import type { Tone } from "../../theme/theme";
-import { useFormatDateRange } from "../../hooks/useFormatDateRange";
 
 const ENTRY_KINDS = ["assignment", "exam", "holiday"] as const;
 const KIND_STYLES: Record<EntryKind, { icon: IconName; tone: Tone }> = {
@@ -26,8 +25,7 @@ const KIND_STYLES: Record<EntryKind, { icon: IconName; tone: Tone }> = {
 
 interface EntryRowProps {
   entry: CalendarEntry;
-  /** The task that importing `entry` updates. */
-  storedTask: Task | undefined;
+  match: EntryMatch;
   classDates: ReadonlySet<LocalDate>;
   isSelected: boolean;
   onChange: (isSelected: boolean) => void;
@@ -36,7 +34,7 @@ interface EntryRowProps {
 
 export function EntryRow({
   entry,
-  storedTask,
+  match,
   classDates,
   isSelected,
   onChange,
@@ -50,22 +48,23 @@ export function EntryRow({
   const dateStyle = entry.dueDate.startsWith(useToday().slice(0, 4)) ? "short" : "shortWithYear";
   const { icon, tone } = KIND_STYLES[entry.kind];
 
+  function describeStoredDueTime(): string | undefined {
+    const { task, logged } = match;
+    if (!task || task.dueAt === entry.dueAt) return undefined;
+    const isMoved = isSelected && !logged?.hasSameDueTime;
+    return t(isMoved ? "calendar.movesTask" : "calendar.keepsTask", {
+      date: formatDate(task.dueAt, dateStyle),
+      time: formatTime(task.dueAt),
+    });
+  }
+
   function describeDates(): string {
     if (entry.kind === "holiday") {
       const hasClasses = listEntryDates(entry).some((date) => classDates.has(date));
       return joinDetails(formatDateRange(entry, dateStyle), hasClasses && t("calendar.hasClasses"));
     }
     const { dueDate, dueTime } = entry;
-    const isMoved = storedTask !== undefined && storedTask.dueAt !== getDueAt(entry);
-    return joinDetails(
-      formatDate(dueDate, dateStyle),
-      dueTime && formatTime(dueTime),
-      isMoved &&
-        t("calendar.movesTask", {
-          date: formatDate(storedTask.dueAt, dateStyle),
-          time: formatTime(storedTask.dueAt),
-        }),
-    );
+    return joinDetails(formatDate(dueDate, dateStyle), dueTime && formatTime(dueTime));
   }
 
   function showKindMenu() {
@@ -81,10 +80,14 @@ export function EntryRow({
     });
   }
 
+  const subtitleLines = [
+    joinDetails(t(`calendar.kinds.${entry.kind}`), describeDates()),
+    describeStoredDueTime(),
+  ];
   return (
     <CheckRow
       title={entry.title}
-      subtitle={joinDetails(t(`calendar.kinds.${entry.kind}`), describeDates())}
+      subtitle={subtitleLines.filter(Boolean).join("\n")}
       leading={<IconTile icon={icon} colors={tones[tone]} />}
       isChecked={isSelected}
       onChange={onChange}

@@ -8,9 +8,9 @@ import { ListRow } from "../../components/lists/ListRow";
 import { CheckRow } from "../../components/lists/SelectionRows";
 import { joinDetails } from "../../components/text/joinDetails";
 import { Text } from "../../components/text/Text";
+import { useFormatDateRange } from "../../hooks/useFormatDateRange";
 import { useLocale } from "../../providers/LocaleProvider";
 import { useTheme } from "../../providers/ThemeProvider";
-import { useFormatDateRange } from "../../hooks/useFormatDateRange";
 
 export interface PreviewSeries {
   id: string;

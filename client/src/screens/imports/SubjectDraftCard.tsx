@@ -19,7 +19,8 @@ export function SubjectDraftCard({ draft, onEdit, ...cardProps }: SubjectDraftCa
     group.series.map((item) => ({ ...item, title: isMerged ? group.title : undefined })),
   );
   const detail = joinDetails(
-    t("preview.classCount", { count: series.flatMap(({ meetings }) => meetings).length }),
+    series.length > 1 &&
+      t("preview.classCount", { count: series.flatMap(({ meetings }) => meetings).length }),
     draft.storedSubject && t("calendar.updatesSubject"),
   );
 

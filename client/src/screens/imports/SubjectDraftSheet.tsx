@@ -60,6 +60,7 @@ export function SubjectDraftSheet({ draft, drafts, onSave, onClose }: SubjectDra
     <FormSheet
       isDirty={form.formState.isDirty || mergedNames.length > 0}
       title={t("edit.open")}
+      footer={<Button label={t("common:actions.save")} onPress={saveDraft} />}
       onClose={onClose}
     >
       <TextField
@@ -90,7 +91,6 @@ export function SubjectDraftSheet({ draft, drafts, onSave, onClose }: SubjectDra
           )}
         </ListCard>
       )}
-      <Button label={t("common:actions.save")} onPress={saveDraft} />
       {draft.groups.length > 1 && (
         <Button
           variant="link"

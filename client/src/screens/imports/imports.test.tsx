@@ -36,7 +36,7 @@ async function scanQr(data: string) {
 }
 
 async function chooseCalendarFile(text: string) {
-  const pickCalendarFile = async () => ({ name: "term.ics", text });
+  const pickCalendarFile = async () => ({ name: "term.ics", bytes: Buffer.from(text) });
   const session = await renderApp({
     route: { name: "CalendarImport" },
     services: { pickCalendarFile },

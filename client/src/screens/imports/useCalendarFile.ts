@@ -1,8 +1,9 @@
+import { ApiError } from "@quadmate/common/api/ApiError";
+import { decodeCalendar } from "@quadmate/common/calendar/calendarEncoding";
 import {
   groupOccurrences,
   type CalendarContents,
 } from "@quadmate/common/calendar/groupOccurrences";
-import { ApiError } from "@quadmate/common/api/ApiError";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
@@ -25,14 +26,14 @@ export function useCalendarFile() {
   const [calendar, setCalendar] = useState<LoadedCalendar>();
   const [errorMessage, setErrorMessage] = useState<string>();
 
-  async function loadCalendar({ name, text }: CalendarFile): Promise<LoadedCalendar> {
+  async function loadCalendar({ name, bytes }: CalendarFile): Promise<LoadedCalendar> {
     const { parseCalendar } = await import("@quadmate/common/calendar/parseCalendar");
     const defaultTitle = t("calendar.untitled");
     const invalidTitles: string[] = [];
-    const occurrences = parseCalendar(text, timeZone, (title) =>
+    const occurrences = parseCalendar(decodeCalendar(bytes), timeZone, (title) =>
       invalidTitles.push(title || defaultTitle),
     );
-    if (occurrences.length === 0) throw new ApiError("calendarEmpty", "text has no occurrences");
+    if (occurrences.length === 0) throw new ApiError("calendarEmpty", `"${name}" has no events`);
     return { fileName: name, contents: groupOccurrences(occurrences, defaultTitle), invalidTitles };
   }
 

@@ -1,6 +1,7 @@
 import { applyEntryKinds, type CalendarTarget } from "@quadmate/common/calendar/calendarSelection";
 import type { EntryKind } from "@quadmate/common/calendar/classifyOccurrence";
 import { createSubjectDrafts } from "@quadmate/common/calendar/createSubjectDrafts";
+import { createEntryMatcher } from "@quadmate/common/calendar/entryLog";
 import {
   getClassDates,
   listPatterns,
@@ -8,7 +9,6 @@ import {
   type ClassGroup,
 } from "@quadmate/common/calendar/groupOccurrences";
 import { planCalendarImport } from "@quadmate/common/calendar/planCalendarImport";
-import { createTaskFinder } from "@quadmate/common/calendar/planTasks";
 import { suggestSelection } from "@quadmate/common/calendar/suggestSelection";
 import { createImportedTerm, resolveImportTarget } from "@quadmate/common/imports/importTarget";
 import { useMemo, useState } from "react";
@@ -54,9 +54,8 @@ export function useCalendarImport(contents: CalendarContents) {
   );
   const entries = useMemo(() => applyEntryKinds(contents, { entryKinds }), [contents, entryKinds]);
   const classDates = useMemo(() => getClassDates(contents.classGroups), [contents]);
-
-  const findTask = useMemo(
-    () => createTaskFinder(contents.entries, target.tasks),
+  const matchEntry = useMemo(
+    () => createEntryMatcher(contents.entries, target),
     [contents, target],
   );
 
@@ -90,7 +89,7 @@ export function useCalendarImport(contents: CalendarContents) {
     drafts,
     entries,
     classDates,
-    findTask,
+    matchEntry,
     selectedIds,
     isDirty,
     selectIds,

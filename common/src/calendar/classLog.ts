@@ -5,8 +5,8 @@ import { deriveId } from "../records/deriveId";
 import type { SyncedRecord } from "../records/syncedCollections";
 import type { SlotPattern } from "../timetable/timetableRecords";
 
-// The import log holds what the last imported file listed, so that the next import can tell a change
-// in the file from a student's edit. Each pattern is one setting:
+// The class log holds the meetings of the last imported file, so that the next import can tell a
+// change in the file from a student's edit. Each pattern is one setting:
 //   id     importLog_<seriesId>_<pattern index>
 //   value  <first date> <1 or 0 for each week> <hash of the room>
 
@@ -37,7 +37,7 @@ function formatWeekFlags({
   return flags.join("");
 }
 
-export function createLogEntries(seriesId: string, patterns: readonly SlotPattern[]): Setting[] {
+export function createClassLog(seriesId: string, patterns: readonly SlotPattern[]): Setting[] {
   return patterns.map((pattern, index) => ({
     id: `${ID_PREFIX}${seriesId}_${index}`,
     value: `${pattern.termStart} ${formatWeekFlags(pattern)} ${hashRoom(pattern.room)}`,
@@ -48,8 +48,8 @@ function getLoggedSeriesId({ id }: Setting): string {
   return id.slice(ID_PREFIX.length, id.lastIndexOf("_"));
 }
 
-/** Returns the log entries among `settings`, by `seriesId`. */
-export function groupLogEntries(settings: readonly Setting[]): Map<string, Setting[]> {
+/** Returns the class log among `settings`, by `seriesId`. */
+export function groupClassLog(settings: readonly Setting[]): Map<string, Setting[]> {
   return groupBy(
     settings.filter(({ id }) => id.startsWith(ID_PREFIX)),
     getLoggedSeriesId,
@@ -57,13 +57,13 @@ export function groupLogEntries(settings: readonly Setting[]): Map<string, Setti
 }
 
 /** Returns the room hash of each logged meeting, by occurrence id. */
-export function parseLogEntries(entries: readonly Setting[]): Map<string, string> {
+export function parseClassLog(logSettings: readonly Setting[]): Map<string, string> {
   const roomHashes = new Map<string, string>();
-  for (const entry of entries) {
-    const [firstDate = "", weekFlags = "", roomHash = ""] = String(entry.value).split(" ");
+  for (const setting of logSettings) {
+    const [firstDate = "", weekFlags = "", roomHash = ""] = String(setting.value).split(" ");
     [...weekFlags].forEach((flag, weekIndex) => {
       const date = addDaysToDate(firstDate, weekIndex * 7);
-      if (flag === "1") roomHashes.set(getMarkId(getLoggedSeriesId(entry), date), roomHash);
+      if (flag === "1") roomHashes.set(getMarkId(getLoggedSeriesId(setting), date), roomHash);
     });
   }
   return roomHashes;

@@ -5,11 +5,11 @@ import {
   type CalendarTarget,
   type ImportedGroup,
 } from "./calendarSelection";
+import { createClassLog, groupClassLog } from "./classLog";
 import { getGroupId, getSlotSeriesId } from "./groupOccurrences";
-import { createLogEntries, groupLogEntries } from "./importLog";
 
 /** Records for the next import which series the student deselected, and what the others listed. */
-export function planImportSettings(
+export function planClassSettings(
   importedGroups: readonly ImportedGroup[],
   selectedIds: ReadonlySet<string>,
   slots: readonly ClassSlot[],
@@ -21,18 +21,19 @@ export function planImportSettings(
     groups.flatMap(({ series }) => series.map(({ id }) => getExclusionSettingId(id))),
   );
   const storedExclusions = settings.filter(({ id }) => exclusionIds.has(id));
-  const storedLogEntries = [...groupLogEntries(settings)]
+  const storedLog = [...groupClassLog(settings)]
     .filter(([seriesId]) => groupIds.has(getGroupId(seriesId)))
-    .flatMap(([, entries]) => entries);
+    .flatMap(([, logSettings]) => logSettings);
 
   const slotSeriesIds = new Set(slots.map(({ seriesId }) => seriesId));
   const nextSettings = importedGroups.flatMap(({ group, subject }) =>
     group.series.flatMap((series) => {
-      if (!selectedIds.has(series.id))
+      if (!selectedIds.has(series.id)) {
         return [{ id: getExclusionSettingId(series.id), value: true }];
+      }
       const seriesId = getSlotSeriesId(series, subject.termId);
-      return slotSeriesIds.has(seriesId) ? createLogEntries(seriesId, series.patterns) : [];
+      return slotSeriesIds.has(seriesId) ? createClassLog(seriesId, series.patterns) : [];
     }),
   );
-  return diffRecords([...storedExclusions, ...storedLogEntries], nextSettings);
+  return diffRecords([...storedExclusions, ...storedLog], nextSettings);
 }
