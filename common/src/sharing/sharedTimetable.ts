@@ -14,7 +14,7 @@ import {
 
 export const SHARE_FORMAT_VERSION = 1;
 export const SHARE_LIFETIME_DAYS = 7;
-const MAX_SHARED_SUBJECT_COUNT = 200;
+export const MAX_SHARED_SUBJECT_COUNT = 200;
 const MAX_SHARED_SLOT_COUNT = 2000;
 const MAX_SLOT_DAYS = 10 * 366;
 

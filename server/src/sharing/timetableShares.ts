@@ -14,7 +14,7 @@ import { firestore } from "../database/firebaseAdmin";
 import { generateShortCode } from "../security/generateShortCode";
 import { enforceRateLimit, type RateLimit } from "../security/rateLimits";
 
-export const SHARE_LIMIT: RateLimit = { name: "shareTimetable", maxCount: 20, windowMs: HOUR_MS };
+const SHARE_LIMIT: RateLimit = { name: "shareTimetable", maxCount: 20, windowMs: HOUR_MS };
 export const LOOKUP_LIMIT: RateLimit = {
   name: "getSharedTimetable",
   maxCount: 20,

@@ -1,10 +1,10 @@
 import { hasChanges } from "@quadmate/common/records/diffRecords";
 import type { SharedTimetable } from "@quadmate/common/sharing/sharedTimetable";
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Screen } from "../../components/layout/Screen";
+import { VirtualList } from "../../components/lists/VirtualList";
 import { joinDetails } from "../../components/text/joinDetails";
 import { Text } from "../../components/text/Text";
 import { ImportSummary } from "./ImportSummary";
@@ -45,7 +45,7 @@ export function SharePreview({ shared }: { shared: SharedTimetable }) {
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={subjects}
         contentContainerStyle={{ paddingHorizontal: 16 }}
         ListHeaderComponent={

@@ -9,30 +9,52 @@ import { Button } from "../../components/buttons/Button";
 import { CodeCard, CodeCardSkeleton } from "../../components/codes/CodeCard";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { ErrorState } from "../../components/feedback/ErrorState";
+import { SuspendedBanner } from "../../components/feedback/SuspendedBanner";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { ListCard } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useIsSuspended } from "../../hooks/useIsSuspended";
 import { useRequest } from "../../hooks/useRequest";
 import { useTimetable } from "../../hooks/useTimetable";
 import { useLocale } from "../../providers/LocaleProvider";
 import { useIsOnline, useServices } from "../../providers/ServicesProvider";
+import { requestShareCode } from "../../services/imports/requestShareCode";
 import { TimetableEmptyState } from "../timetable/TimetableEmptyState";
 
 export function ShareTimetableScreen() {
   const { t } = useTranslation("imports");
+  const isSuspended = useIsSuspended();
   const { term, subjects, slots } = useTimetable();
   const timetable = useMemo(
     () => term && createSharedTimetable(term, subjects, slots),
     [slots, subjects, term],
   );
 
+  if (isSuspended) return <SuspendedNotice />;
   if (timetable && timetable.subjects.length > 0) return <ShareCode timetable={timetable} />;
   return (
     <Screen title={t("share.title")}>
       <ScrollContent>
         <TimetableEmptyState />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function SuspendedNotice() {
+  const { t } = useTranslation("imports");
+  return (
+    <Screen title={t("share.title")}>
+      <ScrollContent>
+        <SuspendedBanner />
+        <EmptyState
+          icon="qrcode-remove"
+          tone="warning"
+          title={t("share.suspendedTitle")}
+          message={t("share.suspendedMessage")}
+        />
       </ScrollContent>
     </Screen>
   );
@@ -47,7 +69,7 @@ function ShareCode({ timetable }: { timetable: SharedTimetable }) {
     data: share,
     error,
     retry,
-  } = useRequest(JSON.stringify(timetable), () => backend.callApi("shareTimetable", timetable));
+  } = useRequest(JSON.stringify(timetable), () => requestShareCode(backend.callApi, timetable));
   const [sendCode] = useAsyncAction((code: string) =>
     shareText(t("share.message", { code: formatShortCode(code) })),
   );
