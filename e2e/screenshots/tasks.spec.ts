@@ -4,7 +4,7 @@ import { buildSubject } from "../../dev/fixtures/buildRecords";
 import { buildTask } from "../../dev/fixtures/buildTask";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import { writeSyncedRecords } from "../../server/src/records/writeSyncedRecords";
-import { getVisibleText, pressButton, selectTab } from "../support/actions";
+import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
 import { restartWithPushScript } from "../support/pushService";
@@ -48,6 +48,10 @@ test("the first task", async ({ openDevice }) => {
   await page.getByRole("radio", { name: "1 week before" }).click();
   await pressButton(page, "Save task");
   await captureScreen(page, "tasks-form-errors");
+  await fillField(page, "Title", "Lab report");
+  await page.setViewportSize({ width: 320, height: 568 });
+  await pressButton(page, "Save task");
+  await captureScreen(page, "tasks-form-reminder-error");
 });
 
 test("overdue tasks with long names", async ({ openDevice }) => {

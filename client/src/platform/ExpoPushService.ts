@@ -59,8 +59,8 @@ export class ExpoPushService implements PushService {
     const subscription = Notifications.addNotificationReceivedListener((notification) => {
       const { title, body, data } = notification.request.content;
       const target = notificationTargetSchema.safeParse(data).data;
-      if (target && isRemote(notification))
-        handler({ title: title ?? "", body: body ?? "", target });
+      if (!target || !isRemote(notification)) return;
+      handler({ title: title ?? "", body: body ?? "", target });
     });
     return () => subscription.remove();
   }

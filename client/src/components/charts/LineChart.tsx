@@ -29,6 +29,8 @@ const TOP_INSET = 24;
 const BOTTOM_INSET = 22;
 const AXIS_HEIGHT = 20;
 const MIN_LABEL_SPACING = 44;
+/** A line that rises more steeply from a point would cross a label above it. */
+const MAX_SLOPE_UNDER_LABEL = 0.35;
 const LABEL_FONT = { fontFamily: FONT_FAMILIES.semibold, fontSize: 12 };
 
 export function LineChart(props: LineChartProps) {
@@ -52,11 +54,10 @@ function createScale([min, max]: [number, number], [start, end]: [number, number
     start + (end - start) * (max === min ? 0.5 : (value - min) / (max - min));
 }
 
-/** The line passes above such a point on both sides, so its label goes below. */
-function isLocalMinimum(points: ChartPoint[], index: number): boolean {
-  const [previous, current, next] = [points[index - 1], points[index], points[index + 1]];
-  if (!previous || !current || !next) return false;
-  return current.value < Math.min(previous.value, next.value);
+/** Returns the mean value of the one or two points beside `index`. */
+function getNeighborMean(points: ChartPoint[], index: number): number {
+  const neighbors = points.filter((_, otherIndex) => Math.abs(otherIndex - index) === 1);
+  return neighbors.reduce((sum, { value }) => sum + value, 0) / neighbors.length;
 }
 
 function Plot({ points, width, height, threshold, ...props }: LineChartProps & { width: number }) {
@@ -69,9 +70,14 @@ function Plot({ points, width, height, threshold, ...props }: LineChartProps & {
     [baseline - BOTTOM_INSET, TOP_INSET],
   );
   const coordinates = points.map(({ value }, index) => `${getX(index)},${getY(value)}`).join(" ");
-  const labelInterval = lastIndex > 0 ? Math.ceil(MIN_LABEL_SPACING / (getX(1) - getX(0))) : 1;
-  const hasLabelBelow = (point: ChartPoint, index: number) =>
-    isLocalMinimum(points, index) || (threshold !== undefined && point.value < threshold.value);
+  const pointSpacing = getX(1) - getX(0);
+  const labelInterval = lastIndex > 0 ? Math.ceil(MIN_LABEL_SPACING / pointSpacing) : 1;
+
+  function hasLabelBelow({ value }: ChartPoint, index: number): boolean {
+    if (threshold && value < threshold.value) return true;
+    const slope = (getY(value) - getY(getNeighborMean(points, index))) / pointSpacing;
+    return slope > MAX_SLOPE_UNDER_LABEL;
+  }
 
   return (
     <Svg width={width} height={height}>

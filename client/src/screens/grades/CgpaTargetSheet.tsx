@@ -43,6 +43,15 @@ export function CgpaTargetSheet({ summary, onClose }: CgpaTargetSheetProps) {
         cgpa: formatGpa(summary.cgpa),
         credits: formatCredits(summary.gradedCredits),
       })}
+      footer={
+        <>
+          {" "}
+          <Button label={t("common:actions.save")} onPress={handleSubmit(saveAndClose)} />
+          {target && (
+            <Button variant="link" label={t("target.remove")} onPress={() => saveAndClose(null)} />
+          )}
+        </>
+      }
       onClose={onClose}
     >
       <View className="flex-row gap-3">
@@ -62,10 +71,6 @@ export function CgpaTargetSheet({ summary, onClose }: CgpaTargetSheetProps) {
         />
       </View>
       {draftTarget && <Banner icon="bullseye-arrow" {...describeTarget(draftTarget)} />}
-      <Button label={t("common:actions.save")} onPress={handleSubmit(saveAndClose)} />
-      {target && (
-        <Button variant="link" label={t("target.remove")} onPress={() => saveAndClose(null)} />
-      )}
     </FormSheet>
   );
 }

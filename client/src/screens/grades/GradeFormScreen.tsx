@@ -122,7 +122,6 @@ export function GradeFormScreen({ route }: ScreenProps<"GradeForm">) {
 
 function useUngradedSubjectNames(): string[] {
   const grades = useRecords("courseGrades");
-
   const subjectNames = new Set(useTimetable().subjects.map((subject) => subject.name));
   return [...subjectNames].filter((name) => !grades.some((grade) => isSameName(grade.name, name)));
 }

@@ -2,13 +2,16 @@ import type { CourseGrade } from "@quadmate/common/grades/courseGrade";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { IconTile } from "../../components/icons/IconTile";
 import { ListRow } from "../../components/lists/ListRow";
 import { joinDetails } from "../../components/text/joinDetails";
 import { Text } from "../../components/text/Text";
 import { useTheme } from "../../providers/ThemeProvider";
 import { useGradeFormatter } from "./useGradeFormatter";
+
+const TILE_SIZE = 40;
+const MAX_TILE_SCALE = 1.5;
 
 interface GradeRowProps {
   grade: CourseGrade;
@@ -50,12 +53,18 @@ export const GradeRow = memo(function GradeRow({ grade, isReplaced }: GradeRowPr
   );
 });
 
+/** Grows with the text that a tile holds. */
+function useTileSize(): number {
+  return TILE_SIZE * Math.min(useWindowDimensions().fontScale, MAX_TILE_SCALE);
+}
+
 function GradeTile({ label, isReplaced }: { label: string; isReplaced: boolean }) {
   const { soft, strong } = useTheme().tones[isReplaced ? "neutral" : "accent"];
+  const size = useTileSize();
   return (
     <View
-      className="size-10 items-center justify-center rounded-xl"
-      style={{ backgroundColor: soft }}
+      className="items-center justify-center rounded-xl"
+      style={{ width: size, height: size, backgroundColor: soft }}
     >
       <Text
         variant={label.length > 3 ? "caption" : "heading"}
@@ -72,8 +81,10 @@ function GradeTile({ label, isReplaced }: { label: string; isReplaced: boolean }
 
 function PassFailTile({ isPassed }: { isPassed: boolean }) {
   const { tones } = useTheme();
+  const size = useTileSize();
   return (
     <IconTile
+      size={size}
       icon={isPassed ? "check-bold" : "close-thick"}
       colors={isPassed ? tones.success : tones.danger}
     />

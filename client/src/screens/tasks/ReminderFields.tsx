@@ -27,9 +27,10 @@ export function ReminderFields({ form: { control, trigger } }: { form: UseFormRe
     compute: (draft: TaskDraft) => resolveTaskTimes(draft),
   });
   const isUpcoming = remindAt !== null && remindAt > now;
-  const hint = isUpcoming
-    ? t("form.reminderHint", { date: formatDate(remindAt), time: formatTime(remindAt) })
-    : undefined;
+  const hint =
+    isUpcoming && field.value !== "custom"
+      ? t("form.reminderHint", { date: formatDate(remindAt), time: formatTime(remindAt) })
+      : undefined;
 
   // The reminder's validity depends on four other fields.
   useEffect(() => {
@@ -50,7 +51,7 @@ export function ReminderFields({ form: { control, trigger } }: { form: UseFormRe
           ))}
         </View>
         {field.value === "custom" && (
-          <View className="flex-row gap-3">
+          <View className="flex-row gap-3 pt-1">
             <DateField
               control={control}
               name="remindDate"

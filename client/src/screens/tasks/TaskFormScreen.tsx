@@ -1,8 +1,9 @@
 import { taskSchema, type Task } from "@quadmate/common/tasks/task";
 import { createTaskDraft, toTaskDraft, type TaskDraft } from "@quadmate/common/tasks/taskDraft";
-import { useState } from "react";
-import { useController } from "react-hook-form";
+import { useRef, useState } from "react";
+import { useController, type FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { Button } from "../../components/buttons/Button";
 import { DeleteButton } from "../../components/buttons/DeleteButton";
 import { MissingRecordScreen } from "../../components/feedback/MissingRecordScreen";
@@ -28,8 +29,9 @@ export function TaskFormScreen({ route }: ScreenProps<"TaskForm">) {
   const [savedTask] = useState(() => (taskId ? records.getRecord("tasks", taskId) : undefined));
 
   if (savedTask) return <TaskForm initialDraft={toTaskDraft(savedTask)} savedTask={savedTask} />;
-  if (!taskId)
+  if (!taskId) {
     return <TaskForm initialDraft={{ ...createTaskDraft(Date.now()), subjectId, type }} />;
+  }
   return (
     <MissingRecordScreen
       isModal
@@ -43,9 +45,15 @@ export function TaskFormScreen({ route }: ScreenProps<"TaskForm">) {
 function TaskForm({ initialDraft, savedTask }: { initialDraft: TaskDraft; savedTask?: Task }) {
   const { t } = useTranslation("tasks");
   const { deleteTask } = useTaskActions();
-  const { form, submitForm, leaveForm } = useTaskForm(initialDraft, savedTask);
+  const { form, saveTask, leaveForm } = useTaskForm(initialDraft, savedTask);
   const { field: typeField } = useController({ control: form.control, name: "type" });
   const { field: doneField } = useController({ control: form.control, name: "done" });
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  /** An invalid title takes the focus. The reminder cannot, and may be out of view. */
+  function showReminderError(errors: FieldErrors<TaskDraft>) {
+    if (!errors.title) scrollRef.current?.scrollToEnd();
+  }
 
   return (
     <Screen
@@ -62,9 +70,14 @@ function TaskForm({ initialDraft, savedTask }: { initialDraft: TaskDraft; savedT
           />
         )
       }
-      footer={<Button label={t("form.save")} onPress={submitForm} />}
+      footer={
+        <Button
+          label={t("form.save")}
+          onPress={() => form.handleSubmit(saveTask, showReminderError)()}
+        />
+      }
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <SegmentedControl
           options={taskSchema.shape.type.options.map((value) => ({
             value,

@@ -8,6 +8,7 @@ import { Badge } from "../../components/feedback/Badge";
 import { Icon } from "../../components/icons/Icon";
 import { CheckMark } from "../../components/lists/SelectionRows";
 import { Text } from "../../components/text/Text";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useRecord } from "../../hooks/useRecords";
 import { useDialogs } from "../../providers/DialogProvider";
 import { useLocale } from "../../providers/LocaleProvider";
@@ -82,27 +83,29 @@ export const TaskRow = memo(function TaskRow({ task, now }: TaskRowProps) {
   );
 });
 
-/** The due time wraps below a long subject name, so that it is never truncated. */
+/** The due time is never truncated: a long subject name is, and a narrow layout wraps. */
 function TaskDetails({ task, now }: TaskRowProps) {
   const { getSubjectColors } = useTheme();
   const subject = useRecord("subjects", task.subjectId);
   const locale = useLocale();
+  const isNarrow = useIsNarrowLayout();
+  const dueTime = formatDueTime(task.dueAt, now, locale);
 
   return (
-    <View className="flex-row flex-wrap gap-x-1">
+    <View className={`flex-row ${isNarrow ? "flex-wrap gap-x-2" : "gap-x-1"}`}>
       {subject && (
         <Text
           variant="small"
           bold
           numberOfLines={1}
           tint={getSubjectColors(subject.colorIndex).strong}
-          className="max-w-full"
+          className="shrink"
         >
-          {`${subject.name} ·`}
+          {subject.name}
         </Text>
       )}
-      <Text variant="small" color="text-muted">
-        {formatDueTime(task.dueAt, now, locale)}
+      <Text variant="small" color="text-muted" className="max-w-full shrink-0">
+        {subject && !isNarrow ? `· ${dueTime}` : dueTime}
       </Text>
     </View>
   );

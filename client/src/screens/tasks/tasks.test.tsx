@@ -7,6 +7,7 @@ import {
 } from "@quadmate/common/dates/localDate";
 import type { RecordChanges } from "@quadmate/common/records/syncedCollections";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 import { FakePushService, type PushScript } from "../../../../dev/fakes/FakePushService";
 import { buildSlot, buildSubject } from "../../../../dev/fixtures/buildRecords";
 import { buildTask } from "../../../../dev/fixtures/buildTask";
@@ -98,6 +99,16 @@ describe("task form", () => {
     await pressControl("radio", "1 week before");
 
     expect(screen.getByText(/reminder time has already passed/)).toBeOnTheScreen();
+  });
+
+  it("scrolls to a reminder that prevents saving", async () => {
+    await renderApp({ route });
+    fireEvent.changeText(screen.getByLabelText("Title"), "Essay");
+    await pressControl("radio", "1 week before");
+
+    await pressControl("button", "Save task");
+
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
   });
 
   it("sets the due time to the subject's next class", async () => {

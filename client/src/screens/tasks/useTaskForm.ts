@@ -23,8 +23,8 @@ export function useTaskForm(initialDraft: TaskDraft, savedTask: Task | undefined
 
   const schema = taskDraftSchema.superRefine((draft, context) => {
     const error = findReminderError(resolveTaskTimes(draft, savedTask), Date.now(), savedTask);
-    if (error)
-      context.addIssue({ code: "custom", path: ["reminder"], message: t(`form.${error}`) });
+    if (!error) return;
+    context.addIssue({ code: "custom", path: ["reminder"], message: t(`form.${error}`) });
   });
   const form = useSchemaForm(schema, initialDraft);
   const leaveForm = useDiscardGuard(form.formState.isDirty);
@@ -34,13 +34,13 @@ export function useTaskForm(initialDraft: TaskDraft, savedTask: Task | undefined
     showToast({ message: t("notifications:permission.inAppOnly"), icon: "bell-off-outline" });
   });
 
-  const submitForm = form.handleSubmit((draft) => {
+  function saveTask(draft: TaskDraft) {
     const { title, type, subjectId, done } = draft;
     const { dueAt, remindAt } = resolveTaskTimes(draft, savedTask);
     records.saveRecord("tasks", { id: taskId, title, type, subjectId, done, dueAt, remindAt });
     leaveForm();
     if (remindAt !== null && remindAt !== savedTask?.remindAt) void requestReminderPermission();
-  });
+  }
 
-  return { form, submitForm, leaveForm };
+  return { form, saveTask, leaveForm };
 }
