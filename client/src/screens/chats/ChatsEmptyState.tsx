@@ -30,13 +30,15 @@ export function ChatsEmptyState({ filter }: { filter: ConversationFilter }) {
       </LoadingFallback>
     );
   }
+
+  const content = {
+    icon: FILTER_ICONS[filter],
+    title: t(`list.empty.${filter}.title`),
+    message: t(`list.empty.${filter}.message`),
+  };
+  if (filter === "unread") return <EmptyState {...content} tone="success" />;
   return (
-    <EmptyState
-      icon={FILTER_ICONS[filter]}
-      tone={filter === "unread" ? "success" : "accent"}
-      title={t(`list.empty.${filter}.title`)}
-      message={t(`list.empty.${filter}.message`)}
-    >
+    <EmptyState {...content}>
       {filter === "all" && (
         <Button label={t("list.startChat")} onPress={() => navigation.navigate("NewChat")} />
       )}

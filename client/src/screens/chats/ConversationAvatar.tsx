@@ -1,3 +1,4 @@
+import { AnonymousAvatar } from "../../components/avatars/AnonymousAvatar";
 import { Avatar } from "../../components/avatars/Avatar";
 import { SubjectIcon } from "../../components/icons/SubjectIcon";
 import type { ConversationAppearance } from "./useConversationAppearances";
@@ -9,7 +10,8 @@ export function ConversationAvatar({
   appearance: ConversationAppearance;
   size: number;
 }) {
-  const { title, photoUrl, subject } = appearance;
+  const { title, photoUrl, isAnonymous, subject } = appearance;
   if (subject) return <SubjectIcon subject={subject} size={size} />;
+  if (isAnonymous) return <AnonymousAvatar size={size} />;
   return <Avatar name={title} photoUrl={photoUrl} size={size} />;
 }

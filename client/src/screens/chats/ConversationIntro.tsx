@@ -14,9 +14,11 @@ export function ConversationIntro({ conversation }: { conversation: Conversation
         <Text variant="heading" className="text-center">
           {appearance.title}
         </Text>
-        <Text variant="small" color="text-muted" className="text-center">
-          {appearance.subtitle}
-        </Text>
+        {appearance.subtitle !== "" && (
+          <Text variant="small" color="text-muted" className="text-center">
+            {appearance.subtitle}
+          </Text>
+        )}
       </View>
     </View>
   );

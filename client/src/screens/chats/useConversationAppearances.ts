@@ -12,6 +12,8 @@ export interface ConversationAppearance {
   title: string;
   subtitle: string;
   photoUrl: string | null;
+  /** True if `title` is a placeholder, such as "Deleted user". */
+  isAnonymous: boolean;
   /** A lecture chat takes its name, colour and icon from the user's own subject. */
   subject: Subject | null;
 }
@@ -28,13 +30,14 @@ export function useConversationAppearances(
 
   return (conversation) => {
     if (conversation.type === "dm") {
-      const { displayName, photoUrl, course, collegeName } = getProfile(
+      const { status, displayName, photoUrl, course, collegeName } = getProfile(
         getPeerId(conversation, userId),
       );
       return {
         title: displayName,
         subtitle: joinDetails(course, collegeName !== ownCollegeName && collegeName),
         photoUrl,
+        isAnonymous: status !== "available",
         subject: null,
       };
     }
@@ -45,6 +48,7 @@ export function useConversationAppearances(
       title: conversation.name ?? subject?.name ?? formatLectureKey(conversation.lectureKey ?? ""),
       subtitle: joinDetails(subject?.code, subject?.section, t("memberCount", { count })),
       photoUrl: null,
+      isAnonymous: false,
       subject,
     };
   };
