@@ -46,6 +46,14 @@ async function createLongChat() {
   return { asha, mira, conversationId };
 }
 
+async function openChatOnTwoDevices(openDevice: (userId: string) => Promise<Page>) {
+  const { asha, mira, conversationId } = await createDirectChat();
+  const [ashaPage, miraPage] = await Promise.all([openDevice(asha.id), openDevice(mira.id)]);
+  await openChat(miraPage, "Asha Rao");
+  await openChat(ashaPage, "Mira Kapoor");
+  return { ashaPage, miraPage, conversationId };
+}
+
 async function listStoredMessages(conversationId: string) {
   const { docs } = await getMessageCollection(conversationId).orderBy("createdAt").get();
   return docs.map(parseMessage);
@@ -110,10 +118,7 @@ test("acceptance check 10: a block hides messages and prevents a DM", async ({ o
 test("acceptance check 11: a message sent in airplane mode appears exactly once", async ({
   openDevice,
 }) => {
-  const { asha, mira, conversationId } = await createDirectChat();
-  const [ashaPage, miraPage] = await Promise.all([openDevice(asha.id), openDevice(mira.id)]);
-  await openChat(miraPage, "Asha Rao");
-  await openChat(ashaPage, "Mira Kapoor");
+  const { ashaPage, miraPage, conversationId } = await openChatOnTwoDevices(openDevice);
   await setAirplaneMode(ashaPage, true);
 
   await sendText(ashaPage, "My treat");
@@ -129,10 +134,7 @@ test("acceptance check 11: a message sent in airplane mode appears exactly once"
 test("acceptance check 11: every kind of message survives a restart in airplane mode", async ({
   openDevice,
 }) => {
-  const { asha, mira, conversationId } = await createDirectChat();
-  const [ashaPage, miraPage] = await Promise.all([openDevice(asha.id), openDevice(mira.id)]);
-  await openChat(miraPage, "Asha Rao");
-  await openChat(ashaPage, "Mira Kapoor");
+  const { ashaPage, miraPage, conversationId } = await openChatOnTwoDevices(openDevice);
   await getBubbles(ashaPage, "Lunch?").waitFor();
   await setAirplaneMode(ashaPage, true);
 

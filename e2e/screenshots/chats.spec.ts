@@ -1,103 +1,35 @@
-import { randomUUID } from "node:crypto";
-import { MINUTE_MS } from "@quadmate/common/dates/durations";
-import type { User } from "@quadmate/common/users/user";
-import { buildMessage } from "../../dev/fixtures/buildChats";
-import {
-  createTestConversation,
-  createTestMessage,
-  createTestPhoto,
-  writeTestMessages,
-} from "../../dev/fixtures/chatFixtures";
+import { DAY_MS } from "@quadmate/common/dates/durations";
+import { createTestConversation, createTestMessage } from "../../dev/fixtures/chatFixtures";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
-import { seedVoiceNote } from "../../dev/seed/seedMedia";
-import { conversations } from "../../server/src/chats/chatDocuments";
+import { SEED_COLLEGE } from "../../dev/seed/seedPeople";
+import { anonymizeChatUser } from "../../server/src/chats/anonymizeChatUser";
 import { removeMember } from "../../server/src/chats/removeMember";
-import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
+import {
+  dismissSheet,
+  fillField,
+  getVisibleText,
+  pressButton,
+  selectTab,
+} from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { captureScreen } from "../support/captureScreen";
-import { getBubbles, getChatRow, openChat, openMessageMenu, sendText } from "../support/chats";
+import {
+  getBubbles,
+  getChatRow,
+  openChat,
+  openMessageMenu,
+  openRowMenu,
+  sendText,
+} from "../support/chats";
+import {
+  createDirectChatScene,
+  createGroupScene,
+  createPerson,
+  GROUP_NAME,
+} from "../support/chatScenes";
 import { suspendUser } from "../support/classmates";
 import { test } from "../support/fixtures";
 import { choosePhotoFile } from "../support/media";
-
-const GROUP_NAME = "Final-year capstone: autonomous canteen robot";
-
-async function createPerson(displayName: string, overrides: Partial<User> = {}): Promise<string> {
-  return (await createTestAccount({ displayName, collegeId: randomUUID(), ...overrides })).id;
-}
-
-function writeRecentMessages(
-  conversationId: string,
-  contents: Parameters<typeof buildMessage>[0][],
-) {
-  const startedAt = Date.now() - contents.length * MINUTE_MS;
-  return writeTestMessages(
-    conversationId,
-    contents.map((content, index) =>
-      buildMessage({
-        id: `message-${index}`,
-        createdAt: startedAt + index * MINUTE_MS,
-        ...content,
-      }),
-    ),
-  );
-}
-
-async function createDirectChat() {
-  const userId = await createPerson("Asha Rao");
-  const peerId = await createPerson("Mira Kapoor", { course: "Design" });
-  const { id } = await createTestConversation({ memberIds: [userId, peerId] });
-  const voiceNote = await seedVoiceNote({
-    ownerId: peerId,
-    audience: { kind: "conversation", conversationId: id },
-  });
-  await conversations
-    .doc(`${id}/readReceipts/${peerId}`)
-    .set({ userId: peerId, lastReadAt: Date.now() });
-  await writeRecentMessages(id, [
-    { senderId: userId, body: "Made it to the roof?" },
-    { ...(await createTestPhoto(id, peerId, "photo")), reactions: [{ userId, emoji: "😍" }] },
-    { senderId: peerId, kind: "voice", ...voiceNote },
-    await createTestPhoto(id, peerId, "viewonce"),
-    { senderId: userId, body: "Yes! Canteen after class?", replyToId: "message-2" },
-  ]);
-  return userId;
-}
-
-async function createGroup() {
-  const userId = await createPerson("Asha Rao");
-  const longNameId = await createPerson("Venkatanarasimha Rajuvaripeta Subramanya");
-  const japaneseId = await createPerson("佐藤 美咲");
-  const memberIds = [userId, longNameId, japaneseId, await createPerson("نور الهدى حداد")];
-  const { id } = await createTestConversation({
-    type: "group",
-    name: GROUP_NAME,
-    ownerId: userId,
-    memberIds,
-  });
-  await conversations
-    .doc(`${id}/readReceipts/${japaneseId}`)
-    .set({ userId: japaneseId, lastReadAt: Date.now() });
-  await writeRecentMessages(id, [
-    { senderId: null, body: "I’m off to Lisbon, good luck all" },
-    {
-      senderId: longNameId,
-      body: "The motor datasheet is at https://example.org/datasheets/brushless-dc-motor-controller-rev-c.pdf, page 14 has the wiring.",
-    },
-    { senderId: longNameId, body: null, removed: true },
-    {
-      senderId: userId,
-      body: "Demo is on Friday",
-      reactions: [
-        { userId: japaneseId, emoji: "🔥" },
-        { userId: longNameId, emoji: "😮" },
-      ],
-    },
-    { senderId: japaneseId, body: "了解です！スライドは私が作ります。", replyToId: "message-3" },
-    { senderId: japaneseId, kind: "gif", clipId: "celebrate", w: 480, h: 480 },
-  ]);
-  return { userId, conversationId: id };
-}
 
 test("chat list", async ({ openDevice }) => {
   const page = await openDevice("asha");
@@ -119,7 +51,9 @@ test("chat list", async ({ openDevice }) => {
 });
 
 test("starting a chat", async ({ openDevice }) => {
-  const page = await openDevice((await createTestAccount({ displayName: "Zoya Khan" })).id);
+  const page = await openDevice(
+    (await createTestAccount({ ...SEED_COLLEGE, displayName: "Zoya Khan" })).id,
+  );
   await selectTab(page, "Chats");
   await getVisibleText(page, "No chats yet").waitFor();
   await captureScreen(page, "chats-empty");
@@ -129,7 +63,7 @@ test("starting a chat", async ({ openDevice }) => {
   await captureScreen(page, "chats-new");
 
   await pressButton(page, /^New group/);
-  await page.getByRole("checkbox", { name: "Jon Okafor" }).first().click();
+  await page.getByRole("checkbox", { name: "Jon Okafor" }).click();
   await captureScreen(page, "chats-new-group");
 
   await pressButton(page, "Continue");
@@ -151,10 +85,18 @@ test("first message", async ({ openDevice }) => {
 });
 
 test("direct chat", async ({ openDevice }) => {
-  const page = await openDevice(await createDirectChat());
+  const page = await openDevice((await createDirectChatScene()).userId);
   await openChat(page, "Mira Kapoor");
   await getBubbles(page, "Canteen").waitFor();
   await captureScreen(page, "chats-conversation");
+
+  await pressButton(page, "Chat options");
+  await captureScreen(page, "chats-options");
+  await dismissSheet(page);
+
+  await fillField(page, "Message", "Lecture notes. ".repeat(270));
+  await captureScreen(page, "chats-too-long");
+  await fillField(page, "Message", "");
 
   await pressButton(page, "Attach");
   await captureScreen(page, "chats-attach");
@@ -171,7 +113,7 @@ test("direct chat", async ({ openDevice }) => {
 });
 
 test("refused message", async ({ openDevice }) => {
-  const userId = await createDirectChat();
+  const { userId } = await createDirectChatScene();
   const page = await openDevice(userId);
   await openChat(page, "Mira Kapoor");
   await getBubbles(page, "Canteen").waitFor();
@@ -184,7 +126,7 @@ test("refused message", async ({ openDevice }) => {
 });
 
 test("group chat", async ({ openDevice }) => {
-  const { userId, conversationId } = await createGroup();
+  const { userId, conversationId } = await createGroupScene();
   const page = await openDevice(userId);
   await openChat(page, GROUP_NAME);
   await getVisibleText(page, "佐藤 美咲").waitFor();
@@ -195,11 +137,11 @@ test("group chat", async ({ openDevice }) => {
   await pressButton(page, "Read by");
   await getVisibleText(page, "Read by 1").waitFor();
   await captureScreen(page, "chats-message-details");
-  await page.getByRole("button", { name: "Dismiss" }).click({ position: { x: 10, y: 10 } });
+  await dismissSheet(page);
 
   await openMessageMenu(page, "了解です");
   await pressButton(page, "Reply");
-  await fillField(page, "Message", "Perfect, I’ll book the seminar room for a dry run");
+  await fillField(page, "Message", "Perfect, I’ll book the seminar room now");
   await captureScreen(page, "chats-reply");
 
   await pressButton(page, new RegExp(`^${GROUP_NAME}`));
@@ -208,4 +150,72 @@ test("group chat", async ({ openDevice }) => {
   await removeMember(conversationId, userId);
   await getVisibleText(page, "This chat isn’t available").waitFor();
   await captureScreen(page, "chats-unavailable");
+});
+
+test("managing a group", async ({ openDevice }) => {
+  const { userId } = await createGroupScene();
+  await createTestConversation({ memberIds: [userId, await createPerson("Jon Okafor")] });
+  const page = await openDevice(userId);
+  await openChat(page, GROUP_NAME);
+  await pressButton(page, new RegExp(`^${GROUP_NAME}`));
+
+  await pressButton(page, "Leave group");
+  await captureScreen(page, "chats-leave-group");
+  await dismissSheet(page);
+
+  await pressButton(page, /^Venkatanarasimha/);
+  await captureScreen(page, "chats-member-menu");
+  await dismissSheet(page);
+
+  await pressButton(page, "Add people");
+  await page.getByRole("checkbox", { name: "Jon Okafor" }).click();
+  await captureScreen(page, "chats-add-people");
+});
+
+test("chat list offline, with long and non-Latin rows", async ({ openDevice }) => {
+  const { userId, memberIds } = await createGroupScene();
+  const bodies = [
+    "Could you send me the wiring diagram before the lab?",
+    "明日の発表、頑張りましょう！",
+    "أراك في المكتبة",
+  ];
+  for (const [index, senderId] of memberIds.slice(1).entries()) {
+    const { id } = await createTestConversation({ memberIds: [userId, senderId] });
+    const createdAt = Date.now() - index * 5 * DAY_MS;
+    await createTestMessage(id, { senderId, body: bodies[index], createdAt });
+  }
+  const page = await openDevice(userId);
+  await openChat(page, GROUP_NAME);
+  await getBubbles(page, "了解です").waitFor();
+  await fillField(page, "Message", "Dry run on Thursday?");
+  await pressButton(page, "Back");
+  await openRowMenu(page, "佐藤 美咲");
+  await captureScreen(page, "chats-row-menu");
+  await pressButton(page, "Mute notifications");
+
+  await setAirplaneMode(page, true);
+  await openChat(page, "Venkatanarasimha");
+  await getVisibleText(page, "Messages send when").waitFor();
+  await captureScreen(page, "chats-offline-uncached");
+
+  await sendText(page, "Sending it as soon as I have signal");
+  await pressButton(page, "Back");
+  await captureScreen(page, "chats-list-offline");
+});
+
+test("deleted account", async ({ openDevice }) => {
+  const { userId, peerId } = await createDirectChatScene();
+  await anonymizeChatUser(peerId);
+  const page = await openDevice(userId);
+  await openChat(page, "Deleted user");
+  await getBubbles(page, "Canteen").waitFor();
+  await captureScreen(page, "chats-deleted-account");
+
+  await pressButton(page, "Back");
+  await page.getByRole("radio", { name: "Unread" }).click();
+  await captureScreen(page, "chats-caught-up");
+
+  await fillField(page, "Search chats and people", "zzz");
+  await getVisibleText(page, "Nothing found").waitFor();
+  await captureScreen(page, "chats-search-empty");
 });

@@ -13,6 +13,10 @@ export async function openChat(page: Page, title: string): Promise<void> {
   await page.getByRole("button", { name: "Back", exact: true }).waitFor();
 }
 
+export function openRowMenu(page: Page, title: string): Promise<void> {
+  return getChatRow(page, title).click({ delay: LONG_PRESS_MS });
+}
+
 export async function sendText(page: Page, text: string): Promise<void> {
   await fillField(page, "Message", text);
   await pressButton(page, "Send");

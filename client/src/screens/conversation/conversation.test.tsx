@@ -17,6 +17,12 @@ import { sendFileMessage, sendMessage } from "../../services/chats/sendMessages"
 import * as messageWriter from "../../services/chats/writeMessage";
 
 const IMAGE_FIELDS = { mediaUrl: "media/photo", w: 400, h: 300 };
+const PICKED_PHOTO = {
+  uri: "file:///photo.jpg",
+  mimeType: "image/jpeg",
+  width: 4,
+  height: 3,
+} as const;
 const DIRECT_CHAT_ROUTE = {
   name: "Conversation",
   params: { conversationId: DIRECT_CHAT.id },
@@ -64,6 +70,43 @@ it("refuses to send an overlong text", async () => {
   expect(screen.getByLabelText("Send")).toBeDisabled();
 });
 
+it("replaces a lone surrogate, which Firestore cannot store", async () => {
+  await renderConversation(DIRECT_CHAT, [{}]);
+
+  fireEvent.changeText(screen.getByLabelText("Message"), "Party \ud83c");
+  await pressControl("button", "Send");
+
+  expect(screen.getByText("Party \ufffd")).toBeOnTheScreen();
+});
+
+describe("a picked photo", () => {
+  async function pickPhoto() {
+    const { services } = await renderConversation(DIRECT_CHAT, [{}]);
+    jest.spyOn(services, "pickPhoto").mockResolvedValue(PICKED_PHOTO);
+    await pressControl("button", "Attach");
+    await pressControl("button", "Photo library");
+    return services;
+  }
+
+  it("is not sent with a caption above MAX_MESSAGE_LENGTH UTF-16 code units", async () => {
+    await pickPhoto();
+
+    fireEvent.changeText(screen.getByLabelText("Caption"), "🎉".repeat(MAX_MESSAGE_LENGTH / 2 + 1));
+    await pressControl("button", "Send photo");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/4,?000/);
+  });
+
+  it("is deleted when its sheet is dismissed", async () => {
+    const { mediaFileSystem } = await pickPhoto();
+    const discardFile = jest.spyOn(mediaFileSystem, "discardTemporaryFile").mockClear();
+
+    fireEvent(screen.getByLabelText("Caption"), "accessibilityEscape");
+
+    expect(discardFile).toHaveBeenCalledWith(PICKED_PHOTO.uri);
+  });
+});
+
 it("shows a reaction before it is sent", async () => {
   await renderConversation(DIRECT_CHAT, [{}]);
 
@@ -96,10 +139,14 @@ describe("a text that is sent while a photo is being copied", () => {
   async function sendPhotoAndText(copyFile: () => Promise<string>) {
     const session = await renderConversation(DIRECT_CHAT, [{}]);
     jest.spyOn(session.services.mediaFileSystem, "saveFile").mockImplementationOnce(copyFile);
-    const file = { uri: "file:///photo.jpg", mimeType: "image/jpeg", width: 4, height: 3 } as const;
 
     await act(async () => {
-      const photoEnqueue = sendFileMessage(session, DIRECT_CHAT.id, { kind: "photo" }, file);
+      const photoEnqueue = sendFileMessage(
+        session,
+        DIRECT_CHAT.id,
+        { kind: "photo" },
+        PICKED_PHOTO,
+      );
       sendMessage(session, DIRECT_CHAT.id, { kind: "text", body: "Look" });
       await Promise.allSettled([photoEnqueue]);
     });
