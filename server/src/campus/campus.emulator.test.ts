@@ -1,4 +1,4 @@
-import { doc, serverTimestamp, setDoc } from "firebase/firestore";
+import { doc, getDoc, serverTimestamp, setDoc } from "firebase/firestore";
 import { getPostAudience } from "@quadmate/common/campus/getPostAudience";
 import { DAY_MS, HOUR_MS } from "@quadmate/common/dates/durations";
 import { getMediaId } from "@quadmate/common/media/mediaUrl";
@@ -11,6 +11,7 @@ import { firestore } from "../database/firebaseAdmin";
 import { findMediaFile, mediaCollection } from "../media/mediaFiles";
 import { findUser } from "../users/userDocuments";
 import { purgeExpiredFreeStatuses, purgeExpiredStories } from "./campusJobs";
+import { hideAuthorPosts } from "./hidePosts";
 import { findPost } from "./postDocuments";
 import { removeReportedPost } from "./removePost";
 
@@ -55,6 +56,17 @@ it("refuses to delete another user's post", async () => {
   });
 });
 
+it("denies a classmate a hidden post", async () => {
+  const post = await createTestPost((await createTestAccount()).user);
+  const classmate = await createSignedInClient();
+
+  await hideAuthorPosts(post.authorId);
+
+  await expect(getDoc(doc(classmate.firestore, "posts", post.id))).rejects.toMatchObject({
+    code: "permission-denied",
+  });
+});
+
 it("expires a story's photo 24 hours after the story's server time", async () => {
   const story = await createPhotoPost((await createTestAccount()).user, { kind: "story" });
 
@@ -67,6 +79,16 @@ it("expires a story's photo 24 hours after the story's server time", async () =>
 it("purges an expired story with its photo", async () => {
   const { user } = await createTestAccount();
   const story = await createPhotoPost(user, { kind: "story", createdAt: Date.now() - DAY_MS });
+
+  await purgeExpiredStories(Date.now());
+
+  expect(await findPostAndPhoto(story)).toEqual([null, null]);
+});
+
+it("purges an expired story that is hidden", async () => {
+  const { user } = await createTestAccount();
+  const story = await createPhotoPost(user, { kind: "story", createdAt: Date.now() - DAY_MS });
+  await hideAuthorPosts(user.id);
 
   await purgeExpiredStories(Date.now());
 

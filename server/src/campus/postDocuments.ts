@@ -1,7 +1,7 @@
 import { postSchema, type Post } from "@quadmate/common/campus/post";
 import type { DocumentReference, DocumentSnapshot, Query } from "firebase-admin/firestore";
 import { firestore } from "../database/firebaseAdmin";
-import { parseDocument, timestampSchema } from "../database/parseDocument";
+import { timestampSchema } from "../database/parseDocument";
 
 const storedPostSchema = postSchema.extend({ createdAt: timestampSchema });
 
@@ -18,8 +18,12 @@ export function queryAuthorPosts(authorId: string): Query {
   return posts.where("authorId", "==", authorId);
 }
 
+/** Null if the post is missing or removed. A hidden post has its original `scope`. */
 export function parsePost(snapshot: DocumentSnapshot): Post | null {
-  return snapshot.get("removed") === true ? null : parseDocument(snapshot, storedPostSchema);
+  const fields: Record<string, unknown> | undefined = snapshot.data();
+  if (!fields || fields.removed === true) return null;
+  const scope = fields.scope ?? fields.hiddenScope;
+  return storedPostSchema.parse({ ...fields, id: snapshot.id, scope });
 }
 
 export async function findPost(postId: string): Promise<Post | null> {

@@ -3,9 +3,10 @@ import {
   PENALTY_ACTIONS,
   type AuditEntry,
 } from "@quadmate/common/moderation/auditEntry";
-import { removeAuthorPosts, removeReportedPost } from "../campus/removePost";
-import { drainQuery } from "../database/drainQuery";
+import { hideAuthorPosts, unhideAuthorPosts } from "../campus/hidePosts";
+import { removeReportedPost } from "../campus/removePost";
 import { removeMessage } from "../chats/removeMessage";
+import { drainQuery } from "../database/drainQuery";
 import { auth } from "../database/firebaseAdmin";
 import { deleteUserPairings } from "../pairing/removePairings";
 import { findUser } from "../users/userDocuments";
@@ -22,9 +23,12 @@ async function enforceAccountStatus(userId: string): Promise<void> {
   if (!user || user.status === "deleted") return;
   const isBanned = user.status === "banned";
   await auth.updateUser(userId, { disabled: isBanned });
-  if (!isBanned) return;
-  await Promise.all([auth.revokeRefreshTokens(userId), deleteUserPairings(userId)]);
-  await removeAuthorPosts(userId);
+  if (isBanned) {
+    await Promise.all([auth.revokeRefreshTokens(userId), deleteUserPairings(userId)]);
+    await hideAuthorPosts(userId);
+  } else {
+    await unhideAuthorPosts(userId);
+  }
 }
 
 /** Applies the effects of a committed action that cannot be part of its transaction. Idempotent. */

@@ -1,7 +1,9 @@
 import type { User } from "@quadmate/common/users/user";
 import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import { createTestAccount } from "../../../dev/fixtures/createTestAccount";
-import { readAuditEntries } from "../../test/moderationRecords";
+import { createTestPost } from "../../../dev/fixtures/createTestPost";
+import { createTestReport } from "../../../dev/fixtures/reportFixtures";
+import { listFeedPostIds, readAuditEntries } from "../../test/moderationRecords";
 import { createSignedInClient, type TestClient } from "../../test/testClients";
 import { auth } from "../database/firebaseAdmin";
 import { findUser } from "../users/userDocuments";
@@ -31,6 +33,22 @@ describe("reinstateUser", () => {
     await moderator.callApi("reinstateUser", { userId });
 
     expect((await auth.getUser(userId)).disabled).toBe(false);
+  });
+
+  it("restores the unreported posts of a banned user", async () => {
+    const { user } = await createTestAccount();
+    const reportedPost = await createTestPost(user);
+    const unreportedPost = await createTestPost(user);
+    await moderator.callApi("resolveReport", {
+      reportId: await createTestReport(moderator.user, {
+        target: { type: "post", postId: reportedPost.id },
+      }),
+      decision: { action: "ban", reason: "spam" },
+    });
+
+    await moderator.callApi("reinstateUser", { userId: user.id });
+
+    expect(await listFeedPostIds(user.id)).toEqual([unreportedPost.id]);
   });
 
   it("logs the action", async () => {

@@ -9,8 +9,9 @@ import { recordAction } from "./recordAction";
 export async function setRole(userId: string, role: User["role"], now: number): Promise<void> {
   const entry = await firestore.runTransaction(async (transaction) => {
     const user = parseUser(await transaction.get(getUserReference(userId)));
-    if (!user)
+    if (!user) {
       throw new Error(`userId ${userId} has no user document; finish sign-up in the app first`);
+    }
     if (user.role === role) return null;
 
     transaction.update(getUserReference(userId), { role });
