@@ -6,9 +6,9 @@ import { createTestConversation } from "../../../dev/fixtures/chatFixtures";
 import { createTestAccount } from "../../../dev/fixtures/createTestAccount";
 import { seedScene } from "../../../dev/seed/seedMedia";
 import { waitUntil } from "../../test/waitUntil";
+import { freeStatuses } from "../campus/freeStatusDocuments";
 import { findConversation } from "../chats/chatDocuments";
 import { getLectureMembershipCollection } from "../chats/reconcileLectureMemberships";
-import { firestore } from "../database/firebaseAdmin";
 import { findMediaFile, mediaCollection } from "../media/mediaFiles";
 import { getUserReference } from "../users/userDocuments";
 import { profilesCollection } from "./mirrorProfile";
@@ -38,6 +38,12 @@ async function storeUnattachedFile(audience: MediaAudience = { kind: "profile" }
   const { mediaUrl } = await seedScene("quad", { ownerId: user.id, audience: { kind: "profile" } });
   await mediaCollection.doc(getMediaId(mediaUrl)).update({ audience, isAttached: false });
   return mediaUrl;
+}
+
+async function createFreeStatus() {
+  const reference = freeStatuses.doc(user.id);
+  await reference.set({ collegeId: user.collegeId, until: Number.MAX_SAFE_INTEGER });
+  return reference;
 }
 
 function findFile(mediaUrl: string) {
@@ -81,8 +87,7 @@ describe("the users/{uid} trigger", () => {
   it.each<Partial<User>>([{ shareFree: false }, SUSPENSION, { status: "banned" }])(
     "deletes the free status on %j",
     async (fields) => {
-      const reference = firestore.doc(`freeStatuses/${user.id}`);
-      await reference.set({ collegeId: user.collegeId, until: Number.MAX_SAFE_INTEGER });
+      const reference = await createFreeStatus();
 
       await updateUser(fields);
 
@@ -103,6 +108,16 @@ describe("the users/{uid} trigger", () => {
 });
 
 describe("propagateUserChange", () => {
+  it("deletes the free status on a ban that follows an ended suspension", async () => {
+    await updateUser({ status: "banned" });
+    await waitUntil(async () => expect(await readProfile()).toMatchObject({ searchKeys: [] }));
+    const reference = await createFreeStatus();
+
+    await deliverEvent({ ...SUSPENSION, suspendedUntil: 1 }, { status: "banned" });
+
+    expect((await reference.get()).exists).toBe(false);
+  });
+
   it("does not restore an old name from a late event", async () => {
     await updateUser({ displayName: "Newest" });
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { toProfile } from "@quadmate/common/people/profile";
-import type { User } from "@quadmate/common/users/user";
+import { isSuspended, type User } from "@quadmate/common/users/user";
 import { freeStatuses } from "../campus/freeStatusDocuments";
 import { reconcileLectureMemberships } from "../chats/reconcileLectureMemberships";
 import { firestore } from "../database/firebaseAdmin";
@@ -18,8 +18,9 @@ interface UserChange {
 
 async function replacePhoto(ownerId: string, previousUrl: string | null): Promise<void> {
   const currentUrl = (await findUser(ownerId))?.photoUrl;
-  if (currentUrl)
+  if (currentUrl) {
     await attachMedia({ mediaUrl: currentUrl, ownerId, audience: { kind: "profile" } });
+  }
   if (previousUrl === null || previousUrl === currentUrl) return;
 
   // The owner can write any file of their own to `photoUrl`, including a report's evidence.
@@ -27,14 +28,15 @@ async function replacePhoto(ownerId: string, previousUrl: string | null): Promis
   if (previousFile?.audience.kind === "profile") await removeMediaFile(previousFile);
 }
 
-function canShareFreeStatus(user: User | null): boolean {
-  return user !== null && user.shareFree && user.status === "active";
+function canShareFreeStatus(user: User | null, now: number): boolean {
+  if (!user || user.status === "banned" || user.status === "deleted") return false;
+  return user.shareFree && !isSuspended(user, now);
 }
 
-function removeUnsharedFreeStatus(userId: string): Promise<void> {
+function removeUnsharedFreeStatus(userId: string, now: number): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const user = parseUser(await transaction.get(getUserReference(userId)));
-    if (!canShareFreeStatus(user)) transaction.delete(freeStatuses.doc(userId));
+    if (!canShareFreeStatus(user, now)) transaction.delete(freeStatuses.doc(userId));
   });
 }
 
@@ -50,8 +52,8 @@ export async function propagateUserChange(
     return !isDeepStrictEqual(before && selectValue(before), after && selectValue(after));
   }
 
-  if (canShareFreeStatus(before) && !canShareFreeStatus(after)) {
-    await removeUnsharedFreeStatus(userId);
+  if (canShareFreeStatus(before, now) && !canShareFreeStatus(after, now)) {
+    await removeUnsharedFreeStatus(userId, now);
   }
   if (hasChanged(toProfile) || hasChanged((user) => user.status)) await mirrorProfile(userId);
   if (hasChanged((user) => user.photoUrl)) await replacePhoto(userId, before?.photoUrl ?? null);
