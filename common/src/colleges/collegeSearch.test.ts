@@ -71,6 +71,15 @@ describe("searchColleges", () => {
     expect(findFirstName("dtu", { preferredCountry: "IN" })).toBe("Delhi Technological University");
   });
 
+  it.each(["iit", "nit"])(
+    "ranks the campuses of %j in preferredCountry above a namesake",
+    (query) => {
+      const results = searchColleges(index, query, { preferredCountry: "IN" }).slice(0, 10);
+
+      expect(results.map(({ country }) => country)).toEqual(Array(10).fill("IN"));
+    },
+  );
+
   it("ranks an exact name abroad above a near match in preferredCountry", () => {
     const name = "University of Cambridge";
 

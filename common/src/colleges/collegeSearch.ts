@@ -14,7 +14,7 @@ const MIN_RELATIVE_RELEVANCE = 0.75;
 /** Bounds the work for a query such as "univ". Later matches follow in order of relevance. */
 const MAX_SCORED_COUNT = 300;
 const RELEVANCE_POINTS = 2;
-const PREFERRED_COUNTRY_POINTS = 0.12;
+const PREFERRED_COUNTRY_POINTS = 0.2;
 const PREFERRED_COLLEGE_POINTS = 0.6;
 
 export interface SearchOptions {

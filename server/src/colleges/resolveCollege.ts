@@ -24,15 +24,15 @@ function isSameCollege(college: College, { name, city, country }: NewCollege): b
 export async function resolveCollege(
   choice: CollegeChoice,
 ): Promise<Pick<User, "collegeId" | "collegeName">> {
-  const listed = (await importColleges()).find((college) =>
+  const listedCollege = (await importColleges()).find((college) =>
     "id" in choice ? college.id === choice.id : isSameCollege(college, choice),
   );
-  if (listed) return { collegeId: listed.id, collegeName: listed.name };
+  if (listedCollege) return { collegeId: listedCollege.id, collegeName: listedCollege.name };
 
   const collegeId = "id" in choice ? choice.id : deriveCollegeId(choice);
   const reference = firestore.collection("colleges").doc(collegeId);
-  const added = newCollegeSchema.optional().parse((await reference.get()).data());
-  if (added) return { collegeId, collegeName: added.name };
+  const addedCollege = newCollegeSchema.optional().parse((await reference.get()).data());
+  if (addedCollege) return { collegeId, collegeName: addedCollege.name };
   if ("id" in choice) throw new ApiError("collegeUnknown", `no college has id ${collegeId}`);
 
   await reference.set({ ...choice, searchKeys: listSearchKeys(choice) });

@@ -54,7 +54,17 @@ export function AddCollegeSheet(props: AddCollegeSheetProps) {
   }
 
   return (
-    <Sheet title={t("addCollege.title")} message={t("addCollege.message")} onClose={onClose}>
+    <Sheet
+      title={t("addCollege.title")}
+      message={t("addCollege.message")}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t("addCollege.submit")}
+          onPress={form.handleSubmit((college) => onConfirm(college))}
+        />
+      }
+    >
       <TextField
         control={form.control}
         name="name"
@@ -83,11 +93,6 @@ export function AddCollegeSheet(props: AddCollegeSheetProps) {
       {name.trim() !== "" && (
         <SimilarColleges directory={directory} name={name} country={country} onSelect={onConfirm} />
       )}
-      <Button
-        label={t("addCollege.submit")}
-        onPress={form.handleSubmit((college) => onConfirm(college))}
-        className="mt-1"
-      />
     </Sheet>
   );
 }

@@ -41,12 +41,12 @@ export function ChangeCollegeScreen({ navigation }: ScreenProps<"ChangeCollege">
     },
   );
 
-  const isBlocked = (isSuspended || nextChangeAt !== null) && !isChanging;
+  const isLocked = (isSuspended || nextChangeAt !== null) && !isChanging;
   const message = t(isFirstDay ? "firstDayMessage" : "message", { collegeName: user.collegeName });
   return (
     <Screen title={t("title")}>
-      {isBlocked ? (
-        <ChangeBlocked nextChangeAt={nextChangeAt} />
+      {isLocked ? (
+        <LockedState nextChangeAt={nextChangeAt} />
       ) : (
         <CollegePicker
           heading={
@@ -64,7 +64,7 @@ export function ChangeCollegeScreen({ navigation }: ScreenProps<"ChangeCollege">
 }
 
 /** With no `nextChangeAt`, the cause is a suspension. */
-function ChangeBlocked({ nextChangeAt }: { nextChangeAt: number | null }) {
+function LockedState({ nextChangeAt }: { nextChangeAt: number | null }) {
   const { t } = useTranslation("account", { keyPrefix: "changeCollege" });
   const { formatDate } = useLocale();
   const { collegeName } = useCurrentUser();

@@ -1,13 +1,13 @@
 import type { College } from "@quadmate/common/colleges/college";
 import { COLLEGE_PAGE_SIZE } from "@quadmate/common/colleges/collegeSearch";
 import { getCountryName } from "@quadmate/common/colleges/countries";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../components/feedback/Banner";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { ListSkeleton } from "../../components/feedback/Skeleton";
 import { ListCell } from "../../components/lists/ListCard";
+import { VirtualList, type VirtualListRef } from "../../components/lists/VirtualList";
 import { useIsOnline } from "../../providers/ServicesProvider";
 import { CollegeRow } from "./CollegeRow";
 import type { CollegeDirectory } from "./useCollegeDirectory";
@@ -24,8 +24,8 @@ interface CollegeResultsProps {
 export function CollegeResults({ directory, query, country, ...props }: CollegeResultsProps) {
   const { t } = useTranslation("account");
   const isOnline = useIsOnline();
-  const { colleges, added } = useCollegeSearch(directory, query, country);
-  const listRef = useRef<FlashListRef<College>>(null);
+  const { colleges, addedSearch } = useCollegeSearch(directory, query, country);
+  const listRef = useRef<VirtualListRef<College>>(null);
   const [pageCount, setPageCount] = useState(1);
   const visibleColleges = colleges.slice(0, pageCount * COLLEGE_PAGE_SIZE);
 
@@ -40,16 +40,16 @@ export function CollegeResults({ directory, query, country, ...props }: CollegeR
 
   return (
     <>
-      {(!isOnline || added.hasFailed) && (
+      {(!isOnline || addedSearch.hasFailed) && (
         <Banner
           tone="warning"
           icon="cloud-off-outline"
           message={t(isOnline ? "college.addedUnavailable" : "college.offline")}
-          action={isOnline ? { label: t("college.retry"), onPress: added.retry } : undefined}
+          action={isOnline ? { label: t("college.retry"), onPress: addedSearch.retry } : undefined}
           className="mx-4 mb-2"
         />
       )}
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={visibleColleges}
         keyExtractor={(college) => college.id}
@@ -64,7 +64,7 @@ export function CollegeResults({ directory, query, country, ...props }: CollegeR
           </ListCell>
         )}
         ListEmptyComponent={
-          added.isLoading ? <ListSkeleton rowCount={2} /> : <NoMatch country={country} />
+          addedSearch.isLoading ? <ListSkeleton rowCount={2} /> : <NoMatch country={country} />
         }
         onEndReached={showNextPage}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -3,7 +3,6 @@ import { getCountryName } from "@quadmate/common/colleges/countries";
 import { useTranslation } from "react-i18next";
 import { IconTile } from "../../components/icons/IconTile";
 import { CheckRow } from "../../components/lists/SelectionRows";
-import { joinDetails } from "../../components/text/joinDetails";
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useTheme } from "../../providers/ThemeProvider";
 import { getColorIndex } from "../../theme/theme";
@@ -25,16 +24,17 @@ export function CollegeRow({
   const colors = useTheme().getSubjectColors(getColorIndex(college.id));
   const isNarrow = useIsNarrowLayout();
   const location = [college.city, getCountryName(college.country)].filter(Boolean).join(", ");
+  const subtitleLines = [
+    location,
+    matchesEmail && t("college.matchesEmail"),
+    college.isAdded && t("college.addedByStudent"),
+  ];
 
   return (
     <CheckRow
       role="radio"
       title={college.name}
-      subtitle={joinDetails(
-        location,
-        matchesEmail && t("college.matchesEmail"),
-        college.isAdded && t("college.addedByStudent"),
-      )}
+      subtitle={subtitleLines.filter(Boolean).join("\n")}
       leading={!isNarrow && <IconTile icon="bank-outline" colors={colors} />}
       isChecked={isSelected}
       onChange={() => onSelect(college)}

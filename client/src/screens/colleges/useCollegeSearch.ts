@@ -13,13 +13,13 @@ export function useCollegeSearch(
 ) {
   const query = useDeferredValue(typedQuery);
   const preferredCountry = usePhoneCountry();
-  const added = useAddedColleges(query, country);
+  const addedSearch = useAddedColleges(query, country);
 
   const colleges = useMemo(() => {
     const options = { country, preferredCountry, preferredCollegeId: directory.emailCollegeId };
     const matches = rankColleges(directory.index, query, options);
-    return mergeAddedColleges(matches, added.colleges, query, options);
-  }, [added.colleges, country, directory, preferredCountry, query]);
+    return mergeAddedColleges(matches, addedSearch.colleges, query, options);
+  }, [addedSearch.colleges, country, directory, preferredCountry, query]);
 
-  return { colleges, added };
+  return { colleges, addedSearch };
 }
