@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { type TestAccount } from "../../dev/fixtures/createTestAccount";
+import type { TestAccount } from "../../dev/fixtures/createTestAccount";
 import { createTestPost } from "../../dev/fixtures/createTestPost";
 import { removeReportedPost } from "../../server/src/campus/removePost";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
@@ -67,7 +67,7 @@ test("a photo vibe posted offline reaches a classmate behind the pill", async ({
   await pressButton(ashaPhone, "Add a photo");
   await choosePhotoFile(ashaPhone, () => pressButton(ashaPhone, "Choose from library"));
   await ashaPhone.getByRole("button", { name: "Remove photo" }).waitFor();
-  await pressButton(ashaPhone, "Post");
+  await pressButton(ashaPhone, "Post to Campus");
   await getVisibleText(ashaPhone, "Waiting to send").waitFor();
   await setAirplaneMode(ashaPhone, false);
   await pressButton(miraPhone, "1 new vibe");
@@ -119,8 +119,8 @@ test("a reply to a new story starts a DM with its author", async ({ openDevice }
   const ashaPhone = await openCampus(openDevice, asha);
   const miraPhone = await openCampus(openDevice, mira);
   await pressButton(miraPhone, "Add story");
-  await fillField(miraPhone, "Your story", "Portfolio handed in");
-  await pressButton(miraPhone, "Share for 24 hours");
+  await fillField(miraPhone, "Your story, for 24 hours", "Portfolio handed in");
+  await pressButton(miraPhone, "Share to Campus");
 
   await pressButton(ashaPhone, "New story by Mira Kapoor");
   await fillField(ashaPhone, "Reply to Mira…", "Well done");
@@ -150,7 +150,7 @@ test("a vibe queued before a suspension says why it was refused", async ({ openD
   await pressButton(page, "Post the first vibe");
   await setAirplaneMode(page, true);
   await fillField(page, "Your vibe", "Hello");
-  await pressButton(page, "Post");
+  await pressButton(page, "Post to Campus");
 
   await suspendUser(asha.id);
   await setAirplaneMode(page, false);

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import type { LocalImage, PhotoOptions, PhotoSource } from "../../interfaces/MediaServices";
@@ -16,6 +17,8 @@ export function usePhotoPicker() {
   const { t } = useTranslation(["media", "common"]);
   const services = useServices();
   const { confirmAction, showMenu } = useDialogs();
+  // Stays true after the picker has closed, while the photo is resized.
+  const [isPicking, setIsPicking] = useState(false);
 
   async function requestCamera(): Promise<boolean> {
     if ((await services.cameraPermission.request()) === "granted") return true;
@@ -33,12 +36,15 @@ export function usePhotoPicker() {
     source: PhotoSource,
     options: PhotoOptions = {},
   ): Promise<LocalImage | null> {
+    setIsPicking(true);
     try {
       if (source === "camera" && !(await requestCamera())) return null;
       return await services.pickPhoto(source, options);
     } catch (error) {
       showErrorToast(error);
       return null;
+    } finally {
+      setIsPicking(false);
     }
   }
 
@@ -68,5 +74,5 @@ export function usePhotoPicker() {
     });
   }
 
-  return { pickPhoto, choosePhoto };
+  return { pickPhoto, choosePhoto, isPicking };
 }

@@ -1,7 +1,6 @@
 import type { Post } from "@quadmate/common/campus/post";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
@@ -9,9 +8,12 @@ import { FLOATING_BUTTON_INSET, FloatingButton } from "../../components/buttons/
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { LoadingFallback } from "../../components/feedback/LoadingFallback";
 import { SuspendedBanner } from "../../components/feedback/SuspendedBanner";
+import { VirtualList, type VirtualListRef } from "../../components/lists/VirtualList";
 import { Text } from "../../components/text/Text";
 import { useIsConnected } from "../../hooks/useIsConnected";
 import { useIsSuspended } from "../../hooks/useIsSuspended";
+import { useOutboxItems } from "../../hooks/useOutboxItems";
+import { postHandler } from "../../services/campus/postOutbox";
 import type { FeedSource } from "../../services/campus/postQueries";
 import { FLOATING_SHADOW } from "../../theme/theme";
 import { FeedPageListener } from "./FeedPageListener";
@@ -32,7 +34,7 @@ export function Feed({ source, isLive, onSelectGlobal }: FeedProps) {
   const isConnected = useIsConnected();
   const isSuspended = useIsSuspended();
   const feed = useFeed(source, isLive);
-  const listRef = useRef<FlashListRef<Post>>(null);
+  const listRef = useRef<VirtualListRef<Post>>(null);
   const { scope } = source;
   const isEmpty = !feed.isLoading && feed.posts.length === 0;
 
@@ -44,6 +46,13 @@ export function Feed({ source, isLive, onSelectGlobal }: FeedProps) {
     feed.revealNewPosts();
     listRef.current?.scrollToOffset({ offset: 0, animated: true });
   }
+
+  // The user's own new vibe or story is at the top of the list.
+  const queuedPostId = useOutboxItems(postHandler).at(-1)?.id;
+  const revealQueuedPost = useEffectEvent(revealNewPosts);
+  useEffect(() => {
+    if (queuedPostId) revealQueuedPost();
+  }, [queuedPostId]);
 
   function renderEmptyState() {
     if (feed.error || feed.isLoading) {
@@ -79,7 +88,7 @@ export function Feed({ source, isLive, onSelectGlobal }: FeedProps) {
           onFailure={feed.removePendingPage}
         />
       ))}
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={feed.posts}
         keyExtractor={({ id }) => id}

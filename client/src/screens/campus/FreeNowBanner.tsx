@@ -4,6 +4,8 @@ import { Pressable } from "react-native";
 import { Icon } from "../../components/icons/Icon";
 import { Text } from "../../components/text/Text";
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
+import { useIsSuspended } from "../../hooks/useIsSuspended";
+import { useLocale } from "../../providers/LocaleProvider";
 import { useFreeStatuses } from "./useFreeStatuses";
 
 const MAX_COUNTED_STATUSES = 10;
@@ -11,9 +13,17 @@ const MAX_COUNTED_STATUSES = 10;
 export function FreeNowBanner({ isLive }: { isLive: boolean }) {
   const { t } = useTranslation("campus");
   const navigation = useNavigation();
+  const { formatTime } = useLocale();
   const isNarrow = useIsNarrowLayout();
-  const { statuses = [], isTruncated } = useFreeStatuses(MAX_COUNTED_STATUSES, isLive);
+  const isSuspended = useIsSuspended();
+  const { ownStatus, statuses = [], isTruncated } = useFreeStatuses(MAX_COUNTED_STATUSES, isLive);
   const count = statuses.length;
+
+  function getLabel(): string {
+    if (count > 0) return isTruncated ? t("free.bannerMany") : t("free.banner", { count });
+    if (ownStatus) return t("free.bannerOwn", { time: formatTime(ownStatus.until) });
+    return t(isSuspended ? "free.emptyTitle" : "free.bannerEmpty");
+  }
 
   return (
     <Pressable
@@ -23,7 +33,7 @@ export function FreeNowBanner({ isLive }: { isLive: boolean }) {
     >
       <Icon name="coffee-outline" color="success" />
       <Text variant={isNarrow ? "small" : "body"} bold color="success" className="flex-1">
-        {isTruncated && count > 0 ? t("free.bannerMany") : t("free.banner", { count })}
+        {getLabel()}
       </Text>
       <Icon name="chevron-right" size={22} color="success" />
     </Pressable>

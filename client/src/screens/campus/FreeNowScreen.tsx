@@ -1,7 +1,6 @@
 import type { FreeStatus } from "@quadmate/common/campus/freeStatus";
 import { MINUTE_MS } from "@quadmate/common/dates/durations";
 import { useIsFocused } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyState } from "../../components/feedback/EmptyState";
@@ -13,6 +12,7 @@ import { Icon } from "../../components/icons/Icon";
 import { Screen } from "../../components/layout/Screen";
 import { SectionHeader } from "../../components/layout/SectionHeader";
 import { ListCell } from "../../components/lists/ListCard";
+import { VirtualList } from "../../components/lists/VirtualList";
 import { PersonRow } from "../../components/people/PersonRow";
 import { joinDetails } from "../../components/text/joinDetails";
 import { useIsSuspended } from "../../hooks/useIsSuspended";
@@ -26,11 +26,15 @@ import { useFreeStatuses } from "./useFreeStatuses";
 
 const MAX_LISTED_STATUSES = 100;
 const COUNTDOWN_THRESHOLD_MS = 15 * MINUTE_MS;
+const NO_BREAK_SPACE = "\u00a0";
 
 export function FreeNowScreen() {
   const { t } = useTranslation("campus");
   const isSuspended = useIsSuspended();
-  const { statuses, error, retry } = useFreeStatuses(MAX_LISTED_STATUSES, useIsFocused());
+  const { ownStatus, statuses, error, retry } = useFreeStatuses(
+    MAX_LISTED_STATUSES,
+    useIsFocused(),
+  );
   const count = statuses?.length ?? 0;
 
   function renderEmptyState() {
@@ -45,7 +49,7 @@ export function FreeNowScreen() {
       <EmptyState
         icon="coffee-outline"
         tone="success"
-        title={t("free.emptyTitle")}
+        title={t(ownStatus ? "free.emptyTitleWhileFree" : "free.emptyTitle")}
         message={t("free.emptyMessage")}
       />
     );
@@ -54,7 +58,7 @@ export function FreeNowScreen() {
   return (
     <Screen title={t("free.title")}>
       <StatusBanner offlineMessage={t("free.offline")} />
-      <FlashList
+      <VirtualList
         data={statuses ?? []}
         keyExtractor={({ id }) => id}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
@@ -90,7 +94,7 @@ function FreePersonRow({ status }: { status: FreeStatus }) {
   return (
     <PersonRow
       person={person}
-      subtitle={joinDetails(person.course, expiry)}
+      subtitle={joinDetails(person.course, expiry.replaceAll(" ", NO_BREAK_SPACE))}
       onPress={() => openDirectChat(status.id)}
       trailing={
         <View className="size-10 items-center justify-center rounded-full bg-accent-soft">

@@ -3,6 +3,7 @@ import { HOUR_MS, MINUTE_MS } from "@quadmate/common/dates/durations";
 import { addDaysToDate, toLocalDate } from "@quadmate/common/dates/localDate";
 import { expandClassSlots } from "@quadmate/common/timetable/expandClassSlots";
 import { startOfMinute } from "date-fns/startOfMinute";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip } from "../../components/buttons/Chip";
@@ -37,16 +38,15 @@ export function OwnFreeStatusCard() {
   const nextClassStart = useNextClassStart(now);
   const until = useLiveQuery(createOwnFreeStatusQuery(firestore, user)).data?.until ?? 0;
   const isFree = user.shareFree && until > now;
+  // A duration's chip stays selected as time passes.
+  const [savedDurationMs, setSavedDurationMs] = useState<number | null>(null);
 
-  const saveExpiry = (expiry: number) => saveFreeStatus(firestore, user, expiry);
+  async function saveExpiry(expiry: number) {
+    await saveFreeStatus(firestore, user, expiry);
+    setSavedDurationMs(expiry === nextClassStart ? null : expiry - now);
+  }
+
   const [selectExpiry] = useAsyncAction(saveExpiry);
-  const expiryOptions = [
-    ...(nextClassStart ? [{ label: t("free.untilNextClass"), expiry: nextClassStart }] : []),
-    ...DURATIONS_MS.map((duration) => ({
-      label: formatDuration(duration),
-      expiry: now + duration,
-    })),
-  ];
 
   return (
     <View className="rounded-card bg-surface py-1">
@@ -61,13 +61,21 @@ export function OwnFreeStatusCard() {
       />
       {isFree && isConnected && (
         <View className="flex-row flex-wrap gap-x-2 px-4 pb-2">
-          {expiryOptions.map(({ label, expiry }) => (
+          {nextClassStart !== null && (
             <Chip
-              key={label}
               isOnSurface
-              label={label}
-              isSelected={expiry === until}
-              onPress={() => selectExpiry(expiry)}
+              label={t("free.untilNextClass")}
+              isSelected={until === nextClassStart}
+              onPress={() => selectExpiry(nextClassStart)}
+            />
+          )}
+          {DURATIONS_MS.map((durationMs) => (
+            <Chip
+              key={durationMs}
+              isOnSurface
+              label={formatDuration(durationMs)}
+              isSelected={durationMs === savedDurationMs}
+              onPress={() => selectExpiry(now + durationMs)}
             />
           ))}
         </View>

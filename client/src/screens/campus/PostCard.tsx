@@ -20,6 +20,7 @@ export function PostCard({ post }: { post: Post }) {
   const { author, outboxItem, openProfile, retrySend, listMenuItems } = usePostActions(post);
   const { text, mediaUrl, mediaW, mediaH } = post;
   const name = author.displayName;
+  const subtitle = post.scope === "global" ? author.collegeName : author.course;
   const ageMs = useNow() - post.createdAt;
 
   return (
@@ -40,9 +41,11 @@ export function PostCard({ post }: { post: Post }) {
                 {ageMs < MINUTE_MS ? t("post.justNow") : formatDuration(ageMs)}
               </Text>
             </View>
-            <Text variant="small" color="text-muted" numberOfLines={2}>
-              {post.scope === "global" ? author.collegeName : (author.course ?? author.collegeName)}
-            </Text>
+            {subtitle !== null && (
+              <Text variant="small" color="text-muted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            )}
           </View>
         </Pressable>
         <IconButton

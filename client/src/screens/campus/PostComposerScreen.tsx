@@ -14,6 +14,7 @@ import { usePhotoPicker } from "../../components/media/usePhotoPicker";
 import { Text } from "../../components/text/Text";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useIsSuspended } from "../../hooks/useIsSuspended";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { LocalImage } from "../../interfaces/MediaServices";
 import { useCurrentUser, useSession } from "../../providers/SessionProvider";
@@ -37,7 +38,8 @@ export function PostComposerScreen({ route, navigation }: ScreenProps<"PostCompo
   const { t } = useTranslation("campus");
   const session = useSession();
   const { collegeName } = useCurrentUser();
-  const { choosePhoto } = usePhotoPicker();
+  const isSuspended = useIsSuspended();
+  const { choosePhoto, isPicking } = usePhotoPicker();
   const form = useSchemaForm(formSchema, { text: "", photo: null, scope: "campus" });
   const { text, photo, scope } = form.watch();
   const { length } = text.trim();
@@ -61,8 +63,9 @@ export function PostComposerScreen({ route, navigation }: ScreenProps<"PostCompo
       title={t(`composer.title.${kind}`)}
       footer={
         <Button
-          label={t(`composer.submit.${kind}`)}
+          label={t(`composer.submit.${kind}`, { audience: t(`scopes.${scope}`) })}
           isLoading={isSubmitting}
+          isDisabled={isSuspended || isPicking}
           onPress={submitPost}
         />
       }
@@ -84,6 +87,7 @@ export function PostComposerScreen({ route, navigation }: ScreenProps<"PostCompo
               variant="secondary"
               icon="image-outline"
               label={t("composer.addPhoto")}
+              isLoading={isPicking}
               onPress={() => choosePhoto({ onPick: setPhoto })}
             />
           )}
@@ -96,7 +100,7 @@ export function PostComposerScreen({ route, navigation }: ScreenProps<"PostCompo
             {t("composer.counter", { length, limit: MAX_POST_LENGTH })}
           </Text>
         </View>
-        {photo && <PhotoPreview photo={photo} maxHeight={260} onRemove={() => setPhoto(null)} />}
+        {photo && <PhotoPreview photo={photo} maxHeight={300} onRemove={() => setPhoto(null)} />}
         <ListCard title={t("composer.audience")}>
           {postSchema.shape.scope.options.map((option) => (
             <CheckRow

@@ -5,9 +5,11 @@ import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 import { Avatar } from "../../components/avatars/Avatar";
+import { Skeleton, SkeletonBlock } from "../../components/feedback/Skeleton";
 import { Icon } from "../../components/icons/Icon";
 import { getFirstName } from "../../components/text/getFirstName";
 import { Text } from "../../components/text/Text";
+import { useIsConnected } from "../../hooks/useIsConnected";
 import { useIsSuspended } from "../../hooks/useIsSuspended";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
@@ -21,7 +23,8 @@ export function StoriesRow({ source, isLive }: { source: FeedSource; isLive: boo
   const { t } = useTranslation("campus");
   const navigation = useNavigation();
   const isSuspended = useIsSuspended();
-  const groups = useStoryGroups(source, isLive);
+  const isConnected = useIsConnected();
+  const { groups, isLoading } = useStoryGroups(source, isLive);
   const authorIds = groups.map(({ authorId }) => authorId);
 
   if (isSuspended && groups.length === 0) return null;
@@ -51,20 +54,36 @@ export function StoriesRow({ source, isLive }: { source: FeedSource; isLive: boo
           onPress={() => navigation.navigate("StoryViewer", { authorIds: authorIds.slice(index) })}
         />
       ))}
+      {isLoading && isConnected && <StoriesSkeleton />}
     </ScrollView>
   );
 }
 
-function useStoryGroups(source: FeedSource, isLive: boolean): StoryGroup[] {
+function StoriesSkeleton() {
+  return (
+    <Skeleton>
+      <View className="flex-row gap-2.5 pl-0.5">
+        {Array.from({ length: 4 }, (_, index) => (
+          <SkeletonBlock key={index} className="size-[66px] rounded-full" />
+        ))}
+      </View>
+    </Skeleton>
+  );
+}
+
+function useStoryGroups(source: FeedSource, isLive: boolean) {
   const session = useSession();
   const storyStore = getStoryStore(session);
   const filterPosts = usePostFilter(source.scope, "story");
-  const { data } = useLiveQuery(createStoriesQuery(session.backend.firestore, source), isLive);
+  const { data, error } = useLiveQuery(
+    createStoriesQuery(session.backend.firestore, source),
+    isLive,
+  );
   const stories = useMemo(() => filterPosts(data ?? []), [data, filterPosts]);
   const seenIds = useStore(storyStore, (state) => state.seenIds);
 
   useEffect(() => storyStore.setState({ stories }), [stories, storyStore]);
-  return groupStories(stories, seenIds, useNow());
+  return { groups: groupStories(stories, seenIds, useNow()), isLoading: !data && !error };
 }
 
 function AuthorButton({ group, onPress }: { group: StoryGroup; onPress: () => void }) {
@@ -102,7 +121,7 @@ function StoryButton(props: PropsWithChildren<StoryButtonProps>) {
       <View className={`rounded-full border-2 p-[3px] ${props.ringClassName}`}>
         {props.children}
       </View>
-      <Text variant="caption" bold numberOfLines={1}>
+      <Text variant="caption" bold numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {props.caption}
       </Text>
     </Pressable>

@@ -6,18 +6,17 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Avatar } from "../../components/avatars/Avatar";
 import { IconButton } from "../../components/buttons/IconButton";
+import { BottomBar } from "../../components/layout/BottomBar";
 import { Text } from "../../components/text/Text";
 import { useNow } from "../../hooks/useNow";
 import { useDialogs } from "../../providers/DialogProvider";
 import { formatDuration } from "../../translations/formatDuration";
 import { DeliveryBanner } from "./DeliveryBanner";
-import { StoryBackground } from "./StoryBackground";
+import { StoryBackground, type PhotoStatus } from "./StoryBackground";
 import { StoryProgress } from "./StoryProgress";
 import { StoryReply } from "./StoryReply";
+import { StoryText } from "./StoryText";
 import { usePostActions } from "./usePostActions";
-
-/** Longer text is set smaller, so that 280 characters fit a small phone. */
-const MAX_TITLE_LENGTH = 120;
 
 interface StoryCardProps {
   story: Post;
@@ -33,11 +32,11 @@ export function StoryCard({ story, authorStories, onPrevious, onNext, onClose }:
   const now = useNow();
   const { showMenu } = useDialogs();
   const { author, outboxItem, retrySend, listMenuItems } = usePostActions(story);
-  const [isLoading, setIsLoading] = useState(story.mediaUrl !== null);
+  const [photoStatus, setPhotoStatus] = useState<PhotoStatus>("loading");
   const [isHeld, setIsHeld] = useState(false);
   const [isReplying, setIsReplying] = useState(false);
   const name = author.displayName;
-  const hasPhoto = story.mediaUrl !== null;
+  const isLoading = story.mediaUrl !== null && photoStatus === "loading";
 
   /** A long press only pauses. While a reply is being written, a tap closes the keyboard. */
   const getStepProps = (step: () => void) => ({
@@ -50,7 +49,11 @@ export function StoryCard({ story, authorStories, onPrevious, onNext, onClose }:
 
   return (
     <View className="flex-1" style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom }}>
-      <StoryBackground mediaUrl={story.mediaUrl} onSettle={() => setIsLoading(false)} />
+      <StoryBackground
+        mediaUrl={story.mediaUrl}
+        status={photoStatus}
+        onStatusChange={setPhotoStatus}
+      />
       <StoryProgress
         count={authorStories.length}
         index={authorStories.indexOf(story)}
@@ -63,6 +66,11 @@ export function StoryCard({ story, authorStories, onPrevious, onNext, onClose }:
           <Text bold color="on-hero" numberOfLines={1}>
             {name}
           </Text>
+          {story.scope === "global" && (
+            <Text variant="small" color="on-hero" numberOfLines={2}>
+              {author.collegeName}
+            </Text>
+          )}
           <Text variant="small" color="on-hero" numberOfLines={1}>
             {t("stories.timing", {
               age: formatDuration(now - story.createdAt),
@@ -85,16 +93,8 @@ export function StoryCard({ story, authorStories, onPrevious, onNext, onClose }:
       </View>
 
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View
-          className={`flex-1 overflow-hidden px-6 ${hasPhoto ? "justify-end" : "justify-center"}`}
-        >
-          <Text
-            variant={hasPhoto || story.text.length > MAX_TITLE_LENGTH ? "heading" : "title"}
-            color="on-hero"
-            className="text-center"
-          >
-            {story.text}
-          </Text>
+        <View className="flex-1 overflow-hidden">
+          <StoryText story={story} />
           <View className="absolute inset-0 flex-row">
             <Pressable
               aria-label={t("stories.previous")}
@@ -108,10 +108,10 @@ export function StoryCard({ story, authorStories, onPrevious, onNext, onClose }:
             />
           </View>
         </View>
-        <View className="p-4">
+        <BottomBar className="p-4">
           {outboxItem && <DeliveryBanner item={outboxItem} onRetry={retrySend} />}
           <StoryReply authorId={story.authorId} authorName={name} onActiveChange={setIsReplying} />
-        </View>
+        </BottomBar>
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,10 +1,13 @@
+import type { Post } from "@quadmate/common/campus/post";
 import { DAY_MS, MINUTE_MS } from "@quadmate/common/dates/durations";
 import { toProfile } from "@quadmate/common/people/profile";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildPost } from "../../../../dev/fixtures/buildPost";
 import { buildUser, TEST_COLLEGE } from "../../../../dev/fixtures/buildUser";
+import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 import { publishPost } from "../../services/campus/postOutbox";
+import * as cachedQueryModule from "../../services/queries/watchCachedQuery";
 
 const { collegeId } = TEST_COLLEGE;
 const CAMPUS_ROUTE = { name: "Tabs", params: { screen: "Campus" } };
@@ -27,6 +30,54 @@ it("shows the cached feed offline", async () => {
   expect(await screen.findByText("Cached vibe")).toBeOnTheScreen();
 });
 
+describe("a live feed", () => {
+  afterEach(() => jest.mocked(cachedQueryModule.watchCachedQuery).mockRestore());
+
+  const FIRST_POST = buildPost({ id: "post-1", text: "First vibe", createdAt: 1 });
+  const SECOND_POST = buildPost({ id: "post-2", text: "Second vibe", createdAt: 2 });
+
+  /** Shows `FIRST_POST`. `deliverPosts` replaces the newest page, as the server would. */
+  async function renderFeed() {
+    let onPosts: (posts: Post[], isFromCache: boolean) => void;
+    jest.spyOn(cachedQueryModule, "watchCachedQuery").mockImplementation((_, { key }, onData) => {
+      if (key === `feed/${collegeId}`) onPosts = onData;
+      return () => undefined;
+    });
+    const session = await renderApp({ route: CAMPUS_ROUTE });
+    const deliverPosts = (posts: Post[]) => act(async () => onPosts(posts, false));
+    await deliverPosts([FIRST_POST]);
+    return { session, deliverPosts };
+  }
+
+  it("holds a new vibe behind the pill", async () => {
+    const { deliverPosts } = await renderFeed();
+
+    await deliverPosts([SECOND_POST, FIRST_POST]);
+
+    expect(screen.getByText("1 new vibe")).toBeOnTheScreen();
+    expect(screen.queryByText("Second vibe")).toBeNull();
+  });
+
+  it("shows new vibes at once when they replace the whole page", async () => {
+    const { deliverPosts } = await renderFeed();
+
+    await deliverPosts([SECOND_POST]);
+
+    expect(screen.getByText("Second vibe")).toBeOnTheScreen();
+  });
+
+  it("reveals new vibes when the user posts", async () => {
+    const { session, deliverPosts } = await renderFeed();
+    await deliverPosts([SECOND_POST, FIRST_POST]);
+
+    await act(() =>
+      publishPost(session, { scope: "campus", kind: "vibe", text: "Hi", photo: null }),
+    );
+
+    expect(screen.getByText("Second vibe")).toBeOnTheScreen();
+  });
+});
+
 it("counts text in the code units that the rules count", async () => {
   await renderApp({ route: COMPOSER_ROUTE });
 
@@ -39,12 +90,32 @@ it("queues a vibe for the campus by default", async () => {
   const { outbox } = await renderApp({ route: COMPOSER_ROUTE });
 
   fireEvent.changeText(screen.getByLabelText("Your vibe"), " Hello ");
-  pressButton("Post");
+  pressButton("Post to Campus");
   await screen.findByText("Waiting to send");
 
   expect(outbox.state.getState().items).toMatchObject([
     { payload: { scope: "campus", text: "Hello" } },
   ]);
+});
+
+it("cannot post while a picked photo is being resized", async () => {
+  await renderApp({ route: COMPOSER_ROUTE, services: { pickPhoto: () => new Promise(() => {}) } });
+
+  await pressControl("button", "Add a photo");
+  await pressControl("button", "Choose from library");
+
+  expect(screen.getByRole("button", { name: "Post to Campus" })).toBeDisabled();
+});
+
+it("shows the user's own status when nobody else is free", async () => {
+  const statuses = [{ id: "user-1", collegeId, until: Date.now() + 30 * MINUTE_MS }];
+
+  await renderApp({
+    route: CAMPUS_ROUTE,
+    cachedQueries: { [`freeStatuses/${collegeId}/10`]: statuses },
+  });
+
+  expect(await screen.findByText(/You’re free until/)).toBeOnTheScreen();
 });
 
 it("drops a person from Free now when their status expires", async () => {

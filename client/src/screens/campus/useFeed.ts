@@ -27,11 +27,16 @@ export function useFeed(source: FeedSource, isEnabled: boolean) {
   const serverPosts = mergeFeedPages(loadedPages);
   const [newestPost] = serverPosts;
   const oldestPost = serverPosts.at(-1);
-  if (revealedUntil === null && newestPost && !newestPage.isFromCache) {
-    setRevealedUntil(newestPost.createdAt);
+  const posts = filterPosts(serverPosts);
+
+  // When new posts have replaced every revealed one, there is no scroll position left to keep.
+  const hasRevealedPost =
+    revealedUntil !== null && posts.some(({ createdAt }) => createdAt <= revealedUntil);
+  const newestCreatedAt = newestPage.isFromCache ? undefined : newestPost?.createdAt;
+  if (!hasRevealedPost && newestCreatedAt !== undefined && newestCreatedAt !== revealedUntil) {
+    setRevealedUntil(newestCreatedAt);
   }
 
-  const posts = filterPosts(serverPosts);
   const revealedPosts = posts.filter(
     (post) => post.authorId === userId || post.createdAt <= (revealedUntil ?? Infinity),
   );

@@ -4,7 +4,7 @@ import { useNow } from "../../hooks/useNow";
 import { useCurrentUser, useSession } from "../../providers/SessionProvider";
 import { createFreeStatusesQuery } from "../../services/campus/freeStatuses";
 
-/** The unexpired statuses of other people at the user's college. */
+/** The unexpired statuses at the user's college. `statuses` holds those of other people. */
 export function useFreeStatuses(maxCount: number, isEnabled: boolean) {
   const { firestore } = useSession().backend;
   const user = useCurrentUser();
@@ -14,8 +14,12 @@ export function useFreeStatuses(maxCount: number, isEnabled: boolean) {
     createFreeStatusesQuery(firestore, user.collegeId, maxCount),
     isEnabled,
   );
-  const statuses = data?.filter(
-    ({ id, until }) => until > now && id !== user.id && !hiddenUserIds.has(id),
-  );
-  return { statuses, isTruncated: data?.length === maxCount, error, retry };
+  const currentStatuses = data?.filter(({ id, until }) => until > now && !hiddenUserIds.has(id));
+  return {
+    ownStatus: currentStatuses?.find(({ id }) => id === user.id),
+    statuses: currentStatuses?.filter(({ id }) => id !== user.id),
+    isTruncated: data?.length === maxCount,
+    error,
+    retry,
+  };
 }

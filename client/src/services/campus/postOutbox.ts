@@ -1,9 +1,10 @@
 import { getPostAudience } from "@quadmate/common/campus/getPostAudience";
 import { postSchema, type Post } from "@quadmate/common/campus/post";
 import { attachmentSchema } from "@quadmate/common/media/attachment";
-import { doc, serverTimestamp } from "firebase/firestore";
+import { doc, getDocFromServer, serverTimestamp, type DocumentReference } from "firebase/firestore";
 import { z } from "zod";
 import type { LocalImage } from "../../interfaces/MediaServices";
+import { awaitResponse } from "../backend/awaitResponse";
 import { releaseAttachment, retainAttachment, uploadAttachment } from "../media/attachments";
 import { createDocumentOnce } from "../outbox/createDocumentOnce";
 import type { OutboxHandler } from "../outbox/outboxHandler";
@@ -31,6 +32,14 @@ export function toQueuedPost({ id, createdAt, payload }: OutboxItem<PostPayload>
   };
 }
 
+/**
+ * A write is acknowledged before listeners receive it, and in between the post would be in neither
+ * the outbox nor the feed. A read shares the listeners' stream, so it resolves after their update.
+ */
+async function waitForListeners(reference: DocumentReference): Promise<void> {
+  await awaitResponse(getDocFromServer(reference)).catch(() => undefined);
+}
+
 export const postHandler: OutboxHandler<PostPayload> = {
   name: "post",
   schema: postPayloadSchema,
@@ -40,10 +49,9 @@ export const postHandler: OutboxHandler<PostPayload> = {
     const { attachment } = item.payload;
     const { id, ...fields } = toQueuedPost(item);
     if (attachment) await uploadAttachment(session, attachment, getPostAudience(fields));
-    await createDocumentOnce(doc(session.backend.firestore, "posts", id), {
-      ...fields,
-      createdAt: serverTimestamp(),
-    });
+    const reference = doc(session.backend.firestore, "posts", id);
+    await createDocumentOnce(reference, { ...fields, createdAt: serverTimestamp() });
+    await waitForListeners(reference);
   },
 
   async releaseItem({ payload }, session) {
