@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { createTestPost } from "../../dev/fixtures/createTestPost";
-import { profilesCollection } from "../../server/src/people/mirrorProfile";
+import { mirrorProfile, profilesCollection } from "../../server/src/people/mirrorProfile";
+import { getUserReference } from "../../server/src/users/userDocuments";
 import { pressSettingsRow } from "../support/accountActions";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
@@ -67,6 +68,19 @@ test("a block made offline outlasts a restart, until it is lifted in Settings", 
   await page.reload();
   await selectTab(page, "Campus");
   await expect(getVisibleText(page, "Vibe by Mira")).toBeVisible();
+});
+
+test("opening a DM replaces a cached name", async ({ openDevice }) => {
+  const { asha, mira } = await createClassmatesWithPost();
+  const page = await openDevice(asha.id);
+  await selectTab(page, "Campus");
+  await pressButton(page, "More for the post by Mira Kapoor");
+  await getUserReference(mira.id).update({ displayName: "Mira Sethi" });
+  await mirrorProfile(mira.id);
+
+  await pressButton(page, "Reply by message");
+
+  await expect(getVisibleText(page, "Mira Sethi")).toBeVisible();
 });
 
 test("a profile's Message button opens a new DM", async ({ openDevice }) => {

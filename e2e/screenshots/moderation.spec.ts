@@ -1,10 +1,12 @@
 import { createMessageTarget, createTestReport } from "../../dev/fixtures/reportFixtures";
 import { resolveReport } from "../../server/src/moderation/resolveReport";
+import { setRole } from "../../server/src/moderation/setRole";
 import { pressSettingsRow } from "../support/accountActions";
 import { getVisibleText, pressButton, selectTab } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
+import { holdQueries } from "../support/holdQueries";
 import { createModerationAccounts, getReportCard, moveReportsToFront } from "../support/moderation";
 
 test("the seeded console", async ({ openDevice }) => {
@@ -18,8 +20,15 @@ test("the seeded console", async ({ openDevice }) => {
   await captureScreen(page, "moderation-suspend-sheet");
 
   await pressButton(page, "Cancel");
-  await setAirplaneMode(page, true);
+  await pressButton(card, "Ban");
+  await captureScreen(page, "moderation-ban-sheet");
+
+  await pressButton(page, "Cancel");
+  await holdQueries(page);
   await selectTab(page, "Resolved");
+  await captureScreen(page, "moderation-loading");
+
+  await setAirplaneMode(page, true);
   await getVisibleText(page, "No connection").waitFor();
   await captureScreen(page, "moderation-offline");
 });
@@ -38,6 +47,11 @@ test("media evidence, decisions and an account's history", async ({ openDevice }
   await pressSettingsRow(page, "Moderation");
   await getReportCard(page, author.displayName).locator("img").waitFor();
   await captureScreen(page, "moderation-photo");
+
+  await pressButton(getReportCard(page, author.displayName), /^Александра/);
+  await getVisibleText(page, "No actions yet").waitFor();
+  await captureScreen(page, "moderation-account-empty");
+  await pressButton(page, "Back");
 
   const decisions = [
     { action: "dismiss", reason: "harassment" },
@@ -64,4 +78,9 @@ test("media evidence, decisions and an account's history", async ({ openDevice }
     .click();
   await page.getByRole("button", { name: "Reinstate" }).waitFor();
   await captureScreen(page, "moderation-account");
+
+  await pressButton(page, "Back");
+  await setRole(moderator.id, "student", Date.now());
+  await getVisibleText(page, "For moderators only").waitFor();
+  await captureScreen(page, "moderation-denied");
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
-import { DAY_MS } from "@quadmate/common/dates/durations";
+import { SUSPENSION } from "../../dev/fixtures/buildUser";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import { createTestPost } from "../../dev/fixtures/createTestPost";
 import { setBlock } from "../../server/src/people/blocks";
@@ -8,6 +8,7 @@ import { mirrorProfile } from "../../server/src/people/mirrorProfile";
 import { getUserReference } from "../../server/src/users/userDocuments";
 import { pressSettingsRow } from "../support/accountActions";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
+import { setAirplaneMode } from "../support/airplaneMode";
 import { captureScreen } from "../support/captureScreen";
 import { createClassmates } from "../support/classmates";
 import { test } from "../support/fixtures";
@@ -31,6 +32,8 @@ test("profile and report", async ({ openDevice }) => {
   await captureScreen(page, "people-profile");
 
   await pressButton(page, "Report profile");
+  await pressButton(page, "Send report");
+  await captureScreen(page, "people-report-no-reason");
   await page.getByRole("radio", { name: /^Harassment/ }).click();
   await captureScreen(page, "people-report");
 });
@@ -39,15 +42,16 @@ test("edit profile", async ({ openDevice }) => {
   const page = await openDevice("mira");
   await pressSettingsRow(page, "Edit profile");
   await captureScreen(page, "people-edit-profile");
+
+  await fillField(page, "Name", "");
+  await pressButton(page, "Save");
+  await setAirplaneMode(page, true);
+  await getVisibleText(page, "Saving your profile needs a connection.").waitFor();
+  await captureScreen(page, "people-edit-profile-offline");
 });
 
 test("edit profile while suspended", async ({ openDevice }) => {
-  const { id } = await createTestAccount({
-    collegeId: randomUUID(),
-    status: "suspended",
-    statusReason: "spam",
-    suspendedUntil: Date.now() + 7 * DAY_MS,
-  });
+  const { id } = await createTestAccount(SUSPENSION);
   const page = await openDevice(id);
   await pressSettingsRow(page, "Edit profile");
   await captureScreen(page, "people-suspended");
@@ -58,14 +62,8 @@ test("people picker", async ({ openDevice }) => {
   await selectTab(page, "Chats");
   await pressButton(page, "New chat");
   await pressButton(page, /^New group/);
-  await page
-    .getByRole("checkbox", { name: /Mira Kapoor/ })
-    .first()
-    .click();
-  await page
-    .getByRole("checkbox", { name: /Jon Okafor/ })
-    .first()
-    .click();
+  await page.getByRole("checkbox", { name: /Mira Kapoor/ }).click();
+  await page.getByRole("checkbox", { name: /Jon Okafor/ }).click();
   await captureScreen(page, "people-picker");
 
   await fillField(page, "Search by name", "zzz");
@@ -107,7 +105,7 @@ test("blocking", async ({ openDevice }) => {
   await captureScreen(page, "people-blocked");
 });
 
-test("own and deleted profiles", async ({ openDevice }) => {
+test("own, deleted and unavailable profiles", async ({ openDevice }) => {
   const { asha, mira } = await createClassmates();
   await Promise.all([createTestPost(asha.user), createTestPost(mira.user)]);
   const page = await openDevice(asha.id);
@@ -122,4 +120,8 @@ test("own and deleted profiles", async ({ openDevice }) => {
   await pressButton(page, /^Mira Kapoor/);
   await getVisibleText(page, "This account no longer exists.").waitFor();
   await captureScreen(page, "people-profile-deleted");
+
+  await getUserReference(asha.id).update({ hiddenUserIds: [mira.id] });
+  await getVisibleText(page, "Profile not available").waitFor();
+  await captureScreen(page, "people-profile-unavailable");
 });

@@ -3,7 +3,7 @@ import { reportReasonSchema } from "./report";
 
 export const MAX_SUSPENSION_DAYS = 90;
 
-/** A moderator's answer to a report. A suspended or banned user is shown `reason`. */
+/** A moderator's answer to a report. A suspended user is shown `reason`. */
 export const decisionSchema = z.discriminatedUnion("action", [
   z.object({ action: z.enum(["dismiss", "remove", "ban"]), reason: reportReasonSchema }),
   z.object({

@@ -1,5 +1,4 @@
 import type { Profile } from "@quadmate/common/people/profile";
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,6 +9,7 @@ import { ListSkeleton } from "../feedback/Skeleton";
 import { SearchInput } from "../inputs/SearchInput";
 import { ListCell } from "../lists/ListCard";
 import { CheckMark } from "../lists/SelectionRows";
+import { VirtualList } from "../lists/VirtualList";
 import { PersonRow } from "./PersonRow";
 
 export interface PeoplePickerProps {
@@ -67,7 +67,7 @@ export function PeoplePicker({ onSelect, selectedIds, excludedIds, header }: Peo
       <View className="px-4">
         <SearchInput label={t("picker.search")} value={query} onChangeText={setQuery} />
       </View>
-      <FlashList
+      <VirtualList
         data={error ? [] : people}
         keyExtractor={(person) => person.id}
         renderItem={renderPerson}

@@ -36,7 +36,7 @@ export function AuditLog({ targetUserId, header }: AuditLogProps) {
       keyExtractor={(entry) => entry.id}
       renderItem={({ item, index }) => (
         <ListCell isFirst={index === 0} isLast={index === entries.length - 1}>
-          <AuditEntryRow entry={item} opensAccount={!targetUserId && item.targetName !== null} />
+          <AuditEntryRow entry={item} showsTarget={!targetUserId} />
         </ListCell>
       )}
       ListHeaderComponent={header}
@@ -52,7 +52,7 @@ export function AuditLog({ targetUserId, header }: AuditLogProps) {
   );
 }
 
-function AuditEntryRow({ entry, opensAccount }: { entry: AuditEntry; opensAccount: boolean }) {
+function AuditEntryRow({ entry, showsTarget }: { entry: AuditEntry; showsTarget: boolean }) {
   const { t } = useTranslation("moderation");
   const navigation = useNavigation();
   const { tones } = useTheme();
@@ -60,6 +60,9 @@ function AuditEntryRow({ entry, opensAccount }: { entry: AuditEntry; opensAccoun
   const { formatDate, formatTime } = useLocale();
   const { icon, tone } = ACTION_APPEARANCE[entry.action];
 
+  const title = showsTarget
+    ? t(`audit.actions.${entry.action}`, { name: entry.targetName ?? t("deletedUser") })
+    : t(`outcomes.${entry.action}`);
   const moderatorName = entry.moderatorId === null ? t("audit.operator") : entry.moderatorName;
   const cause = joinDetails(
     entry.reason && t(`reasons.${entry.reason}`),
@@ -75,10 +78,10 @@ function AuditEntryRow({ entry, opensAccount }: { entry: AuditEntry; opensAccoun
 
   return (
     <ListRow
-      title={t(`audit.actions.${entry.action}`, { name: entry.targetName ?? t("deletedUser") })}
+      title={title}
       subtitle={cause ? `${cause}\n${attribution}` : attribution}
       leading={!isNarrow && <IconTile icon={icon} colors={tones[tone]} />}
-      onPress={opensAccount ? openAccount : undefined}
+      onPress={showsTarget && entry.targetName !== null ? openAccount : undefined}
     />
   );
 }

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { FlashListProps } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { LoadingFallback } from "../../components/feedback/LoadingFallback";
+import { VirtualList } from "../../components/lists/VirtualList";
 import type { ConsoleListState } from "./useConsoleList";
 
 interface ConsoleListProps<Row> extends Pick<
@@ -28,7 +29,7 @@ export function ConsoleList<Row>({ list, skeleton, emptyState, ...props }: Conso
   }
 
   return (
-    <FlashList
+    <VirtualList
       {...props}
       data={list.error ? [] : props.data}
       ListEmptyComponent={renderPlaceholder()}

@@ -29,7 +29,7 @@ export function DecisionButtons({ group, account }: DecisionButtonsProps) {
   const [submitDecision, isSubmitting] = useAsyncAction(async (decision: Decision) => {
     await backend.callApi("resolveReport", { reportId, decision });
     setPenaltyAction(null);
-    showToast({ message: t(`decisions.${decision.action}.done`) });
+    showToast({ message: t(`outcomes.${decision.action}`) });
   });
 
   const buttonProps = { isCompact: true, className: "flex-1" };

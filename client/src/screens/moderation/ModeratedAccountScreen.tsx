@@ -22,7 +22,7 @@ import { AuditLog } from "./AuditLog";
 
 const STATUS_TONES = { active: "success", suspended: "warning", banned: "danger" } as const;
 
-/** An account's standing and the actions taken on it. */
+/** An account's status and the actions taken on it. */
 export function ModeratedAccountScreen({ route }: ScreenProps<"ModeratedAccount">) {
   const { userId } = route.params;
   const { t } = useTranslation("moderation");
@@ -106,7 +106,7 @@ function ReinstateButton({
     });
     if (!isConfirmed) return;
     await backend.callApi("reinstateUser", { userId: account.id }).finally(onSettled);
-    showToast({ message: t("reinstate.done") });
+    showToast({ message: t("outcomes.reinstate") });
   });
 
   return (

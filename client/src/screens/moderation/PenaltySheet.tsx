@@ -42,6 +42,21 @@ export function PenaltySheet({ action, targetType, onClose, ...props }: PenaltyS
         `decisions.${action}.${targetType === "user" ? "profileMessage" : "contentMessage"}`,
       )}
       onClose={onClose}
+      footer={
+        <>
+          <Button
+            variant="danger"
+            label={t(`decisions.${action}.confirm`)}
+            isLoading={props.isSubmitting}
+            onPress={() =>
+              props.onSubmit(
+                action === "suspend" ? { action, reason, dayCount } : { action, reason },
+              )
+            }
+          />
+          <Button variant="neutral" label={t("common:actions.cancel")} onPress={onClose} />
+        </>
+      }
     >
       {action === "suspend" && (
         <Field label={t("penalty.length")}>
@@ -67,17 +82,6 @@ export function PenaltySheet({ action, targetType, onClose, ...props }: PenaltyS
           ))}
         </View>
       </Field>
-      <View className="gap-2">
-        <Button
-          variant="danger"
-          label={t(`decisions.${action}.confirm`)}
-          isLoading={props.isSubmitting}
-          onPress={() =>
-            props.onSubmit(action === "suspend" ? { action, reason, dayCount } : { action, reason })
-          }
-        />
-        <Button variant="neutral" label={t("common:actions.cancel")} onPress={onClose} />
-      </View>
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge } from "../../components/feedback/Badge";
 import { Banner } from "../../components/feedback/Banner";
+import { Skeleton, SkeletonBlock } from "../../components/feedback/Skeleton";
 import { Card } from "../../components/layout/Card";
 import { joinDetails } from "../../components/text/joinDetails";
 import { Text } from "../../components/text/Text";
@@ -48,11 +49,13 @@ export function ReportCard({ group, account }: ReportCardProps) {
 
   return (
     <Card role="article" className="mb-3 gap-3">
-      <View className="flex-row flex-wrap items-center gap-1.5">
-        {rankReasons(group).map((reason) => (
-          <Badge key={reason} tone={REASON_TONES[reason]} label={t(`reasons.${reason}`)} />
-        ))}
-        <Text variant="small" color="text-muted" className="ml-auto">
+      <View className="flex-row flex-wrap items-center justify-between gap-1.5">
+        <View className="shrink flex-row flex-wrap gap-1.5">
+          {rankReasons(group).map((reason) => (
+            <Badge key={reason} tone={REASON_TONES[reason]} label={t(`reasons.${reason}`)} />
+          ))}
+        </View>
+        <Text variant="small" color="text-muted" className="shrink">
           {joinDetails(
             t(`targets.${targetType}`),
             t("reportCount", { count: countReporters(group) }),
@@ -68,12 +71,30 @@ export function ReportCard({ group, account }: ReportCardProps) {
       {action !== null && resolvedAt !== null ? (
         <Banner
           {...ACTION_APPEARANCE[action]}
-          title={t(`decisions.${action}.done`)}
+          title={t(`outcomes.${action}`)}
           message={`${formatDate(resolvedAt, "short")}, ${formatTime(resolvedAt)}`}
         />
       ) : (
         <DecisionButtons group={group} account={account} />
       )}
     </Card>
+  );
+}
+
+export function ReportSkeleton() {
+  return (
+    <Skeleton>
+      {Array.from({ length: 2 }, (_, index) => (
+        <Card key={index} className="gap-3">
+          <SkeletonBlock className="h-6 w-20 rounded-full" />
+          <View className="flex-row items-center gap-3">
+            <SkeletonBlock className="size-11 rounded-full" />
+            <SkeletonBlock className="h-3.5 w-2/5 rounded-full" />
+          </View>
+          <SkeletonBlock className="h-16 rounded-control" />
+          <SkeletonBlock className="h-11 rounded-control" />
+        </Card>
+      ))}
+    </Skeleton>
   );
 }

@@ -2,9 +2,8 @@ import { groupReports } from "@quadmate/common/moderation/groupReports";
 import type { Report } from "@quadmate/common/moderation/report";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { Skeleton, SkeletonBlock } from "../../components/feedback/Skeleton";
 import { ConsoleList } from "./ConsoleList";
-import { ReportCard } from "./ReportCard";
+import { ReportCard, ReportSkeleton } from "./ReportCard";
 import type { ConsoleListState } from "./useConsoleList";
 import { useReportedAccounts } from "./useReportedAccounts";
 
@@ -31,12 +30,7 @@ export function ReportList({ name, list }: ReportListProps) {
           account={accountsById.get(group.firstReport.targetUserId)}
         />
       )}
-      skeleton={
-        <Skeleton>
-          <SkeletonBlock className="h-72 rounded-card" />
-          <SkeletonBlock className="h-72 rounded-card" />
-        </Skeleton>
-      }
+      skeleton={<ReportSkeleton />}
       emptyState={
         <EmptyState
           icon={name === "open" ? "shield-check-outline" : "flag-checkered"}

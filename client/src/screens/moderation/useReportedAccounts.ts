@@ -6,26 +6,31 @@ import { useCanReachServer } from "../../hooks/useCanReachServer";
 import { useRequest } from "../../hooks/useRequest";
 import { useSession } from "../../providers/SessionProvider";
 
+type AccountsById = ReadonlyMap<string, ModeratedAccount | null>;
+
 /**
  * The accounts that `groups` are about; a deleted account is null. They reload whenever a group
- * comes or goes, because a decision on one report changes the standing shown on the others.
+ * is added or removed, because a decision on one report changes the status shown on the others.
  */
 export function useReportedAccounts(groups: readonly ReportGroup[]) {
   const { backend } = useSession();
   const isFocused = useIsFocused();
   const canReachServer = useCanReachServer();
-  const [accountsById, setAccountsById] = useState(new Map<string, ModeratedAccount | null>());
 
-  async function loadAccounts(): Promise<void> {
+  async function fetchAccounts(): Promise<AccountsById> {
     const userIds = [...new Set(groups.map(({ firstReport }) => firstReport.targetUserId))];
     const accounts = await backend.callApi("listModeratedAccounts", { userIds });
-    setAccountsById(
-      new Map(userIds.map((userId) => [userId, accounts.find(({ id }) => id === userId) ?? null])),
+    return new Map(
+      userIds.map((userId) => [userId, accounts.find(({ id }) => id === userId) ?? null]),
     );
   }
 
   const isEnabled = isFocused && canReachServer && groups.length > 0;
   const groupKey = groups.map(({ firstReport }) => firstReport.id).join();
-  const { error, retry } = useRequest(isEnabled ? groupKey : null, loadAccounts);
+  const { data, error, retry } = useRequest(isEnabled ? groupKey : null, fetchAccounts);
+
+  // The previous accounts stay on screen during a reload.
+  const [accountsById, setAccountsById] = useState<AccountsById>(new Map());
+  if (data && data !== accountsById) setAccountsById(data);
   return { accountsById, error, retry };
 }

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "../../components/avatars/Avatar";
 import { Button } from "../../components/buttons/Button";
@@ -8,6 +7,7 @@ import { ListSkeleton } from "../../components/feedback/Skeleton";
 import { Screen } from "../../components/layout/Screen";
 import { ListCell } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
+import { VirtualList } from "../../components/lists/VirtualList";
 import { Text } from "../../components/text/Text";
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useSafetyActions } from "../../hooks/useSafetyActions";
@@ -38,7 +38,7 @@ export function BlockedUsersScreen() {
 
   return (
     <Screen title={t("blockedUsers.title")}>
-      <FlashList
+      <VirtualList
         data={blockedUsers}
         keyExtractor={(user) => user.blockedId}
         renderItem={({ item, index }) => (

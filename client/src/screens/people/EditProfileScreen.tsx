@@ -8,6 +8,7 @@ import { SuspendedBanner } from "../../components/feedback/SuspendedBanner";
 import { TextField } from "../../components/inputs/TextField";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
+import { usePhotoPicker } from "../../components/media/usePhotoPicker";
 import { Text } from "../../components/text/Text";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCanReachServer } from "../../hooks/useCanReachServer";
@@ -25,6 +26,7 @@ export function EditProfileScreen() {
   const user = useCurrentUser();
   const isSuspended = useIsSuspended();
   const canReachServer = useCanReachServer();
+  const photoPicker = usePhotoPicker();
   const [editedPhoto, setEditedPhoto] = useState<ProfilePhoto | null>(null);
   const photo = editedPhoto ?? { photoUrl: user.photoUrl };
   const { control, formState, handleSubmit } = useSchemaForm(profileFormSchema, {
@@ -49,7 +51,7 @@ export function EditProfileScreen() {
         <Button
           label={t("common:actions.save")}
           isLoading={isSaving}
-          isDisabled={isSuspended || !canReachServer}
+          isDisabled={isSuspended || !canReachServer || photoPicker.isPicking}
           onPress={handleSubmit(saveProfile)}
         />
       }
@@ -60,7 +62,8 @@ export function EditProfileScreen() {
         <ProfilePhotoField
           displayName={user.displayName}
           photo={photo}
-          isDisabled={isSuspended}
+          photoPicker={photoPicker}
+          isDisabled={isSuspended || photoPicker.isPicking}
           onChange={setEditedPhoto}
         />
         <TextField

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Avatar } from "../../components/avatars/Avatar";
 import { Icon } from "../../components/icons/Icon";
-import { usePhotoPicker } from "../../components/media/usePhotoPicker";
+import type { usePhotoPicker } from "../../components/media/usePhotoPicker";
 import { Text } from "../../components/text/Text";
 import type { LocalImage } from "../../interfaces/MediaServices";
 
@@ -15,6 +15,7 @@ export type ProfilePhoto = { photoUrl: string | null } | { file: LocalImage };
 interface ProfilePhotoFieldProps {
   displayName: string;
   photo: ProfilePhoto;
+  photoPicker: ReturnType<typeof usePhotoPicker>;
   isDisabled: boolean;
   onChange: (photo: ProfilePhoto) => void;
 }
@@ -22,16 +23,16 @@ interface ProfilePhotoFieldProps {
 export function ProfilePhotoField({
   displayName,
   photo,
+  photoPicker,
   isDisabled,
   onChange,
 }: ProfilePhotoFieldProps) {
   const { t } = useTranslation("people");
-  const { choosePhoto } = usePhotoPicker();
   const hasPhoto = "file" in photo || photo.photoUrl !== null;
   const label = t(hasPhoto ? "editProfile.changePhoto" : "editProfile.addPhoto");
 
   function openMenu() {
-    choosePhoto({
+    photoPicker.choosePhoto({
       title: t("editProfile.photo"),
       isAvatar: true,
       onPick: (file) => onChange({ file }),

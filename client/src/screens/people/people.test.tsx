@@ -1,12 +1,11 @@
 import { ApiError } from "@quadmate/common/api/ApiError";
-import { DAY_MS } from "@quadmate/common/dates/durations";
 import type { ModeratedAccount } from "@quadmate/common/moderation/moderatedAccount";
 import { EMPTY_EVIDENCE, type Report } from "@quadmate/common/moderation/report";
 import { toProfile } from "@quadmate/common/people/profile";
 import type { User } from "@quadmate/common/users/user";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildReport } from "../../../../dev/fixtures/buildReport";
-import { buildUser } from "../../../../dev/fixtures/buildUser";
+import { buildUser, SUSPENSION } from "../../../../dev/fixtures/buildUser";
 import { createTestServices } from "../../../test/createTestServices";
 import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
@@ -16,11 +15,6 @@ import * as cachedQueryModule from "../../services/queries/watchCachedQuery";
 
 const MIRA = toProfile(buildUser({ id: "mira", displayName: "Mira Kapoor", course: "Design" }));
 const JON = toProfile(buildUser({ id: "jon", displayName: "Jon Okafor" }));
-const SUSPENSION: Partial<User> = {
-  status: "suspended",
-  statusReason: "spam",
-  suspendedUntil: Date.now() + DAY_MS,
-};
 
 const callApi = jest.fn();
 
@@ -48,6 +42,13 @@ describe("Profile", () => {
     await renderProfile();
 
     expect(await screen.findByText("Design")).toBeOnTheScreen();
+  });
+
+  it("does not take a college with the same name for the user's own", async () => {
+    await renderProfile({ collegeId: "another-college" });
+    await screen.findByText("Design");
+
+    expect(screen.queryByText("At your college")).toBeNull();
   });
 
   it("offers a retry for a profile that is not stored", async () => {
@@ -198,6 +199,7 @@ describe("Moderation", () => {
     penaltyCount: 1,
     createdAt: 1,
   };
+  let deliverReports: (openReports: Report[]) => void;
   let watchCachedQuery: jest.SpiedFunction<typeof cachedQueryModule.watchCachedQuery>;
 
   beforeEach(() => {
@@ -212,7 +214,10 @@ describe("Moderation", () => {
     );
     callApi.mockResolvedValue([ACCOUNT]);
     watchCachedQuery.mockImplementation((_storage, { key }, onData) => {
-      if (key.startsWith("reports/open")) onData(reports, false);
+      if (key.startsWith("reports/open")) {
+        deliverReports = (openReports) => onData(openReports, false);
+        deliverReports(reports);
+      }
       return () => undefined;
     });
     const session = await renderWithApi({
@@ -265,6 +270,23 @@ describe("Moderation", () => {
     await pressControl("button", "Load more");
 
     expect(watchCachedQuery.mock.lastCall?.[1].key).toBe("reports/open/100");
+  });
+
+  it("ignores accounts that arrive after those of a later request", async () => {
+    await renderConsole();
+    let resolveEarlierRequest: (accounts: ModeratedAccount[]) => void;
+    callApi
+      .mockReset()
+      .mockReturnValue(new Promise((resolve) => (resolveEarlierRequest = resolve)));
+    act(() => deliverReports([buildReport({ id: "report-2", targetUserId: MIRA.id })]));
+    await waitFor(() => expect(callApi).toHaveBeenCalled());
+    callApi.mockResolvedValue([{ ...ACCOUNT, ...JON }]);
+    act(() => deliverReports([buildReport({ id: "report-3", targetUserId: JON.id })]));
+    await screen.findByText("Jon Okafor");
+
+    await act(async () => resolveEarlierRequest([ACCOUNT]));
+
+    expect(screen.getByText("Jon Okafor")).toBeOnTheScreen();
   });
 
   it("reinstates a banned account", async () => {
