@@ -1,6 +1,6 @@
 import { ApiError } from "@quadmate/common/api/ApiError";
 import { ARCHIVE_MIME_TYPE } from "@quadmate/common/dataRights/exportJob";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, Paths, type File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { z } from "zod";
 import type { ArchiveFiles, DownloadedArchive } from "../interfaces/DataRightsServices";

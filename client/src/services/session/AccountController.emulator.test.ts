@@ -6,7 +6,7 @@ import { buildTerm } from "../../../../dev/fixtures/buildRecords";
 import { createTestAccount } from "../../../../dev/fixtures/createTestAccount";
 import { auth } from "../../../../server/src/database/firebaseAdmin";
 import { getUserReference } from "../../../../server/src/users/userDocuments";
-import { generateEmail, requestCode } from "../../../../server/test/signUpClients";
+import { generateEmail, requestCode, SIGN_UP_REQUEST } from "../../../../server/test/signUpClients";
 import { createSignedOutClient } from "../../../../server/test/testClients";
 import { waitUntil } from "../../../../server/test/waitUntil";
 import { AccountController } from "./AccountController";
@@ -120,6 +120,17 @@ describe("signIn", () => {
     expect(getSession(controller)).toBe(session);
     expect(session.state.getState().authStatus).toBe("valid");
   });
+});
+
+it("opens a new account without waiting for its first pull", async () => {
+  const device = createDevice();
+  const controller = await launchApp(device);
+  const email = generateEmail();
+  await controller.signIn({ email, code: await requestCode(email), newPassword: null });
+
+  await device.backend.callApi("completeSignUp", SIGN_UP_REQUEST);
+
+  await waitUntil(() => expect(getSession(controller).records.hasPulled("terms")).toBe(true));
 });
 
 describe("a restart", () => {

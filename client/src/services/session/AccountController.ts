@@ -14,10 +14,9 @@ import {
 } from "./activeAccount";
 import { openSession } from "./openSession";
 import type { Session } from "./Session";
+import { settleTasks } from "./settleTasks";
 import { watchUser } from "./userDocument";
 import { watchAccountClosure } from "./watchAccountClosure";
-
-const SIGN_OUT_TASK_TIMEOUT_MS = 3000;
 
 export type SignOutNotice = "banned" | "deleted" | "underage" | "signUpExpired";
 
@@ -80,8 +79,7 @@ export class AccountController {
   /** Signs out and removes the account's data from this device, unsynced changes included. */
   signOut(notice: SignOutNotice | null = null): Promise<void> {
     return this.enqueueTransition(async () => {
-      const tasks = [...(this.session?.signOutTasks ?? [])];
-      await Promise.allSettled(tasks.map((run) => awaitResponse(run(), SIGN_OUT_TASK_TIMEOUT_MS)));
+      await settleTasks(this.session?.signOutTasks ?? []);
       await this.closeAccount(notice);
     });
   }
@@ -100,6 +98,8 @@ export class AccountController {
 
   private async openAccount({ user, email }: ActiveAccount): Promise<Session> {
     this.session = await openSession(this.services, user);
+    const isNewAccount = this.state.getState().status === "onboarding";
+    if (isNewAccount) this.session.records.markAllPulled();
     this.setState({ status: "signedIn", email, session: this.session });
     return this.session;
   }
@@ -178,7 +178,7 @@ export class AccountController {
     this.session = null;
     if (session) {
       session.stop();
-      await Promise.allSettled([...session.eraseTasks].map((run) => run()));
+      await settleTasks(session.eraseTasks);
       // Unlike `eraseActiveAccount`, this also drops the writes that are still in flight.
       await session.storage.eraseAccount();
     }
