@@ -35,6 +35,10 @@ test("welcome and sign-in", async ({ openDevice }) => {
   await submitPassword(page, "asha@quadmate.test", "misremembered");
   await getVisibleText(page, "don’t match").waitFor();
   await captureScreen(page, "account-sign-in-refused");
+  await setAirplaneMode(page, true);
+  await pressButton(page, "Sign in");
+  await getVisibleText(page, "We can’t reach Quadmate.").waitFor();
+  await captureScreen(page, "account-sign-in-offline");
   await pressButton(page, "Forgot password?");
   await captureScreen(page, "account-reset-password");
 });
@@ -52,6 +56,9 @@ test("sign-up", async ({ openDevice }) => {
 
   await pickDateOrTime(page, "Date of birth", "2006-05-17");
   await captureScreen(page, "account-birth-date");
+  await pressButton(page, "Back");
+  await captureScreen(page, "account-leave-sign-up");
+  await pressButton(page, "Keep going");
   await pressButton(page, "Continue");
   await captureScreen(page, "account-birth-date-confirm");
   await pressButton(page, "Yes, that’s right");

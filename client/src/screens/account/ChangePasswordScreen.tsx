@@ -15,7 +15,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
   async function savePassword(credentials: Credentials) {
     // A new password revokes every session, so this phone signs in again.
     await accountController.signIn(credentials);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showToast({ message: t("changePassword.saved"), icon: "check-circle-outline" });
   }
 

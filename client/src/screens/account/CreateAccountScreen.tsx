@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { showToast } from "../../components/feedback/showToast";
-import { Text } from "../../components/text/Text";
 import { useAccountController } from "../../providers/AccountProvider";
 import type { Credentials } from "../../services/account/authenticateUser";
 import { NewPasswordFlow } from "./NewPasswordFlow";
-import { PolicyLinks } from "./PolicyLinks";
+import { TermsConsent } from "./TermsConsent";
 import { useSignIn } from "./useSignIn";
 
 export function CreateAccountScreen() {
@@ -30,10 +29,7 @@ export function CreateAccountScreen() {
 
   return (
     <NewPasswordFlow variant="createAccount" email="" onSubmit={createAccount}>
-      <Text variant="small" color="text-muted" className="-mb-5 mt-4 text-center">
-        {t("createAccount.consent")}
-      </Text>
-      <PolicyLinks />
+      <TermsConsent />
     </NewPasswordFlow>
   );
 }

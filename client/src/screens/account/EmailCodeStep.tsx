@@ -30,7 +30,7 @@ interface EmailCodeStepProps {
   onBack: () => void;
 }
 
-/** Takes the place of the form that requested the code. Going back returns to that form. */
+/** Replaces the form that requested the code. Going back returns to that form. */
 export function EmailCodeStep({ sentCode, ...props }: EmailCodeStepProps) {
   const { t } = useTranslation(["account", "common"]);
   const { email, newPassword, sentAt } = sentCode;

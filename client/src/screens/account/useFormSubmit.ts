@@ -2,7 +2,7 @@ import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { getErrorMessage } from "../../translations/getErrorMessage";
 
-/** Shows a failure of `action` as the form's root error, because the keyboard would hide a toast. */
+/** Shows a failure of `action` as the form's root error, which stays until the next attempt. */
 export function useFormAction<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   action: () => Promise<unknown>,

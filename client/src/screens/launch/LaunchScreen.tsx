@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
@@ -14,6 +15,7 @@ export function LaunchScreen() {
       aria-label={t("states.loading")}
       className="flex-1 items-center justify-center bg-hero"
     >
+      <StatusBar style="light" />
       <Logo size={88} />
     </View>
   );

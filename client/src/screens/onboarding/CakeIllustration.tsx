@@ -1,7 +1,7 @@
+import { LOGO_SHAPES } from "@quadmate/common/theme/logoShapes";
 import Svg, { G, Path, Rect } from "react-native-svg";
 import { HeroCard } from "../../components/layout/Card";
 import { useTheme } from "../../providers/ThemeProvider";
-import { LOGO_SHAPES } from "@quadmate/common/theme/logoShapes";
 
 const CANDLE_OFFSETS = [100, 120, 140];
 /** Places each of the logo's quadrants as confetti. */

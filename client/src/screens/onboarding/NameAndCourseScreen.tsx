@@ -10,6 +10,7 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { SignedOutScreenProps } from "../../routes/signedOutParams";
 import { StepHeading } from "../account/StepHeading";
+import { TermsConsent } from "../account/TermsConsent";
 import { useFormSubmit } from "../account/useFormSubmit";
 import { OnboardingProgress } from "./OnboardingProgress";
 import { ProfilePreview } from "./ProfilePreview";
@@ -60,6 +61,8 @@ export function NameAndCourseScreen({ route }: SignedOutScreenProps<"NameAndCour
           onSubmitEditing={() => submitForm()}
         />
         <ProfilePreview name={name.trim()} course={course.trim()} collegeName={collegeName} />
+        {/* A sign-up that began with a sign-in code has not shown the terms yet. */}
+        <TermsConsent />
       </ScrollContent>
     </Screen>
   );

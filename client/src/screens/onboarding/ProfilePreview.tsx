@@ -4,6 +4,9 @@ import { Logo } from "../../components/icons/Logo";
 import { HeroCard } from "../../components/layout/Card";
 import { Text } from "../../components/text/Text";
 
+/** A longer name gets a smaller font, so that it fits in two lines. */
+const MAX_TITLE_LENGTH = 20;
+
 interface ProfilePreviewProps {
   name: string;
   course: string;
@@ -22,11 +25,15 @@ export function ProfilePreview({ name, course, collegeName }: ProfilePreviewProp
         <Logo size={36} />
       </View>
       <View>
-        <Text variant="title" color={name ? "on-hero" : "on-hero-muted"} numberOfLines={2}>
+        <Text
+          variant={name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+          color={name ? "on-hero" : "on-hero-muted"}
+          numberOfLines={2}
+        >
           {name || t("profile.namePlaceholder")}
         </Text>
         {course !== "" && (
-          <Text bold color="hero-success" numberOfLines={1}>
+          <Text bold color="hero-success" numberOfLines={2}>
             {course}
           </Text>
         )}
