@@ -5,7 +5,7 @@ import type { Policy } from "./policy";
 export const communityRules: Policy = {
   title: "Community rules",
   tabLabel: "Community",
-  revisionDate: "8 January 2027",
+  revisionDate: "9 January 2027",
   summary: [
     "Treat people as if you’ll sit next to them tomorrow.",
     "No harassment, sexual content, spam or cheating.",
@@ -85,7 +85,7 @@ export const communityRules: Policy = {
         <dt>Ban</dt>
         <dd>
           For serious or repeated breaches. You are signed out and can’t sign in again, and your
-          posts and stories are deleted. Don’t create another account to get around a suspension or
+          posts and stories are hidden. Don’t create another account to get around a suspension or
           ban.
         </dd>
       </dl>

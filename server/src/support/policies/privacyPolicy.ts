@@ -177,8 +177,8 @@ const DEVICE_SECTION = html`<section>
   <h2>On your phone</h2>
   <p>
     So that it works offline, the app keeps your records, drafts, unsent items, and recent chats,
-    posts and photos on your phone. Signing out erases them. So does a ban or deleting your account,
-    once that phone next connects.
+    posts, photos and voice notes on your phone. Signing out erases them. So does a ban or deleting
+    your account, once that phone next connects.
   </p>
   <p>
     It also keeps a record of the last ${MAX_CRASH_RECORD_COUNT} crashes: the time, the app version,
@@ -194,7 +194,7 @@ const DEVICE_SECTION = html`<section>
 export const privacyPolicy: Policy = {
   title: "Privacy policy",
   tabLabel: "Privacy",
-  revisionDate: "8 January 2027",
+  revisionDate: "9 January 2027",
   summary: [
     "No ads, no analytics and no trackers. We never sell your data.",
     "Other students can’t see your attendance, grades or budget.",
