@@ -14,6 +14,7 @@ import type { ClassOccurrence } from "../timetable/expandClassSlots";
 import { createEdit, type Schedule } from "../timetable/schedule";
 import { removeSeries } from "../timetable/splitSeries";
 import { CONTEXT } from "../timetable/test/scheduleFixtures";
+import { countRemovedClasses } from "./countRemovedClasses";
 import {
   buildClasses,
   importEvents,
@@ -22,6 +23,7 @@ import {
   markFirstClass,
   mergeAllGroups,
   MONDAYS,
+  planImport,
   records,
   resetRecords,
   TODAY,
@@ -81,6 +83,17 @@ describe("a repeated import", () => {
     importEvents(buildClasses(MONDAYS.slice(0, 3)));
 
     expect(listClasses().map(({ date }) => date)).toEqual(MONDAYS.slice(0, 3));
+  });
+
+  it.each([
+    [2, "ends earlier", buildClasses(MONDAYS.slice(0, 2))],
+    [0, "moves them", buildClasses(MONDAYS, { start: "08:00" })],
+  ])("counts %i removed classes when the file %s", (expectedCount, _description, events) => {
+    importEvents(buildClasses(MONDAYS));
+
+    const changes = planImport(events);
+
+    expect(countRemovedClasses(changes, records.listRecords("classSlots"))).toBe(expectedCount);
   });
 
   it("keeps the past when the file starts today", () => {

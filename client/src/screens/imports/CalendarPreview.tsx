@@ -7,6 +7,7 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { CalendarItemList } from "./CalendarItemList";
 import { CalendarSummary } from "./CalendarSummary";
 import { InvalidEventsBanner } from "./InvalidEventsBanner";
+import { RemovedClassesBanner } from "./RemovedClassesBanner";
 import { SubjectDraftSheet } from "./SubjectDraftSheet";
 import { useApplyImport } from "./useApplyImport";
 import type { LoadedCalendar } from "./useCalendarFile";
@@ -40,6 +41,7 @@ export function CalendarPreview({ fileName, contents, invalidTitles }: LoadedCal
         header={
           <>
             <InvalidEventsBanner titles={invalidTitles} />
+            <RemovedClassesBanner calendarImport={calendarImport} />
             <CalendarSummary fileName={fileName} calendarImport={calendarImport} />
           </>
         }
