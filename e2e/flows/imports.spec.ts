@@ -1,4 +1,5 @@
 import { addDaysToDate, getWeekday, toLocalDate } from "@quadmate/common/dates/localDate";
+import { createSharedTimetable } from "@quadmate/common/sharing/sharedTimetable";
 import {
   buildAllDayLines,
   buildCalendar,
@@ -7,11 +8,17 @@ import {
 import { buildSlot, buildSubject, buildTerm } from "../../dev/fixtures/buildRecords";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import { writeSyncedRecords } from "../../server/src/records/writeSyncedRecords";
+import { shareTimetable } from "../../server/src/sharing/timetableShares";
 import { getUserReference } from "../../server/src/users/userDocuments";
 import { fillField, getVisibleText, pressButton } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
 import { expect, test } from "../support/fixtures";
-import { chooseCalendarFile, openShareScreen, readShareCode } from "../support/importActions";
+import {
+  chooseCalendarFile,
+  openShareScreen,
+  readShareCode,
+  scanQr,
+} from "../support/importActions";
 
 async function listSyncedValues(userId: string, collectionName: string, fieldName: string) {
   const { docs } = await getUserReference(userId).collection(collectionName).get();
@@ -19,10 +26,8 @@ async function listSyncedValues(userId: string, collectionName: string, fieldNam
 }
 
 /** Both subjects meet all day today. */
-async function createAccountWithTimetable() {
-  const account = await createTestAccount();
-  const now = Date.now();
-  const startDate = toLocalDate(now);
+function buildTimetable() {
+  const startDate = toLocalDate(Date.now());
   const endDate = addDaysToDate(startDate, 70);
   const subjects = ["Algorithms", "Economics"].map((name) => buildSubject({ id: name, name }));
   const times = {
@@ -33,7 +38,14 @@ async function createAccountWithTimetable() {
     termEnd: endDate,
   };
   const slots = subjects.map(({ id }) => buildSlot({ id, subjectId: id, ...times }));
-  await writeSyncedRecords(account.id, "terms", [buildTerm({ startDate, endDate })], now);
+  return { term: buildTerm({ startDate, endDate }), subjects, slots };
+}
+
+async function createAccountWithTimetable() {
+  const account = await createTestAccount();
+  const { term, subjects, slots } = buildTimetable();
+  const now = Date.now();
+  await writeSyncedRecords(account.id, "terms", [term], now);
   await writeSyncedRecords(account.id, "subjects", subjects, now);
   await writeSyncedRecords(account.id, "classSlots", slots, now);
   return account;
@@ -59,6 +71,22 @@ test("one student shares, another imports by typed code and marks a class", asyn
     .poll(() => listSyncedValues(importer.id, "attendanceMarks", "value"))
     .toEqual(["went"]);
   expect(await listSyncedValues(importer.id, "subjects", "name")).toEqual(["Algorithms"]);
+});
+
+test("a scanned timetable takes two taps from an empty Today, besides the camera prompt", async ({
+  openDevice,
+}) => {
+  const { term, subjects, slots } = buildTimetable();
+  const { user } = await createTestAccount();
+  const timetable = createSharedTimetable(term, subjects, slots);
+  const { code } = await shareTimetable(timetable, { user, now: Date.now() });
+  const page = await openDevice((await createTestAccount()).id);
+
+  await pressButton(page, "Scan a classmate’s code");
+  await scanQr(page, code);
+  await pressButton(page, "Add to my timetable");
+
+  await expect(page.getByRole("button", { name: "Went, Algorithms" })).toBeVisible();
 });
 
 test("a calendar file becomes a timetable offline, and syncs later", async ({ openDevice }) => {
