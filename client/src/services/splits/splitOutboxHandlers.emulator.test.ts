@@ -74,6 +74,16 @@ describe("a bill that is sent before Firestore reconnects", () => {
   });
 });
 
+it("keeps the budget switch pending until Firestore reconnects", async () => {
+  const { asha, groupId } = await setUpDevice();
+  await disableNetwork(asha.firestore);
+  enqueueGroupItem(session, countsInBudgetHandler, groupId, true);
+
+  await sendItems();
+
+  expect(listItems()).toMatchObject([{ failure: null }]);
+});
+
 describe("a refused item", () => {
   it("is discarded by the queued deletion of its bill", async () => {
     const { bill, enqueueChange, removePerson } = await setUpDevice();

@@ -4,7 +4,7 @@ import { z } from "zod";
 import type { OutboxHandler } from "../outbox/outboxHandler";
 import type { OutboxItem } from "../outbox/outboxItem";
 import type { Session } from "../session/Session";
-import { waitForEntrySnapshot } from "./splitQueries";
+import { waitForGroupSnapshot } from "./splitQueries";
 
 const entryChangeSchema = z.discriminatedUnion("action", [
   z.object({ action: z.literal("saveBill"), entry: billInputSchema }),
@@ -13,7 +13,8 @@ const entryChangeSchema = z.discriminatedUnion("action", [
 ]);
 export type EntryChange = z.infer<typeof entryChangeSchema>;
 
-// The queue of every item here is the id of its group.
+// The queue of every item here is the id of its group. An item stays queued, and so on screen, until
+// the listeners have its result: Firestore can reconnect a minute later than Functions.
 
 /** Lists the items of the same kind and group that the server refused before `item` was sent. */
 function listEarlierRefusals(item: OutboxItem, { outbox }: Session): OutboxItem[] {
@@ -45,8 +46,7 @@ export const entryChangeHandler: OutboxHandler<EntryChange> = {
         await session.outbox.discardItem(id);
     }
     await sendEntryChange(item.queueId, item.payload, session);
-    // Firestore can reconnect a minute later than Functions. The queued item keeps the entry listed.
-    await waitForEntrySnapshot(session, item.queueId, entryId);
+    await waitForGroupSnapshot(session, item.queueId);
   },
 };
 
@@ -58,6 +58,7 @@ export const countsInBudgetHandler: OutboxHandler<boolean> = {
     for (const { id } of listEarlierRefusals(item, session)) await session.outbox.discardItem(id);
     const request = { groupId: item.queueId, countsInBudget: item.payload };
     await session.backend.callApi("setCountsInBudget", request);
+    await waitForGroupSnapshot(session, item.queueId);
   },
 };
 

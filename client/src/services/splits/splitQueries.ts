@@ -1,6 +1,6 @@
 import { splitEntrySchema } from "@quadmate/common/splits/splitEntry";
 import { MAX_GROUP_COUNT, splitGroupSchema } from "@quadmate/common/splits/splitGroup";
-import { collection, doc, documentId, limit, orderBy, query, where } from "firebase/firestore";
+import { collection, doc, limit, orderBy, query, where } from "firebase/firestore";
 import { createDocumentQuery, createListQuery, fetchItems } from "../queries/liveQuery";
 import type { Session } from "../session/Session";
 
@@ -44,15 +44,10 @@ export function createSplitEntryQuery({ backend }: Session, groupId: string, ent
 }
 
 /**
- * Resolves when this device's listeners have received the server's latest change to an entry.
- * Firestore answers a new query with a snapshot that is consistent across all of them. A read of
- * the document would not do: an open listener on it answers at once, with what it already has.
+ * Resolves when this device's listeners have the server's latest changes to a group. Firestore
+ * answers any new query with a snapshot that is consistent across all of them.
  */
-export async function waitForEntrySnapshot(
-  { backend }: Session,
-  groupId: string,
-  entryId: string,
-): Promise<void> {
+export async function waitForGroupSnapshot({ backend }: Session, groupId: string): Promise<void> {
   const entries = collection(backend.firestore, "splitGroups", groupId, "entries");
-  await fetchItems(query(entries, where(documentId(), "==", entryId)), splitEntrySchema);
+  await fetchItems(query(entries, limit(1)), splitEntrySchema);
 }
