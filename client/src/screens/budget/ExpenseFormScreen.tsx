@@ -2,9 +2,10 @@ import { MAX_NOTE_LENGTH } from "@quadmate/common/budget/budgetRecords";
 import { categorySchema } from "@quadmate/common/budget/categories";
 import { toMonth } from "@quadmate/common/budget/months";
 import { createLengthCheck, localDateSchema } from "@quadmate/common/validation/fieldSchemas";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import Toast from "react-native-toast-message";
 import { z } from "zod";
 import { Button } from "../../components/buttons/Button";
 import { DeleteButton } from "../../components/buttons/DeleteButton";
@@ -58,6 +59,9 @@ export function ExpenseFormScreen({ route }: ScreenProps<"ExpenseForm">) {
   const summary = useMonthSummary(toMonth(selectedDate));
   const formatAmount = useAmountFormatter(currency);
   const isForeign = summary.status !== null && currency !== summary.currency;
+
+  // Above the keypad, the previous expense's Undo toast would cover the categories.
+  useEffect(() => Toast.hide(), []);
 
   const saveExpense = form.handleSubmit(({ money, category, note, date }) => {
     const undo = records.saveRecord("expenses", {

@@ -4,7 +4,8 @@ import { toLocalDate } from "@quadmate/common/dates/localDate";
 import { toProfile } from "@quadmate/common/people/profile";
 import { applyEntryChange } from "@quadmate/common/splits/applyEntryChange";
 import { anonymizeParticipant, removeParticipant } from "@quadmate/common/splits/editParticipants";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import Toast from "react-native-toast-message";
 import { createStore } from "zustand/vanilla";
 import {
   buildBill,
@@ -16,6 +17,7 @@ import { buildUser } from "../../../../dev/fixtures/buildUser";
 import { createTestServices } from "../../../test/createTestServices";
 import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
+import type { DateTimeDialogProps } from "../../interfaces/CoreServices";
 import type { RouteParams } from "../../routes/routeParams";
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
@@ -92,6 +94,38 @@ describe("budget", () => {
     await pressControl("button", "Save expense");
 
     expect(await screen.findByText("INR has only 2 decimals.")).toBeOnTheScreen();
+  });
+
+  it("hides the previous expense's Undo toast when the form opens again", async () => {
+    await renderBudget({ name: "ExpenseForm" });
+    await fillField("Amount", "12");
+    await pressControl("button", "Save expense");
+    const hideToast = jest.spyOn(Toast, "hide");
+
+    await pressControl("button", "Add expense");
+
+    expect(hideToast).toHaveBeenCalled();
+  });
+
+  it("compares an expense's currency with the budget of the month that is picked", async () => {
+    const pastMonth = "2020-01";
+    const budgets = {
+      save: [
+        buildBudget({ month: pastMonth, currency: "EUR" }),
+        buildBudget({ month: toMonth(TODAY) }),
+      ],
+    };
+    const DateTimeDialog = jest.fn<null, [DateTimeDialogProps]>(() => null);
+    await renderApp({
+      route: { name: "ExpenseForm" },
+      records: { budgets },
+      services: { DateTimeDialog },
+    });
+
+    await pressControl("button", /^Date/);
+    act(() => DateTimeDialog.mock.lastCall?.[0].onConfirm(new Date(`${pastMonth}-15`)));
+
+    expect(screen.getByText(/^Your budget is in EUR/)).toBeOnTheScreen();
   });
 
   it("deletes an expense", async () => {

@@ -19,6 +19,7 @@ import { useGroup, type GroupPerson } from "./GroupProvider";
 import { PersonAvatar } from "./PersonAvatar";
 import { SuggestedPayments } from "./SuggestedPayments";
 import { useBalancesText } from "./useBalancesText";
+import { useHasRoomForIcons } from "./useHasRoomForIcons";
 
 export function SplitBalancesScreen({ route }: ScreenProps<"SplitBalances">) {
   return (
@@ -35,6 +36,7 @@ function GroupBalances() {
   const { shareText } = useServices();
   const message = useBalancesText();
   const [shareBalances] = useAsyncAction(() => shareText(message));
+  const hasAvatars = useHasRoomForIcons(Object.values(group.balances).map(Math.abs));
   const otherPerson = people.find((person) => !person.isCurrentUser);
 
   return (
@@ -48,7 +50,7 @@ function GroupBalances() {
       <ScrollContent>
         <ListCard>
           {people.map((person) => (
-            <BalanceRow key={person.id} person={person} />
+            <BalanceRow key={person.id} person={person} hasAvatar={hasAvatars} />
           ))}
         </ListCard>
         <SuggestedPayments />
@@ -72,7 +74,7 @@ function GroupBalances() {
   );
 }
 
-function BalanceRow({ person }: { person: GroupPerson }) {
+function BalanceRow({ person, hasAvatar }: { person: GroupPerson; hasAvatar: boolean }) {
   const { t } = useTranslation("splits");
   const { group } = useGroup();
   const balance = getBalance(group, person.id);
@@ -82,7 +84,7 @@ function BalanceRow({ person }: { person: GroupPerson }) {
   return (
     <View accessible className="gap-2.5 px-4 py-3">
       <View className="flex-row items-center gap-3">
-        <PersonAvatar person={person} />
+        {hasAvatar && <PersonAvatar person={person} />}
         <View className="flex-1">
           <Text bold>{person.isCurrentUser ? person.shortName : person.fullName}</Text>
           {person.isGuest && (

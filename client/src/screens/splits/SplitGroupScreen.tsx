@@ -24,6 +24,7 @@ import { GroupLoader } from "./GroupLoader";
 import { useGroup } from "./GroupProvider";
 import { SuggestedPayments } from "./SuggestedPayments";
 import { useGroupEntries } from "./useGroupEntries";
+import { useHasRoomForIcons } from "./useHasRoomForIcons";
 
 const MAX_SUGGESTION_COUNT = 4;
 
@@ -49,6 +50,7 @@ function GroupOverview() {
   const isSuspended = useIsSuspended();
   const { group, people } = useGroup();
   const { entries, query } = useGroupEntries();
+  const hasIcons = useHasRoomForIcons(entries.map(({ entry }) => entry.amount));
   const groupId = group.id;
   const isEmpty = query.items !== undefined && entries.length === 0;
 
@@ -78,7 +80,7 @@ function GroupOverview() {
       <StatusBanner offlineMessage={t("offlineMessage")} />
       <SectionedList
         sections={listMonthSections(entries)}
-        renderItem={(listedEntry) => <EntryRow {...listedEntry} />}
+        renderItem={(listedEntry) => <EntryRow {...listedEntry} hasIcon={hasIcons} />}
         header={
           isEmpty ? (
             <GroupEmptyState />

@@ -10,7 +10,7 @@ import { useGroup } from "../GroupProvider";
 interface SplitStatusProps {
   amount: number;
   problem: SplitProblem | null;
-  /** After an attempt to save, a problem is shown as an error. */
+  /** After an attempt to save, an incomplete split is shown as an error. */
   isSubmitted: boolean;
 }
 
@@ -19,7 +19,7 @@ export function SplitStatus({ amount, problem, isSubmitted }: SplitStatusProps) 
   const { t } = useTranslation("splits");
   const locale = useAmountLocale();
   const { group, getPerson, formatAmount } = useGroup();
-  const problemColor = isSubmitted ? "danger" : "warning";
+  const problemColor = isSubmitted || problem?.code === "invalidAmount" ? "danger" : "warning";
   const color = problem ? problemColor : "success";
 
   function describeStatus(): string {

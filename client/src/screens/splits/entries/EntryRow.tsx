@@ -14,7 +14,7 @@ import { usePaymentText } from "../usePaymentText";
 import { EntryIcon } from "./EntryIcon";
 import { getPendingStatus } from "./pendingStatus";
 
-export function EntryRow({ entry, pendingItem }: ListedEntry) {
+export function EntryRow({ entry, pendingItem, hasIcon }: ListedEntry & { hasIcon: boolean }) {
   const { t } = useTranslation("splits");
   const navigation = useNavigation();
   const { formatDate } = useLocale();
@@ -34,7 +34,7 @@ export function EntryRow({ entry, pendingItem }: ListedEntry) {
         formatDate(entry.date, "short"),
         entry.kind === "bill" && describePayer(entry),
       )}
-      leading={<EntryIcon entry={entry} />}
+      leading={hasIcon && <EntryIcon entry={entry} />}
       trailing={
         pendingItem ? <Badge {...getPendingStatus(pendingItem)} /> : <EntryAmount entry={entry} />
       }
