@@ -1,10 +1,8 @@
 import type { AttendanceMark, MarkValue } from "@quadmate/common/attendance/attendanceMark";
-import {
-  addDaysToDate,
-  getWeekStartDate,
-  toInstant,
-  toLocalDate,
-} from "@quadmate/common/dates/localDate";
+import { partitionByEnd } from "@quadmate/common/attendance/classProgress";
+import { toMarkTarget } from "@quadmate/common/attendance/markClasses";
+import { addDaysToDate, getWeekStartDate, toLocalDate } from "@quadmate/common/dates/localDate";
+import { MONDAY } from "@quadmate/common/dates/weekdays";
 import { expandClassSlots } from "@quadmate/common/timetable/expandClassSlots";
 import { suggestSubjectIcon } from "@quadmate/common/timetable/subjectAppearance";
 import type {
@@ -14,7 +12,7 @@ import type {
   Term,
 } from "@quadmate/common/timetable/timetableRecords";
 import { writeSyncedRecords } from "../../server/src/records/writeSyncedRecords";
-import { buildMark, buildSlot, buildSubject, buildTerm } from "../fixtures/buildRecords";
+import { buildSlot, buildSubject, buildTerm } from "../fixtures/buildRecords";
 import type { SeedContext } from "./seedPeople";
 
 interface SeedCourse {
@@ -89,16 +87,20 @@ const UNMARKED_CLASS_COUNT = 2;
 
 /** Seeds five timetables in the sixth week of a 17-week term. */
 export async function seedTimetables({ now, people }: SeedContext): Promise<void> {
-  const allCourses = [ALGORITHMS, LINEAR_ALGEBRA, DATABASES, ECONOMICS, PHYSICS_LAB, DESIGN];
-  await seedTimetable(people.asha.id, allCourses, now);
+  await seedFullTimetable(people.asha.id, now);
   await seedTimetable(people.mira.id, [ALGORITHMS, DESIGN], now);
   await seedTimetable(people.jon.id, [ALGORITHMS, LINEAR_ALGEBRA, PHYSICS_LAB], now);
   await seedTimetable(people.sana.id, [ALGORITHMS, DATABASES, ECONOMICS], now);
   await seedTimetable(people.theo.id, [ALGORITHMS, LINEAR_ALGEBRA, PHYSICS_LAB], now);
 }
 
+export function seedFullTimetable(userId: string, now: number): Promise<void> {
+  const courses = [ALGORITHMS, LINEAR_ALGEBRA, DATABASES, ECONOMICS, PHYSICS_LAB, DESIGN];
+  return seedTimetable(userId, courses, now);
+}
+
 async function seedTimetable(userId: string, courses: SeedCourse[], now: number): Promise<void> {
-  const startDate = addDaysToDate(getWeekStartDate(toLocalDate(now), 1), -5 * 7);
+  const startDate = addDaysToDate(getWeekStartDate(toLocalDate(now), MONDAY), -5 * 7);
   const endDate = addDaysToDate(startDate, 16 * 7 + 4);
   const term = buildTerm({ id: "semester-4", name: "Semester 4", startDate, endDate });
   const subjects = courses.map(({ subject }) =>
@@ -150,9 +152,7 @@ function createMarks(
   term: Term,
   now: number,
 ): AttendanceMark[] {
-  const endedClasses = expandClassSlots(slots, [], term).filter(
-    ({ date, slot }) => toInstant(date, slot.end).getTime() <= now,
-  );
+  const endedClasses = partitionByEnd(expandClassSlots(slots, [], term), now).ended;
   const unmarkedClasses = endedClasses
     .filter(({ date }) => date < toLocalDate(now))
     .slice(-UNMARKED_CLASS_COUNT);
@@ -161,14 +161,9 @@ function createMarks(
   return courses.flatMap(({ subject, markValues }) =>
     markedClasses
       .filter(({ slot }) => slot.subjectId === subject.id)
-      .map(({ date, slot: { seriesId, subjectId, attendanceWeight } }, index) =>
-        buildMark({
-          seriesId,
-          subjectId,
-          attendanceWeight,
-          date,
-          value: markValues[index] ?? "went",
-        }),
-      ),
+      .map((occurrence, index) => ({
+        ...toMarkTarget(occurrence),
+        value: markValues[index] ?? "went",
+      })),
   );
 }

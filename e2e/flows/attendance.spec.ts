@@ -9,7 +9,7 @@ async function listStoredMarkValues(userId) {
   return marks.docs.map((mark) => mark.get("value"));
 }
 
-test("acceptance check 2: 9 of 10 at a target of 75 shows 90% and can skip 2", async ({
+test("acceptance check 2: one tap on Went makes 9 of 10, which shows 90% and can skip 2", async ({
   openDevice,
 }) => {
   const page = await openDevice(await createStudentWithMarks(8, 1));

@@ -123,6 +123,8 @@ test("a class keeps its day and time when the phone changes zone", async ({ open
 
   for (const timezoneId of ["Pacific/Kiritimati", "Pacific/Pago_Pago"]) {
     await devTools.send("Emulation.setTimezoneOverride", { timezoneId });
+    // On a phone, `reloadOnTimeZoneChange` does this.
+    await page.reload();
     await selectTab(page, "Academics");
     await pressButton(page, "Previous week");
 

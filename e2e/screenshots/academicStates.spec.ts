@@ -17,6 +17,15 @@ import { test } from "../support/fixtures";
 import { holdQueries } from "../support/holdQueries";
 import { selectTimetableOption } from "../support/timetableActions";
 
+const TAB_NAMES_BY_SCREEN = {
+  today: ["Today"],
+  timetable: ["Academics", "Timetable"],
+  attendance: ["Academics", "Attendance"],
+  tasks: ["Academics", "Tasks"],
+  grades: ["Academics", "Grades"],
+  budget: ["Money"],
+};
+
 /** Leaves the account signed in, as on a new phone whose first download has not finished. */
 async function restartWithoutRecords(page: Page, userId: string): Promise<void> {
   await page.evaluate((prefix) => {
@@ -33,15 +42,11 @@ test("first download", async ({ openDevice }) => {
   await getVisibleText(page, "No deadlines this week").waitFor();
   await holdQueries(page);
 
-  await restartWithoutRecords(page, userId);
-  await selectTab(page, "Today");
-  await captureScreen(page, "today-loading");
   // Each restart also restarts the timeout after which the app counts as offline.
-  for (const pane of ["Timetable", "Grades"]) {
+  for (const [screenName, tabNames] of Object.entries(TAB_NAMES_BY_SCREEN)) {
     await restartWithoutRecords(page, userId);
-    await selectTab(page, "Academics");
-    await selectTab(page, pane);
-    await captureScreen(page, `${pane.toLowerCase()}-loading`);
+    for (const tabName of tabNames) await selectTab(page, tabName);
+    await captureScreen(page, `${screenName}-loading`);
   }
 });
 

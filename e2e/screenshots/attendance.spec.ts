@@ -1,9 +1,4 @@
-import {
-  addDaysToDate,
-  getNextWeekdayDate,
-  toInstant,
-  toLocalDate,
-} from "@quadmate/common/dates/localDate";
+import { addDaysToDate } from "@quadmate/common/dates/localDate";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import {
   answerPicker,
@@ -17,30 +12,36 @@ import { setAirplaneMode } from "../support/airplaneMode";
 import { createStudentWithMarks, openSubject } from "../support/attendanceFixtures";
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
+import { openMidTermStudent, restartAtTime, WEDNESDAY_DATE } from "../support/midTermStudent";
 
-const today = toLocalDate(Date.now());
+async function selectDay(page, dayOffset) {
+  await pressButton(page, "Go to a day");
+  await answerPicker(page, addDaysToDate(WEDNESDAY_DATE, dayOffset));
+}
 
 test("today", async ({ openDevice }) => {
-  const wednesday = getNextWeekdayDate(addDaysToDate(today, -6), 3);
-  const page = await openDevice("asha");
-  await getVisibleText(page, "below target").waitFor();
-  await page.clock.setSystemTime(toInstant(wednesday, "11:30"));
-  await page.reload();
-  await getVisibleText(page, "Now ·").waitFor();
+  const page = await openMidTermStudent(openDevice);
   await captureScreen(page, "today-in-class");
 
-  await pressButton(page, /^More for/);
+  await pressButton(page, "Bunked, Linear Algebra");
+  await pressButton(page, /^Physics Lab/);
   await captureScreen(page, "today-class-menu");
+  await page.getByRole("radio", { name: "Cancelled" }).click();
 
-  await page.clock.setSystemTime(toInstant(wednesday, "18:00"));
   await setAirplaneMode(page, true);
-  await page.reload();
+  await restartAtTime(page, WEDNESDAY_DATE, "18:00");
   await getVisibleText(page, "Offline").waitFor();
   await captureScreen(page, "today-evening-offline");
+});
 
-  await pressButton(page, "Go to a day");
-  await answerPicker(page, addDaysToDate(wednesday, -1));
+test("other days", async ({ openDevice }) => {
+  const page = await openMidTermStudent(openDevice);
+  await selectDay(page, -1);
   await captureScreen(page, "today-earlier-day");
+  await selectDay(page, 8);
+  await captureScreen(page, "today-holiday");
+  await selectDay(page, -40);
+  await captureScreen(page, "today-before-term");
 });
 
 test("today without a timetable", async ({ openDevice }) => {
@@ -50,7 +51,7 @@ test("today without a timetable", async ({ openDevice }) => {
 });
 
 test("attendance and planning", async ({ openDevice }) => {
-  const page = await openDevice("asha");
+  const page = await openMidTermStudent(openDevice);
   await selectTab(page, "Academics");
   await selectTab(page, "Attendance");
   await getVisibleText(page, "can skip").waitFor();
@@ -58,17 +59,20 @@ test("attendance and planning", async ({ openDevice }) => {
 
   await pressButton(page, "Catch up");
   await captureScreen(page, "attendance-catch-up");
-  await pressButton(page, "Back");
+  await pressButton(page, "Went, Design");
+  await pressButton(page, "Bunked, Algorithms");
+  await captureScreen(page, "attendance-catch-up-done");
+  await pressButton(page, "Done");
 
   await pressButton(page, /safe to skip/);
-  await pickDateOrTime(page, "To", addDaysToDate(today, 6));
+  await pickDateOrTime(page, "To", addDaysToDate(WEDNESDAY_DATE, 6));
   await captureScreen(page, "attendance-skip-planner");
-  await pickDateOrTime(page, "From", addDaysToDate(today, 300));
+  await pickDateOrTime(page, "From", addDaysToDate(WEDNESDAY_DATE, 300));
   await captureScreen(page, "attendance-skip-planner-empty");
 });
 
 test("subject and simulator", async ({ openDevice }) => {
-  const page = await openDevice("asha");
+  const page = await openMidTermStudent(openDevice);
   await openSubject(page, "Algorithms");
   await captureScreen(page, "attendance-subject");
 
@@ -94,4 +98,13 @@ test("subject with a long name below its target", async ({ openDevice }) => {
   await fillField(page, "Classes attended", "8");
   await pressButton(page, "Save");
   await captureScreen(page, "attendance-initial-counts");
+});
+
+test("subject without marks", async ({ openDevice }) => {
+  const page = await openDevice(await createStudentWithMarks(0, 0));
+  await openSubject(page, "Algorithms");
+  await captureScreen(page, "attendance-subject-empty");
+
+  await pressButton(page, "Simulate");
+  await captureScreen(page, "attendance-simulator-empty");
 });

@@ -1,10 +1,19 @@
+import { toMarkTarget } from "@quadmate/common/attendance/markClasses";
 import { addDaysToDate, getWeekStartDate, toLocalDate } from "@quadmate/common/dates/localDate";
+import { expandClassSlots } from "@quadmate/common/timetable/expandClassSlots";
 import { buildSlot, buildSubject, buildTerm } from "../../dev/fixtures/buildRecords";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
 import { writeSyncedRecords } from "../../server/src/records/writeSyncedRecords";
-import { fillField, pressButton, selectTab } from "../support/actions";
+import {
+  dismissSheet,
+  fillField,
+  pickDateOrTime,
+  pressButton,
+  selectTab,
+} from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
+import { openMidTermStudent } from "../support/midTermStudent";
 import {
   getClassBlock,
   selectHolidayArea,
@@ -37,14 +46,20 @@ async function createCrowdedTimetable(): Promise<string> {
       termEnd: term.endDate,
     }),
   );
+  const pastClasses = expandClassSlots(slots, [], { startDate, endDate: toLocalDate(now) });
+  const marks = pastClasses.map((occurrence, index) => ({
+    ...toMarkTarget(occurrence),
+    value: index % 5 === 0 ? "bunked" : "went",
+  }));
   await writeSyncedRecords(userId, "terms", [term], now);
   await writeSyncedRecords(userId, "subjects", subjects, now);
   await writeSyncedRecords(userId, "classSlots", slots, now);
+  await writeSyncedRecords(userId, "attendanceMarks", marks, now);
   return userId;
 }
 
 test("week grid and class editing", async ({ openDevice }) => {
-  const page = await openDevice("asha");
+  const page = await openMidTermStudent(openDevice);
   await selectTab(page, "Academics");
   await getClassBlock(page, "Algorithms", "Monday").waitFor();
   await captureScreen(page, "timetable-grid");
@@ -70,7 +85,7 @@ test("week grid and class editing", async ({ openDevice }) => {
 });
 
 test("adding classes", async ({ openDevice }) => {
-  const page = await openDevice("asha");
+  const page = await openMidTermStudent(openDevice);
   await selectTab(page, "Academics");
   await pressButton(page, /^Add class, Thursday 11:00/);
   await page.getByRole("radio", { name: "Databases" }).click();
@@ -78,6 +93,9 @@ test("adding classes", async ({ openDevice }) => {
   await pressButton(page, /^Thursday 11:00/);
   await captureScreen(page, "timetable-time-sheet");
   await pressButton(page, "Done");
+  await pressButton(page, "Save");
+  await captureScreen(page, "timetable-start-date");
+  await dismissSheet(page);
   await pressButton(page, "Close");
   await pressButton(page, "Discard");
   await pressButton(page, "Timetable options");
@@ -98,6 +116,12 @@ test("first class", async ({ openDevice }) => {
   await pressButton(page, "Back");
   await selectTimetableOption(page, "Terms");
   await captureScreen(page, "terms-empty");
+  await pressButton(page, "Set term dates");
+  await pickDateOrTime(page, "Last day", addDaysToDate(toLocalDate(Date.now()), 1000));
+  await pressButton(page, "Save");
+  await captureScreen(page, "terms-too-long");
+  await pressButton(page, "Close");
+  await pressButton(page, "Discard");
   await pressButton(page, "Back");
   await pressButton(page, "Add classes by hand");
   await pressButton(page, "Save");
@@ -112,6 +136,7 @@ test("holidays", async ({ openDevice }) => {
   await selectTab(page, "Academics");
   await pressButton(page, "Next week");
   await pressButton(page, /^Friday/);
+  await captureScreen(page, "timetable-day-menu");
   await pressButton(page, "Make it a holiday");
   await fillField(page, "Name", "College Foundation Day");
   await captureScreen(page, "holidays-form");
@@ -122,6 +147,8 @@ test("holidays", async ({ openDevice }) => {
   await pressButton(page, /^Import public holidays/);
   await pressButton(page, /^Country/);
   await captureScreen(page, "holidays-country");
+  await fillField(page, "Search", "Atlantis");
+  await captureScreen(page, "holidays-country-no-match");
   await pressButton(page, "Back");
   await selectHolidayArea(page, "Country", "Germany");
   await selectHolidayArea(page, "State", "Bayern");
@@ -141,4 +168,6 @@ test("terms", async ({ openDevice }) => {
   await captureScreen(page, "terms-list");
   await pressButton(page, /^Spring term/);
   await captureScreen(page, "terms-past");
+  await pressButton(page, "Attendance");
+  await captureScreen(page, "terms-past-attendance");
 });
