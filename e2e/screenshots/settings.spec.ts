@@ -1,4 +1,6 @@
+import { SUSPENSION } from "../../dev/fixtures/buildUser";
 import { createTestAccount } from "../../dev/fixtures/createTestAccount";
+import { getUserReference } from "../../server/src/users/userDocuments";
 import { pressSettingsRow } from "../support/accountActions";
 import { fillField, getVisibleText, pressButton, selectTab } from "../support/actions";
 import { setAirplaneMode } from "../support/airplaneMode";
@@ -33,6 +35,17 @@ test("appearance, with a long name", async ({ openDevice }) => {
   await captureScreen(page, "settings-appearance");
 });
 
+test("settings while suspended and offline", async ({ openDevice }) => {
+  const page = await openDevice((await createTestAccount(SUSPENSION)).id);
+  await pressButton(page, "Profile and settings");
+  await captureScreen(page, "settings-suspended");
+  await setAirplaneMode(page, true);
+  await getVisibleText(page, "Some settings need a connection.").waitFor();
+  await captureScreen(page, "settings-offline");
+  await pressButton(page, "Policies");
+  await captureScreen(page, "settings-policies-offline");
+});
+
 test("policies", async ({ openDevice }) => {
   const page = await openDevice("asha");
   await pressSettingsRow(page, "Policies");
@@ -50,7 +63,8 @@ test("policies", async ({ openDevice }) => {
 });
 
 test("bug report", async ({ openDevice }) => {
-  const page = await openDevice(await createStudentWithMarks(8, 1));
+  const userId = await createStudentWithMarks(8, 1);
+  const page = await openDevice(userId);
   await page.getByRole("button", { name: "Went, Algorithms" }).waitFor();
   await pressSettingsRow(page, "Report a bug");
   await getVisibleText(page, "The tab you were on").waitFor();
@@ -64,6 +78,12 @@ test("bug report", async ({ openDevice }) => {
   await pressButton(page, "Send report");
   await pressButton(page, /^Report a bug/);
   await captureScreen(page, "settings-bug-queued");
+
+  // The server refuses a suspended user's screenshot.
+  await getUserReference(userId).update(SUSPENSION);
+  await setAirplaneMode(page, false);
+  await getVisibleText(page, "Not sent").waitFor();
+  await captureScreen(page, "settings-bug-refused");
 });
 
 test("crash", async ({ openDevice }) => {

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Avatar } from "../../components/avatars/Avatar";
+import { StatusBanner } from "../../components/feedback/StatusBanner";
 import { SuspendedBanner } from "../../components/feedback/SuspendedBanner";
 import { Logo } from "../../components/icons/Logo";
 import { Screen } from "../../components/layout/Screen";
@@ -10,10 +11,10 @@ import { ListCard } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
 import { joinDetails } from "../../components/text/joinDetails";
 import { Text } from "../../components/text/Text";
-import { useSignOut } from "../../hooks/useSignOut";
 import { useCurrentUser, useSession } from "../../providers/SessionProvider";
 import type { ScreenProps } from "../../routes/routeParams";
 import { discardTabCapture } from "../../services/support/tabCapture";
+import { AccountCard } from "./AccountCard";
 import { AppearanceRow } from "./AppearanceRow";
 import { HelpCard } from "./HelpCard";
 import { PrivacyCard } from "./PrivacyCard";
@@ -22,12 +23,12 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const { t } = useTranslation("settings");
   const session = useSession();
   const user = useCurrentUser();
-  const signOut = useSignOut();
 
   useEffect(() => () => discardTabCapture(session), [session]);
 
   return (
     <Screen title={t("title")}>
+      <StatusBanner offlineMessage={t("offline")} />
       <ScrollContent>
         <SuspendedBanner />
         <ListCard>
@@ -65,19 +66,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
 
         <HelpCard />
 
-        <ListCard title={t("account.title")}>
-          <ListRow
-            icon="bank-outline"
-            title={t("account.changeCollege")}
-            onPress={() => navigation.navigate("ChangeCollege")}
-          />
-          <ListRow
-            icon="key-outline"
-            title={t("account.changePassword")}
-            onPress={() => navigation.navigate("ChangePassword")}
-          />
-          <ListRow icon="logout" title={t("account.signOut")} trailing={null} onPress={signOut} />
-        </ListCard>
+        <AccountCard />
 
         <ListCard title={t("data.title")}>
           <ListRow

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
 import { openBrowserAsync } from "expo-web-browser";
 import { MemoryStorage } from "../../../../dev/fakes/MemoryStorage";
 import { buildCrashRecord } from "../../../../dev/fixtures/buildBugReport";
@@ -50,6 +51,16 @@ describe("Settings", () => {
 
     expect(getTabCaptureStore(session).getState().dataUri).toBeNull();
   });
+
+  it("ignores a second press on Sign out while changes are syncing", async () => {
+    const { sync } = await renderApp({ route: { name: "Settings" } });
+    const pushNow = jest.spyOn(sync, "pushNow").mockReturnValue(new Promise(() => undefined));
+
+    fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
+    fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
+
+    expect(pushNow).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe("ReportBug", () => {
@@ -69,6 +80,34 @@ describe("ReportBug", () => {
     expect(listQueuedPayloads(session)).toMatchObject([
       { text: "It froze", attachment: null, crashRecords: [] },
     ]);
+  });
+
+  it("attaches a screenshot from the photo library", async () => {
+    const file = new File(Paths.cache, "screenshot.jpg");
+    file.write("JPEG");
+    const photo = { uri: file.uri, mimeType: "image/jpeg", width: 390, height: 844 };
+    const session = await renderApp({
+      route: { name: "ReportBug" },
+      services: { pickPhoto: () => Promise.resolve(photo) },
+    });
+
+    await pressControl("button", /^Choose from library/);
+    await submitReport("It froze");
+
+    expect(listQueuedPayloads(session)).toMatchObject([
+      { attachment: { width: 390, height: 844 } },
+    ]);
+  });
+
+  it("cannot be sent while the screenshot is being resized", async () => {
+    await renderApp({
+      route: { name: "ReportBug" },
+      services: { pickPhoto: () => new Promise(() => undefined) },
+    });
+
+    fireEvent.press(screen.getByRole("button", { name: /^Choose from library/ }));
+
+    expect(screen.getByRole("button", { name: "Send report" })).toBeDisabled();
   });
 
   it("includes crash records on request", async () => {

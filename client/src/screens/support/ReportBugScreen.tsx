@@ -40,6 +40,11 @@ export function ReportBugScreen({ navigation }: ScreenProps<"ReportBug">) {
   const { text, screenshot, includesCrashes } = form.watch();
   const leaveForm = useDiscardGuard(text.trim() !== "" || screenshot !== null);
 
+  const [attachScreenshot, isAttaching] = useAsyncAction(
+    async (loadImage: () => Promise<LocalImage | null>) => {
+      form.setValue("screenshot", await loadImage());
+    },
+  );
   const [submitReport, isSubmitting] = useAsyncAction(
     form.handleSubmit(async (values) => {
       await enqueueBugReport(session, {
@@ -58,7 +63,12 @@ export function ReportBugScreen({ navigation }: ScreenProps<"ReportBug">) {
       isModal
       title={t("bugReport.title")}
       footer={
-        <Button label={t("bugReport.submit")} isLoading={isSubmitting} onPress={submitReport} />
+        <Button
+          label={t("bugReport.submit")}
+          isLoading={isSubmitting}
+          isDisabled={isAttaching}
+          onPress={submitReport}
+        />
       }
     >
       <StatusBanner offlineMessage={t("bugReport.offline")} />
@@ -75,7 +85,8 @@ export function ReportBugScreen({ navigation }: ScreenProps<"ReportBug">) {
         {canUpload && (
           <ScreenshotField
             screenshot={screenshot}
-            onChange={(image) => form.setValue("screenshot", image)}
+            onPick={attachScreenshot}
+            onRemove={() => form.setValue("screenshot", null)}
           />
         )}
         {crashRecords.length > 0 && (

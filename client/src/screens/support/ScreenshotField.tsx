@@ -9,7 +9,6 @@ import { ListRow } from "../../components/lists/ListRow";
 import { PhotoPreview } from "../../components/media/PhotoPreview";
 import { usePhotoPicker } from "../../components/media/usePhotoPicker";
 import { Text } from "../../components/text/Text";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import type { LocalImage } from "../../interfaces/MediaServices";
 import { useSession } from "../../providers/SessionProvider";
 import { useTheme } from "../../providers/ThemeProvider";
@@ -17,16 +16,18 @@ import { getTabCaptureStore } from "../../services/support/tabCapture";
 
 interface ScreenshotFieldProps {
   screenshot: LocalImage | null;
-  onChange: (screenshot: LocalImage | null) => void;
+  /** `loadImage` resolves to null if the user cancels. */
+  onPick: (loadImage: () => Promise<LocalImage | null>) => void;
+  onRemove: () => void;
 }
 
-export function ScreenshotField({ screenshot, onChange }: ScreenshotFieldProps) {
+export function ScreenshotField({ screenshot, onPick, onRemove }: ScreenshotFieldProps) {
   const { t } = useTranslation("settings");
   const { mediaFileSystem } = useSession().services;
-  if (!screenshot) return <ScreenshotSources onPick={onChange} />;
+  if (!screenshot) return <ScreenshotSources onPick={onPick} />;
 
   const removeScreenshot = () => {
-    onChange(null);
+    onRemove();
     mediaFileSystem.discardTemporaryFile(screenshot.uri);
   };
 
@@ -42,15 +43,12 @@ export function ScreenshotField({ screenshot, onChange }: ScreenshotFieldProps) 
   );
 }
 
-function ScreenshotSources({ onPick }: { onPick: ScreenshotFieldProps["onChange"] }) {
+function ScreenshotSources({ onPick }: Pick<ScreenshotFieldProps, "onPick">) {
   const { t } = useTranslation("settings");
   const { colors, tones } = useTheme();
   const session = useSession();
   const { dataUri } = useStore(getTabCaptureStore(session));
   const { pickPhoto } = usePhotoPicker();
-  const [pickCapture] = useAsyncAction((captureUri: string) =>
-    session.services.saveCapture(captureUri).then(onPick),
-  );
   const addIcon = <Icon name="plus-circle-outline" color="accent" />;
 
   return (
@@ -74,14 +72,15 @@ function ScreenshotSources({ onPick }: { onPick: ScreenshotFieldProps["onChange"
             />
           }
           trailing={addIcon}
-          onPress={() => pickCapture(dataUri)}
+          onPress={() => onPick(() => session.services.saveCapture(dataUri))}
         />
       )}
       <ListRow
         title={t("bugReport.screenshot.library")}
+        subtitle={t("bugReport.screenshot.libraryHint")}
         leading={<IconTile icon="image-outline" colors={tones.accent} />}
         trailing={addIcon}
-        onPress={() => pickPhoto("library").then(onPick)}
+        onPress={() => onPick(() => pickPhoto("library"))}
       />
     </ListCard>
   );

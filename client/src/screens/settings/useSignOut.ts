@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { useAccountController } from "../providers/AccountProvider";
-import { useDialogs } from "../providers/DialogProvider";
-import { useSession } from "../providers/SessionProvider";
-import { flushUnsyncedChanges } from "../services/session/flushUnsyncedChanges";
+import { useAccountController } from "../../providers/AccountProvider";
+import { useDialogs } from "../../providers/DialogProvider";
+import { useSession } from "../../providers/SessionProvider";
+import { flushUnsyncedChanges } from "../../services/session/flushUnsyncedChanges";
 
 /** Tries to sync, asks for confirmation, and warns if changes would be lost. */
 export function useSignOut(): () => Promise<void> {
