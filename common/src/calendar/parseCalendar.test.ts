@@ -235,6 +235,10 @@ describe.each([
   ["rule", ["DTSTART:20270105T090000", "RRULE:FREQ=FORTNIGHTLY"]],
   ["duration", ["DTSTART:20270105T090000", "DURATION:P99999999999W"]],
   ["interval", ["DTSTART:20270105T090000", "RRULE:FREQ=WEEKLY;INTERVAL=999999999"]],
+  [
+    "day of the month",
+    ["DTSTART:20270105T090000", "RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30;COUNT=3"],
+  ],
   ["line", ['DTSTART;TZID="Europe/Berlin:20270105T090000']],
 ])("an event with an invalid %s", (_description, lines) => {
   const events = [["SUMMARY:Optics", ...lines], MONDAY_CLASS];
