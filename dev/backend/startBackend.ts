@@ -28,11 +28,11 @@ function startEmulators(profile: BackendProfile): Promise<void> {
     {
       cwd: profile.runDirectory,
       env: {
+        // With little data, the optimising compiler costs the Firestore emulator more CPU than it saves.
+        JAVA_TOOL_OPTIONS: "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC",
         ...process.env,
         ...getBackendEnvironment(profile.ports),
         TMPDIR: temporaryDirectory,
-        // The optimising compiler costs the Firestore emulator more CPU than it saves.
-        JAVA_TOOL_OPTIONS: "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC",
         FUNCTIONS_DISCOVERY_TIMEOUT: "90",
         // Turns off the CLI's update check and its message-of-the-day request.
         CI: "true",
