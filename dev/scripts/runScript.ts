@@ -8,13 +8,20 @@ let isExiting = false;
 
 /** Cleanups run in reverse order of registration when the script ends or is interrupted. */
 export function registerCleanup(cleanup: Cleanup): void {
-  cleanups.unshift(cleanup);
+  cleanups.push(cleanup);
 }
 
 async function exitAfterCleanup(exitCode: number): Promise<void> {
   if (isExiting) return;
   isExiting = true;
-  for (const cleanup of cleanups) await cleanup();
+  // After an interrupt `main` is still running, and can register more.
+  while (cleanups.length > 0) {
+    try {
+      await cleanups.pop()?.();
+    } catch (error) {
+      console.error(error);
+    }
+  }
   process.exit(exitCode);
 }
 

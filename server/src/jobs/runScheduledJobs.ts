@@ -5,10 +5,10 @@ import { dataRightsJobs } from "../dataRights/dataRightsJobs";
 import { mediaJobs } from "../media/mediaJobs";
 import { moderationJobs } from "../moderation/moderationJobs";
 import { pairingJobs } from "../pairing/pairingJobs";
+import { purgeExpiredRateLimits } from "../security/rateLimits";
 import { sharingJobs } from "../sharing/sharingJobs";
 import { splitJobs } from "../splits/splitJobs";
 import { supportJobs } from "../support/supportJobs";
-import { purgeExpiredRateLimits } from "../security/rateLimits";
 
 const SCHEDULED_JOBS = [
   ...accountJobs,
