@@ -47,7 +47,7 @@ export function buildRequests({
     leaveGroupChat: { conversationId },
     setReaction: { ...messageKey, emoji: "👍" },
     deleteMessage: messageKey,
-    recordViewOnceOpening: messageKey,
+    openViewOncePhoto: messageKey,
     createSplitGroup: { groupId: id, name, currency: "INR" },
     renameSplitGroup: { groupId, name },
     addSplitParticipants: { groupId, userIds: [userId], guestNames: ["Noor"] },

@@ -117,7 +117,7 @@ async function exchangeMessages({ client, friend }: Participants): Promise<void>
   await sendPhoto(client, conversationId, "viewonce");
   await sendPhoto(friend, conversationId, "viewonce");
   const openedKey = await sendPhoto(friend, conversationId, "viewonce");
-  await client.callApi("recordViewOnceOpening", openedKey);
+  await client.callApi("openViewOncePhoto", openedKey);
 
   const receivedKey = await sendTestText(friend, conversationId, FOREIGN_TEXT);
   await client.callApi("setReaction", { ...receivedKey, emoji: "👍" });

@@ -35,7 +35,7 @@ export const chatOperations = {
     response: z.void(),
   },
   deleteMessage: { request: messageKeySchema, response: z.void() },
-  recordViewOnceOpening: {
+  openViewOncePhoto: {
     request: messageKeySchema,
     response: z.object({ decryptionKey: z.string() }),
   },

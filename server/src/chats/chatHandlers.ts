@@ -9,7 +9,7 @@ import {
   renameGroupChat,
 } from "./groupChats";
 import { openDirectChat } from "./openDirectChat";
-import { recordViewOnceOpening } from "./recordViewOnceOpening";
+import { openViewOncePhoto } from "./openViewOncePhoto";
 import { deleteOwnMessage } from "./removeMessage";
 import { setReaction } from "./setReaction";
 
@@ -22,5 +22,5 @@ export const chatHandlers: HandlerTable<typeof chatOperations> = {
   leaveGroupChat: requireUser("member", leaveGroupChat),
   setReaction: requireUser("active", setReaction),
   deleteMessage: requireUser("member", deleteOwnMessage),
-  recordViewOnceOpening: requireUser("member", recordViewOnceOpening),
+  openViewOncePhoto: requireUser("member", openViewOncePhoto),
 };

@@ -12,7 +12,7 @@ export function ViewOncePhotoScreen({ route, navigation }: ScreenProps<"ViewOnce
     <ViewOnceViewer
       mediaUrl={mediaUrl}
       senderName={displayName}
-      recordOpening={() => backend.callApi("recordViewOnceOpening", { conversationId, messageId })}
+      recordOpening={() => backend.callApi("openViewOncePhoto", { conversationId, messageId })}
       onClose={() => navigation.goBack()}
     />
   );

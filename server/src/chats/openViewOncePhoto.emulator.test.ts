@@ -32,7 +32,7 @@ it("returns the key that decrypts the caller's download", async () => {
   const { member, mediaUrl, key } = await setUpViewOncePhoto();
   const { bytes } = await downloadMedia(member, mediaUrl);
 
-  const { decryptionKey } = await member.callApi("recordViewOnceOpening", key);
+  const { decryptionKey } = await member.callApi("openViewOncePhoto", key);
 
   expect(decryptBytes(bytes, decryptionKey).equals(renderScene("sunset").bytes)).toBe(true);
 });
@@ -41,23 +41,23 @@ it("returns a key that does not decrypt another recipient's download", async () 
   const { member, otherMember, mediaUrl, key } = await setUpViewOncePhoto();
   const { bytes } = await downloadMedia(otherMember, mediaUrl);
 
-  const { decryptionKey } = await member.callApi("recordViewOnceOpening", key);
+  const { decryptionKey } = await member.callApi("openViewOncePhoto", key);
 
   expect(() => decryptBytes(bytes, decryptionKey)).toThrow("unable to authenticate data");
 });
 
 it("returns the same key to a retry after the file is deleted", async () => {
   const { member, otherMember, key } = await setUpViewOncePhoto();
-  await otherMember.callApi("recordViewOnceOpening", key);
-  const firstResponse = await member.callApi("recordViewOnceOpening", key);
+  await otherMember.callApi("openViewOncePhoto", key);
+  const firstResponse = await member.callApi("openViewOncePhoto", key);
 
-  expect(await member.callApi("recordViewOnceOpening", key)).toEqual(firstResponse);
+  expect(await member.callApi("openViewOncePhoto", key)).toEqual(firstResponse);
 });
 
 it("ends access only for the recipient who opened the photo", async () => {
   const { member, otherMember, key, findFile } = await setUpViewOncePhoto();
 
-  await member.callApi("recordViewOnceOpening", key);
+  await member.callApi("openViewOncePhoto", key);
 
   expect((await findFile())?.recipientIds).toEqual([otherMember.id]);
 });
@@ -65,8 +65,8 @@ it("ends access only for the recipient who opened the photo", async () => {
 it("records a repeated opening once", async () => {
   const { member, key } = await setUpViewOncePhoto();
 
-  await member.callApi("recordViewOnceOpening", key);
-  await member.callApi("recordViewOnceOpening", key);
+  await member.callApi("openViewOncePhoto", key);
+  await member.callApi("openViewOncePhoto", key);
 
   expect((await findMessage(key))?.openedBy).toEqual([member.id]);
 });
@@ -74,7 +74,7 @@ it("records a repeated opening once", async () => {
 it("deletes the file once every recipient has opened it or left", async () => {
   const { member, otherMember, conversationId, key, findFile } = await setUpViewOncePhoto();
 
-  await member.callApi("recordViewOnceOpening", key);
+  await member.callApi("openViewOncePhoto", key);
   await otherMember.callApi("leaveGroupChat", { conversationId });
 
   expect(await findFile()).toBeNull();
@@ -82,7 +82,7 @@ it("deletes the file once every recipient has opened it or left", async () => {
 
 it("is not undone by a resend", async () => {
   const { owner, member, message, key } = await setUpViewOncePhoto();
-  await member.callApi("recordViewOnceOpening", key);
+  await member.callApi("openViewOncePhoto", key);
 
   await writeMessage(owner.firestore, key, owner.id, messageContentSchema.parse(message));
 
@@ -92,7 +92,7 @@ it("is not undone by a resend", async () => {
 it("refuses the sender", async () => {
   const { owner, key } = await setUpViewOncePhoto();
 
-  await expect(owner.callApi("recordViewOnceOpening", key)).rejects.toMatchObject({
+  await expect(owner.callApi("openViewOncePhoto", key)).rejects.toMatchObject({
     reason: "messageUnavailable",
   });
 });

@@ -12,7 +12,7 @@ import {
 } from "./chatDocuments";
 
 /** The app calls this after the download, for the key to the downloaded bytes. Idempotent. */
-export async function recordViewOnceOpening(
+export async function openViewOncePhoto(
   key: MessageKey,
   { user }: UserContext,
 ): Promise<{ decryptionKey: string }> {
