@@ -22,12 +22,17 @@ const DATE_FNS = {
   name: "date-fns",
   message: "Metro bundles all of it. Import date-fns/<function>.",
 };
+const FLASH_LIST = {
+  name: "@shopify/flash-list",
+  importNames: ["FlashList"],
+  message: "Use VirtualList, which survives shrinking data.",
+};
 
-function restrictImports(files, patterns) {
+function restrictImports(files, patterns, paths = [DATE_FNS]) {
   return {
     files,
     ignores: [...TEST_FILES, ...TEST_SUPPORT_FILES],
-    rules: { "no-restricted-imports": ["error", { paths: [DATE_FNS], patterns }] },
+    rules: { "no-restricted-imports": ["error", { paths, patterns }] },
   };
 }
 
@@ -125,7 +130,11 @@ module.exports = defineConfig(
   restrictImports(["common/**"], [DEV, SERVER, CLIENT, FIREBASE, REACT, NODE]),
   restrictImports(["server/**"], [DEV, CLIENT]),
   restrictImports(["client/**"], [DEV, SERVER]),
-  restrictImports(["client/src/{screens,routes}/**"], [DEV, SERVER, FIREBASE]),
+  restrictImports(
+    ["client/src/{screens,routes}/**"],
+    [DEV, SERVER, FIREBASE],
+    [DATE_FNS, FLASH_LIST],
+  ),
   restrictImports(["client/src/{components,hooks,providers}/**"], [DEV, SERVER, FIREBASE, SCREENS]),
   restrictImports(["client/src/services/**"], [DEV, SERVER, REACT, VIEW_LAYERS]),
 );

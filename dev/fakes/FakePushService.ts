@@ -25,7 +25,6 @@ export class FakePushService implements PushService {
   token: string | null;
   private launchResponse: NotificationResponse | null;
   private readonly messageHandlers = new Set<(message: PushMessage) => void>();
-  private readonly responseHandlers = new Set<(response: NotificationResponse) => void>();
 
   constructor(script: PushScript = {}) {
     const { permission = "requestable", promptResult = "granted", token = "fake-token" } = script;
@@ -37,10 +36,6 @@ export class FakePushService implements PushService {
 
   emitMessage(message: PushMessage): void {
     for (const handler of this.messageHandlers) handler(message);
-  }
-
-  emitResponse(response: NotificationResponse): void {
-    for (const handler of this.responseHandlers) handler(response);
   }
 
   register(): Promise<string> {
@@ -62,10 +57,9 @@ export class FakePushService implements PushService {
 
   onResponse(handler: (response: NotificationResponse) => void): () => void {
     this.calls.push("onResponse");
-    this.responseHandlers.add(handler);
     if (this.launchResponse) handler(this.launchResponse);
     this.launchResponse = null;
-    return () => void this.responseHandlers.delete(handler);
+    return () => undefined;
   }
 
   getPermission(): Promise<NotificationPermission> {

@@ -9,7 +9,7 @@ import { useRequest } from "./useRequest";
 
 const DEBOUNCE_DELAY_MS = 300;
 
-export interface PeopleSearch {
+interface PeopleSearch {
   /** Undefined while there is nothing to show yet. */
   profiles: Profile[] | undefined;
   error: ApiError | null;

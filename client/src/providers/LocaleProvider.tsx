@@ -7,7 +7,7 @@ import { useMemo, type PropsWithChildren } from "react";
 import { createRequiredContext } from "./createRequiredContext";
 
 /** The phone's regional settings. */
-export interface DeviceLocale extends DateFormatter {
+interface DeviceLocale extends DateFormatter {
   languageTag: string;
   regionCode: string | null;
   currencyCode: string | null;

@@ -3,7 +3,7 @@ export interface AttendanceCounts {
   skippedCount: number;
 }
 
-export interface AttendanceInput extends AttendanceCounts {
+interface AttendanceInput extends AttendanceCounts {
   targetPct: number;
 }
 

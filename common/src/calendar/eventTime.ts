@@ -37,7 +37,7 @@ export function parseEventTime(value: string, defaultZone: TimeZone): EventTime 
   };
 }
 
-export function getInstant(time: EventTime): number {
+function getInstant(time: EventTime): number {
   return time.zone.toInstant(time.wallTime);
 }
 

@@ -11,7 +11,7 @@ export interface CalendarProperty {
 /** An event's properties by lower-case name. */
 export type EventProperties = Partial<Record<string, CalendarProperty[]>>;
 
-export interface CalendarComponents {
+interface CalendarComponents {
   /** The content lines of each event. */
   events: string[][];
   /** The source of each VTIMEZONE. */

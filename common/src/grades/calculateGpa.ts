@@ -41,7 +41,7 @@ export interface CgpaTarget {
   upcomingCredits: number;
 }
 
-export type TargetProjection =
+type TargetProjection =
   | { status: "reachable"; requiredGpa: number }
   | { status: "unreachable"; maxCgpa: number }
   | { status: "guaranteed" };

@@ -2,7 +2,7 @@ import { normalizeNumerals } from "../text/normalizeNumerals";
 
 const DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
 
-export type DecimalResult =
+type DecimalResult =
   | { ok: true; value: number }
   | { ok: false; errorCode: "empty" | "negative" | "notANumber" | "tooManyDecimals" };
 

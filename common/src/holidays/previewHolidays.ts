@@ -2,9 +2,9 @@ import type { AttendanceMark } from "../attendance/attendanceMark";
 import type { Holiday } from "../timetable/timetableRecords";
 
 /** Only a `new` holiday is selected by default. */
-export type HolidayStatus = "new" | "saved" | "deleted" | "hasMarks";
+type HolidayStatus = "new" | "saved" | "deleted" | "hasMarks";
 
-export interface HolidayCandidate {
+interface HolidayCandidate {
   holiday: Holiday;
   status: HolidayStatus;
 }

@@ -4,7 +4,7 @@ import type { ClassSlot } from "./timetableRecords";
 
 export type TimeRange = Pick<ClassSlot, "start" | "end">;
 export type ClassDetails = Pick<ClassSlot, "start" | "end" | "room" | "attendanceWeight">;
-export type SlotIdentity = Pick<ClassSlot, "id" | "seriesId" | "subjectId">;
+type SlotIdentity = Pick<ClassSlot, "id" | "seriesId" | "subjectId">;
 
 /** A weekly time as a form edits it, without the dates that bound it. */
 export type ClassTime = ClassDetails & Recurrence;

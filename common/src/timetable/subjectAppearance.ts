@@ -30,7 +30,7 @@ export const SUBJECT_ICON_NAMES = [
   DEFAULT_SUBJECT_ICON,
   ...ICON_PATTERNS.map(([iconName]) => iconName),
 ] as const;
-export type SubjectIconName = (typeof SUBJECT_ICON_NAMES)[number];
+type SubjectIconName = (typeof SUBJECT_ICON_NAMES)[number];
 
 export function suggestSubjectIcon(subjectName: string): SubjectIconName {
   const match = ICON_PATTERNS.find(([, pattern]) => pattern.test(subjectName));

@@ -16,7 +16,7 @@ import type { ClassSlot } from "./timetableRecords";
 /** A row of the subject form. `seriesId` is null until it is saved. */
 export type SubjectTime = ClassTime & { seriesId: string | null };
 
-export interface TimeChanges {
+interface TimeChanges {
   added: ClassTime[];
   edited: { slot: ClassSlot; time: ClassTime }[];
   removed: ClassSlot[];

@@ -44,7 +44,7 @@ export type UserEdit = Partial<
   Pick<User, "displayName" | "photoUrl" | "course" | "shareFree" | "readReceipts">
 >;
 
-export type NewUser = Pick<
+type NewUser = Pick<
   User,
   "id" | "displayName" | "birthDate" | "collegeId" | "collegeName" | "course"
 >;

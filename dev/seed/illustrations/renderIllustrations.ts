@@ -7,7 +7,7 @@ type LandscapeSceneName = "sunset" | "library" | "quad" | "canteen";
 type PortraitSceneName = "clockTower" | "nightDesk" | "monsoon";
 export type SceneName = LandscapeSceneName | PortraitSceneName;
 
-export interface PngImage {
+interface PngImage {
   bytes: Buffer;
   width: number;
   height: number;

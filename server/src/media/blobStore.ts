@@ -8,7 +8,7 @@ import { firestore } from "../database/firebaseAdmin";
 export const CHUNK_BYTES = 900 * 1024;
 
 /** Both ends are inclusive, as in an HTTP `Range` header. */
-export interface ByteRange {
+interface ByteRange {
   start: number;
   end: number;
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Svg, { Circle, G, Line, Polygon, Polyline, Text as SvgText } from "react-native-svg";
 import { FONT_FAMILIES } from "../../theme/theme";
 
-export interface ChartPoint {
+interface ChartPoint {
   value: number;
   /** Drawn above the point. */
   label?: string;

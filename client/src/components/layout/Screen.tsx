@@ -9,7 +9,7 @@ import { Text } from "../text/Text";
 import { BottomBar } from "./BottomBar";
 import { FooterHeightContext } from "./FooterHeightContext";
 
-export interface ScreenProps {
+interface ScreenProps {
   /** A string, or custom content that fills the header. */
   title?: ReactNode;
   /** Shows a cross in place of the back arrow. */
