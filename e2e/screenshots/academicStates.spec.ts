@@ -15,7 +15,7 @@ import { createStudentWithMarks, openSubject } from "../support/attendanceFixtur
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
 import { holdQueries } from "../support/holdQueries";
-import { selectTimetableOption } from "../support/timetableActions";
+import { getClassBlock, selectTimetableOption } from "../support/timetableActions";
 
 const TAB_NAMES_BY_SCREEN = {
   today: ["Today"],
@@ -24,6 +24,7 @@ const TAB_NAMES_BY_SCREEN = {
   tasks: ["Academics", "Tasks"],
   grades: ["Academics", "Grades"],
   budget: ["Money"],
+  "chats-list": ["Chats"],
 };
 
 /** Leaves the account signed in, as on a new phone whose first download has not finished. */
@@ -34,6 +35,13 @@ async function restartWithoutRecords(page: Page, userId: string): Promise<void> 
     }
   }, getAccountPrefix(userId));
   await page.reload();
+}
+
+async function deleteSubject(page: Page): Promise<void> {
+  await openSubject(page, "Algorithms");
+  await pressButton(page, "Edit subject");
+  await pressButton(page, "Delete subject");
+  await pressButton(page, "Delete");
 }
 
 test("first download", async ({ openDevice }) => {
@@ -47,6 +55,12 @@ test("first download", async ({ openDevice }) => {
     await restartWithoutRecords(page, userId);
     for (const tabName of tabNames) await selectTab(page, tabName);
     await captureScreen(page, `${screenName}-loading`);
+  }
+  for (const label of ["Terms", "Holidays"]) {
+    await restartWithoutRecords(page, userId);
+    await selectTab(page, "Academics");
+    await selectTimetableOption(page, label);
+    await captureScreen(page, `${label.toLowerCase()}-loading`);
   }
 });
 
@@ -95,11 +109,21 @@ test("discarding counts and a deleted subject", async ({ openDevice }) => {
   await captureScreen(page, "attendance-discard-counts");
   await pressButton(page, "Discard");
 
-  const otherPage = await openDevice(userId);
-  await openSubject(otherPage, "Algorithms");
-  await pressButton(otherPage, "Edit subject");
-  await pressButton(otherPage, "Delete subject");
-  await pressButton(otherPage, "Delete");
+  await deleteSubject(await openDevice(userId));
   await getVisibleText(page, "This subject is gone").waitFor();
   await captureScreen(page, "attendance-subject-missing");
+});
+
+test("a class whose subject is deleted during an edit", async ({ openDevice }) => {
+  const userId = await createStudentWithMarks(3, 1);
+  const page = await openDevice(userId);
+  await selectTab(page, "Academics");
+  await getClassBlock(page, "Algorithms", "").click();
+  await pressButton(page, "Edit or move");
+  await pressButton(page, /^All classes/);
+
+  await deleteSubject(await openDevice(userId));
+
+  await getVisibleText(page, "This class is gone").waitFor();
+  await captureScreen(page, "timetable-class-missing");
 });
