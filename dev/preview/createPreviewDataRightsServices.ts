@@ -1,15 +1,17 @@
 import { ARCHIVE_MIME_TYPE } from "@quadmate/common/dataRights/exportJob";
 import type {
+  ArchiveDownload,
   DataRightsServices,
-  DownloadedArchive,
 } from "../../client/src/interfaces/DataRightsServices";
 
-function startBrowserDownload({ fileName, bytes }: DownloadedArchive): Promise<void> {
+async function startBrowserDownload({ fileName, readChunks }: ArchiveDownload): Promise<void> {
+  const chunks: BlobPart[] = [];
+  await readChunks((bytes) => chunks.push(bytes));
+
   const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([bytes], { type: ARCHIVE_MIME_TYPE }));
+  link.href = URL.createObjectURL(new Blob(chunks, { type: ARCHIVE_MIME_TYPE }));
   link.download = fileName;
   link.click();
-  return Promise.resolve();
 }
 
 export function createPreviewDataRightsServices(): DataRightsServices {

@@ -1,14 +1,15 @@
-export interface DownloadedArchive {
+export interface ArchiveDownload {
   fileName: string;
-  bytes: Uint8Array<ArrayBuffer>;
+  /** Downloads the archive in order. Rejects with `archiveDownloadFailed`. */
+  readChunks: (onChunk: (bytes: Uint8Array<ArrayBuffer>) => void) => Promise<void>;
 }
 
 /** Hands the ZIP of a data export to the user. A failed write rejects with `archiveWriteFailed`. */
 export interface ArchiveFiles {
   /** Asks for a directory and saves the archive there. Resolves to false if the user cancels. */
-  saveArchive: (archive: DownloadedArchive) => Promise<boolean>;
+  saveArchive: (archive: ArchiveDownload) => Promise<boolean>;
   /** Opens the share sheet. The shared file stays, because the receiving app may read it later. */
-  shareArchive: (archive: DownloadedArchive) => Promise<void>;
+  shareArchive: (archive: ArchiveDownload) => Promise<void>;
   /** Deletes the files that `shareArchive` wrote. */
   eraseDownloads: () => Promise<void>;
 }

@@ -3,7 +3,7 @@ import { ARCHIVE_MIME_TYPE } from "@quadmate/common/dataRights/exportJob";
 import { Directory, Paths, type File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { z } from "zod";
-import type { ArchiveFiles, DownloadedArchive } from "../interfaces/DataRightsServices";
+import type { ArchiveDownload, ArchiveFiles } from "../interfaces/DataRightsServices";
 
 /** The directory picker reports a cancellation as an error, with one code on Android and one on iOS. */
 const cancellationSchema = z.object({
@@ -21,14 +21,17 @@ function pickDirectory(): Promise<Directory | null> {
   });
 }
 
-function writeArchive(directory: Directory, { fileName, bytes }: DownloadedArchive): File {
+/** Leaves no partial file after a failure. */
+async function writeArchive(directory: Directory, archive: ArchiveDownload): Promise<File> {
+  let file: File | undefined;
   try {
     // On Android a picked directory is a content URI, in which only `createFile` can add a file.
-    const file = directory.createFile(fileName, ARCHIVE_MIME_TYPE);
-    file.write(bytes);
+    file = directory.createFile(archive.fileName, ARCHIVE_MIME_TYPE);
+    await archive.readChunks((bytes) => file?.write(bytes, { append: true }));
     return file;
   } catch (error) {
-    throw new ApiError("archiveWriteFailed", String(error));
+    file?.delete();
+    throw error instanceof ApiError ? error : new ApiError("archiveWriteFailed", String(error));
   }
 }
 
@@ -36,14 +39,14 @@ export const archiveFiles: ArchiveFiles = {
   async saveArchive(archive) {
     const outputDirectory = await pickDirectory();
     if (!outputDirectory) return false;
-    writeArchive(outputDirectory, archive);
+    await writeArchive(outputDirectory, archive);
     return true;
   },
 
   async shareArchive(archive) {
     const directory = getDownloadDirectory();
     directory.create({ idempotent: true });
-    const { uri } = writeArchive(directory, archive);
+    const { uri } = await writeArchive(directory, archive);
     await shareAsync(uri, { mimeType: ARCHIVE_MIME_TYPE, UTI: "public.zip-archive" });
   },
 

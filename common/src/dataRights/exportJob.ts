@@ -8,6 +8,8 @@ export const EXPORT_LIFETIME_MS = EXPORT_LIFETIME_DAYS * DAY_MS;
 export const EXPORT_TIMEOUT_MS = 10 * MINUTE_MS;
 
 export const ARCHIVE_MIME_TYPE = "application/zip";
+/** Older uploads beyond this total are exported only as links. */
+export const MAX_ARCHIVE_MEDIA_MB = 250;
 
 /** `users/{uid}/exportJobs/{id}`. */
 export const exportJobSchema = z.object({

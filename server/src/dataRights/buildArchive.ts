@@ -1,6 +1,8 @@
+import { MAX_ARCHIVE_MEDIA_MB } from "@quadmate/common/dataRights/exportJob";
 import { toMediaUrl } from "@quadmate/common/media/mediaUrl";
 import type { User } from "@quadmate/common/users/user";
 import { listOwnerMedia } from "../media/mediaFiles";
+import { readMediaEntries } from "./archiveMedia";
 import { createZip } from "./createZip";
 import type { StoredExportJob } from "./exportJobs";
 import { formatExportLink } from "./exportLinks";
@@ -8,7 +10,7 @@ import { formatRecords } from "./formatRecords";
 import { renderReadme } from "./renderReadme";
 import { USER_DATA_SOURCES } from "./userDataSources";
 
-/** Returns a ZIP with a README and one JSON file for each kind of record. */
+/** Returns a ZIP with a README, one JSON file for each kind of record, and the user's uploads. */
 export async function buildArchive(
   user: User,
   { id: jobId, functionsUrl }: Pick<StoredExportJob, "id" | "functionsUrl">,
@@ -22,11 +24,12 @@ export async function buildArchive(
   }
 
   const files = USER_DATA_SOURCES.flatMap((source) => source.exportFiles);
-  return createZip([
+  const textEntries = [
     { fileName: "README.txt", textParts: [renderReadme(files, now)] },
     ...files.map((file) => ({
       fileName: `${file.name}.json`,
       textParts: formatRecords(file.readRecords({ user, mediaFiles }), mediaLinks),
     })),
-  ]);
+  ];
+  return createZip(textEntries, readMediaEntries(mediaFiles, MAX_ARCHIVE_MEDIA_MB * 1e6));
 }

@@ -1,22 +1,32 @@
-import { Zip, ZipDeflate } from "fflate";
+import { Zip, ZipDeflate, ZipPassThrough } from "fflate";
 
 /** Each push has a fixed cost, so text is compressed in blocks of at least this many characters. */
 const BLOCK_LENGTH = 64 * 1024;
 
-interface ZipEntry {
+interface TextEntry {
   fileName: string;
   textParts: AsyncIterable<string> | Iterable<string>;
 }
 
-/** Compresses each entry as its text arrives, so only the compressed bytes are held in memory. */
-export async function createZip(entries: readonly ZipEntry[]): Promise<Buffer> {
+/** Stored without compression, because photos and audio are already compressed. */
+export interface BinaryEntry {
+  fileName: string;
+  bytes: Uint8Array;
+  modifiedAt: number;
+}
+
+/** Compresses text as it arrives, so only the compressed bytes are held in memory. */
+export async function createZip(
+  textEntries: readonly TextEntry[],
+  binaryEntries: AsyncIterable<BinaryEntry> | Iterable<BinaryEntry> = [],
+): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
 
-  for (const { fileName, textParts } of entries) {
+  for (const { fileName, textParts } of textEntries) {
     const file = new ZipDeflate(fileName);
     zip.add(file);
     let block = "";
@@ -27,6 +37,12 @@ export async function createZip(entries: readonly ZipEntry[]): Promise<Buffer> {
       block = "";
     }
     file.push(Buffer.from(block), true);
+  }
+  for await (const { fileName, bytes, modifiedAt } of binaryEntries) {
+    const file = new ZipPassThrough(fileName);
+    file.mtime = modifiedAt;
+    zip.add(file);
+    file.push(bytes, true);
   }
   zip.end();
   return Buffer.concat(chunks);

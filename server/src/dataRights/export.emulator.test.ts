@@ -2,9 +2,9 @@ import { randomBytes } from "node:crypto";
 import { DAY_MS, MINUTE_MS } from "@quadmate/common/dates/durations";
 import { EXPORT_TIMEOUT_MS } from "@quadmate/common/dataRights/exportJob";
 import {
-  downloadArchive,
+  createArchiveDownload,
   RANGE_BYTES,
-} from "../../../client/src/services/dataRights/downloadArchive";
+} from "../../../client/src/services/dataRights/createArchiveDownload";
 import { buildTask } from "../../../dev/fixtures/buildTask";
 import { SUSPENSION } from "../../../dev/fixtures/buildUser";
 import {
@@ -87,6 +87,15 @@ describe("the archive", () => {
     expect(archive.readRecords("tasks.json")).toEqual([]);
   });
 
+  it("holds the bytes of an upload", async () => {
+    const bytes = createJpegBytes();
+    const mediaUrl = await uploadMedia(client, { kind: "profile" }, { bytes });
+
+    const archive = await fetchArchive((await exportData(client)).url);
+
+    expect(Buffer.from(archive.readBytes(`${mediaUrl}.jpg`))).toEqual(bytes);
+  });
+
   it("links to the bytes of an upload", async () => {
     const bytes = createJpegBytes();
     await uploadMedia(client, { kind: "profile" }, { bytes });
@@ -97,23 +106,34 @@ describe("the archive", () => {
   });
 });
 
-describe("downloadArchive", () => {
+describe("createArchiveDownload", () => {
   it("restores an archive that is larger than one range", async () => {
     const { job, url } = await exportData(client);
     const storedBytes = randomBytes(RANGE_BYTES + 1);
     await blobStore.write(getArchiveBlobId(job.id), storedBytes);
     await getExportJobs(client.id).doc(job.id).update({ byteCount: storedBytes.length });
+    const download = createArchiveDownload(
+      { url, byteCount: storedBytes.length },
+      Date.now(),
+      jest.fn(),
+    );
+    const chunks: Uint8Array[] = [];
 
-    const { bytes } = await downloadArchive(url, storedBytes.length, Date.now());
+    await download.readChunks((chunk) => chunks.push(chunk));
 
-    expect(storedBytes.equals(bytes)).toBe(true);
+    expect(storedBytes.equals(Buffer.concat(chunks))).toBe(true);
   });
 
   it("rejects the error page of a removed export", async () => {
     const { job, url } = await exportData(client);
     await removeExports(getExportJobs(client.id));
+    const download = createArchiveDownload(
+      { url, byteCount: job.byteCount },
+      Date.now(),
+      jest.fn(),
+    );
 
-    await expect(downloadArchive(url, job.byteCount, Date.now())).rejects.toMatchObject({
+    await expect(download.readChunks(jest.fn())).rejects.toMatchObject({
       reason: "archiveDownloadFailed",
     });
   });

@@ -1,8 +1,8 @@
 import { ARCHIVE_MIME_TYPE, getExportStatus } from "@quadmate/common/dataRights/exportJob";
-import { FILE_EXTENSIONS } from "@quadmate/common/media/mediaTypes";
 import { findOwnedMedia, isExpired } from "../media/mediaFiles";
 import type { StoredBlob } from "../media/sendBlob";
 import { findUser } from "../users/userDocuments";
+import { getDownloadName } from "./archiveMedia";
 import { findExportJob, getArchiveBlobId } from "./exportJobs";
 import { ARCHIVE_RESOURCE, type ExportLink } from "./exportLinks";
 
@@ -32,5 +32,5 @@ export async function findExportDownload(
 
   const file = await findOwnedMedia({ mediaUrl: resource, ownerId: user.id });
   if (!file || isExpired(file, now)) return null;
-  return { ...file, fileName: `${file.id}.${FILE_EXTENSIONS[file.mimeType]}` };
+  return { ...file, fileName: getDownloadName(file) };
 }

@@ -1,4 +1,4 @@
-import { EXPORT_LIFETIME_DAYS } from "@quadmate/common/dataRights/exportJob";
+import { EXPORT_LIFETIME_DAYS, MAX_ARCHIVE_MEDIA_MB } from "@quadmate/common/dataRights/exportJob";
 import type { ExportFile } from "./sources/userDataSource";
 
 const FILE_NAME_COLUMN_WIDTH = 26;
@@ -17,9 +17,10 @@ ${fileLines.sort().join("\n")}
 Good to know
 - Times that end in Z are in UTC. Class times and plain dates are as you entered them.
 - Amounts are in the smallest unit of their currency: 1250 in EUR is 12.50 euros.
-- Links to photos, GIFs and voice notes work for ${EXPORT_LIFETIME_DAYS} days, so save the ones you want to keep.
-  They end sooner if you delete the original, prepare a new copy or delete your account, and a
-  story's link ends with the story. Anyone who has a link can open it.
+- The media folder holds your photos, GIFs and voice notes, up to the newest ${MAX_ARCHIVE_MEDIA_MB} MB.
+  media.json links to all of them, and each link ends with the name of its file.
+- Links work for ${EXPORT_LIFETIME_DAYS} days. They end sooner if you delete the original, prepare a new copy or
+  delete your account, and a story's link ends with the story. Anyone who has a link can open it.
 - View-once photos and what other people wrote are not included.
 `;
 }

@@ -1,4 +1,5 @@
 import { ApiError } from "@quadmate/common/api/ApiError";
+import { splitIntoBatches } from "@quadmate/common/collections/splitIntoBatches";
 import type { CollectionReference, DocumentReference } from "firebase-admin/firestore";
 import { z } from "zod";
 import { deleteQueryResults } from "../database/deleteQueryResults";
@@ -6,6 +7,7 @@ import { firestore } from "../database/firebaseAdmin";
 
 /** Below Firestore's limit of 1 MiB a document. */
 export const CHUNK_BYTES = 900 * 1024;
+const CONCURRENT_WRITE_COUNT = 10;
 
 /** Both ends are inclusive, as in an HTTP `Range` header. */
 interface ByteRange {
@@ -35,10 +37,13 @@ async function readChunks(blobId: string, firstIndex: number, lastIndex: number)
 /** Keeps bytes in Firestore documents. To replace a blob, remove it first. */
 export const blobStore = {
   async write(blobId: string, bytes: Buffer): Promise<void> {
-    const chunks = Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTES) }, (_, index) =>
-      bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
-    );
-    await Promise.all(chunks.map((chunk, index) => getChunk(blobId, index).set({ bytes: chunk })));
+    const chunks = Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTES) }, (_, index) => ({
+      reference: getChunk(blobId, index),
+      bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
+    }));
+    for (const batch of splitIntoBatches(chunks, CONCURRENT_WRITE_COUNT)) {
+      await Promise.all(batch.map((chunk) => chunk.reference.set({ bytes: chunk.bytes })));
+    }
   },
 
   /** Reads only the chunks that `range` touches. Throws `notFound` for a missing blob. */

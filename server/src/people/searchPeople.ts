@@ -1,3 +1,4 @@
+import { splitIntoBatches } from "@quadmate/common/collections/splitIntoBatches";
 import { HOUR_MS } from "@quadmate/common/dates/durations";
 import { listLookupKeys, matchesName } from "@quadmate/common/people/nameSearch";
 import { profileSchema, type Profile } from "@quadmate/common/people/profile";
@@ -31,12 +32,9 @@ async function listContactIds(userId: string): Promise<string[]> {
 }
 
 function createContactScopes(contactIds: string[]): Query[] {
-  const scopes: Query[] = [];
-  for (let start = 0; start < contactIds.length; start += MAX_FILTER_VALUE_COUNT) {
-    const ids = contactIds.slice(start, start + MAX_FILTER_VALUE_COUNT);
-    scopes.push(profilesCollection.where("id", "in", ids));
-  }
-  return scopes;
+  return splitIntoBatches(contactIds, MAX_FILTER_VALUE_COUNT).map((ids) =>
+    profilesCollection.where("id", "in", ids),
+  );
 }
 
 async function findMatches(scope: Query, query: string): Promise<Profile[]> {

@@ -1,11 +1,12 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { showToast } from "../../components/feedback/showToast";
+import { Text } from "../../components/text/Text";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useServices } from "../../providers/ServicesProvider";
-import { downloadArchive } from "../../services/dataRights/downloadArchive";
+import { createArchiveDownload } from "../../services/dataRights/createArchiveDownload";
 
 interface ArchiveButtonsProps {
   fileUrl: string;
@@ -16,14 +17,19 @@ interface ArchiveButtonsProps {
 export function ArchiveButtons({ fileUrl, byteCount, isDisabled }: ArchiveButtonsProps) {
   const { t } = useTranslation("dataRights");
   const { archiveFiles, backend } = useServices();
-  const url = `${backend.functionsUrl}/${fileUrl}`;
+  const [progress, setProgress] = useState(0);
 
-  const [shareArchive, isSharing] = useAsyncAction(async () => {
-    await archiveFiles.shareArchive(await downloadArchive(url, byteCount, Date.now()));
-  });
+  function createDownload() {
+    setProgress(0);
+    const url = `${backend.functionsUrl}/${fileUrl}`;
+    return createArchiveDownload({ url, byteCount }, Date.now(), setProgress);
+  }
+
+  const [shareArchive, isSharing] = useAsyncAction(() =>
+    archiveFiles.shareArchive(createDownload()),
+  );
   const [saveArchive, isSaving] = useAsyncAction(async () => {
-    const archive = await downloadArchive(url, byteCount, Date.now());
-    const isSaved = await archiveFiles.saveArchive(archive);
+    const isSaved = await archiveFiles.saveArchive(createDownload());
     if (isSaved) showToast({ message: t("export.saved"), icon: "check-circle-outline" });
   });
 
@@ -33,24 +39,31 @@ export function ArchiveButtons({ fileUrl, byteCount, isDisabled }: ArchiveButton
   }, [archiveFiles]);
 
   return (
-    <View className="flex-row gap-2">
-      <Button
-        variant="secondary"
-        icon="share-variant-outline"
-        label={t("export.share")}
-        isLoading={isSharing}
-        isDisabled={isDisabled || isSaving}
-        onPress={shareArchive}
-        className="flex-1"
-      />
-      <Button
-        icon="tray-arrow-down"
-        label={t("export.save")}
-        isLoading={isSaving}
-        isDisabled={isDisabled || isSharing}
-        onPress={saveArchive}
-        className="flex-1"
-      />
-    </View>
+    <>
+      {(isSaving || isSharing) && (
+        <Text variant="small" color="text-muted" className="text-center">
+          {t("export.downloading", { percentage: Math.floor(progress * 100) })}
+        </Text>
+      )}
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          icon="share-variant-outline"
+          label={t("export.share")}
+          isLoading={isSharing}
+          isDisabled={isDisabled || isSaving}
+          onPress={shareArchive}
+          className="flex-1"
+        />
+        <Button
+          icon="tray-arrow-down"
+          label={t("export.save")}
+          isLoading={isSaving}
+          isDisabled={isDisabled || isSharing}
+          onPress={saveArchive}
+          className="flex-1"
+        />
+      </View>
+    </>
   );
 }

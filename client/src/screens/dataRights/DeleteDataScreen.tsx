@@ -7,7 +7,6 @@ import { TextField } from "../../components/inputs/TextField";
 import { Screen } from "../../components/layout/Screen";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { SummaryCard } from "../../components/layout/SummaryCard";
-import { Text } from "../../components/text/Text";
 import { useIsConnected } from "../../hooks/useIsConnected";
 import type { ScreenProps } from "../../routes/routeParams";
 import { useAccountEmail } from "../account/useAccountEmail";
@@ -48,9 +47,6 @@ export function DeleteDataScreen({ navigation }: ScreenProps<"DeleteData">) {
             label={t("delete.exportFirst")}
             onPress={() => navigation.navigate("ExportData")}
           />
-          <Text variant="small" color="on-hero-muted">
-            {t("delete.mediaLinks")}
-          </Text>
         </SummaryCard>
         <DeletionWarnings />
         <DeletionScope />

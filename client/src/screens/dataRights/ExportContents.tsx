@@ -1,4 +1,4 @@
-import { EXPORT_LIFETIME_DAYS } from "@quadmate/common/dataRights/exportJob";
+import { EXPORT_LIFETIME_DAYS, MAX_ARCHIVE_MEDIA_MB } from "@quadmate/common/dataRights/exportJob";
 import { useTranslation } from "react-i18next";
 import { ListCard } from "../../components/lists/ListCard";
 import { ListRow } from "../../components/lists/ListRow";
@@ -27,7 +27,7 @@ export function ExportContents() {
         ))}
       </ListCard>
       <Text variant="small" color="text-muted" className="px-1.5">
-        {t("export.note", { count: EXPORT_LIFETIME_DAYS })}
+        {t("export.note", { count: EXPORT_LIFETIME_DAYS, size: MAX_ARCHIVE_MEDIA_MB })}
       </Text>
     </>
   );

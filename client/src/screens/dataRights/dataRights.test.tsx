@@ -8,8 +8,6 @@ import { SUSPENSION } from "../../../../dev/fixtures/buildUser";
 import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 
-jest.mock("../../services/dataRights/downloadArchive");
-
 interface ScreenOptions {
   job?: Partial<ExportJob>;
   user?: Partial<User>;

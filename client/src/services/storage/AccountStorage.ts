@@ -1,3 +1,4 @@
+import { splitIntoBatches } from "@quadmate/common/collections/splitIntoBatches";
 import type { z } from "zod";
 import type { KeyValueStorage } from "../../interfaces/KeyValueStorage";
 import { parseStoredJson } from "./parseStoredJson";
@@ -29,8 +30,8 @@ export class AccountStorage {
     visitValue: (value: unknown, key: string) => void,
   ): Promise<void> {
     const keys = await listKeys(this.storage, this.prefix + keyPrefix);
-    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
-      const pairs = await this.storage.multiGet(keys.slice(index, index + READ_BATCH_SIZE));
+    for (const batchKeys of splitIntoBatches(keys, READ_BATCH_SIZE)) {
+      const pairs = await this.storage.multiGet(batchKeys);
       // Indexing is faster than destructuring without a JIT, and this runs for every record at launch.
       pairs.forEach((pair) =>
         visitValue(parseStoredJson(pair[1]), pair[0].slice(this.prefix.length)),
