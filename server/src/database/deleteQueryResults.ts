@@ -1,15 +1,13 @@
 import type { Query } from "firebase-admin/firestore";
-import { firestore } from "./firebaseAdmin";
 
-const BATCH_SIZE = 400;
+const PAGE_SIZE = 100;
 
 /** Deletes every document that `query` matches. Subcollections are not deleted. */
 export async function deleteQueryResults(query: Query): Promise<void> {
   let page;
   do {
-    page = await query.select().limit(BATCH_SIZE).get();
-    const batch = firestore.batch();
-    for (const snapshot of page.docs) batch.delete(snapshot.ref);
-    await batch.commit();
-  } while (page.size === BATCH_SIZE);
+    page = await query.select().limit(PAGE_SIZE).get();
+    // Not a batch, whose limit of 10 MiB includes the documents that it deletes.
+    await Promise.all(page.docs.map((snapshot) => snapshot.ref.delete()));
+  } while (page.size === PAGE_SIZE);
 }
