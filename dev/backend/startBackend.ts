@@ -34,7 +34,7 @@ function startEmulators(profile: BackendProfile): Promise<void> {
         ...getBackendEnvironment(profile.ports),
         TMPDIR: temporaryDirectory,
         FUNCTIONS_DISCOVERY_TIMEOUT: "90",
-        // Turns off the CLI's update check and its message-of-the-day request.
+        // Turns off the CLI's update check.
         CI: "true",
       },
       stdio: ["ignore", "pipe", "pipe"],
