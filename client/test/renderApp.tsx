@@ -15,7 +15,7 @@ import { openSession } from "../src/services/session/openSession";
 import type { Session } from "../src/services/session/Session";
 import { createTestServices } from "./createTestServices";
 
-interface RenderOptions {
+export interface RenderOptions {
   /** Opened above the tabs. `Tabs` selects a tab. */
   route?: { name: keyof RouteParams; params?: object };
   /** Rendered in place of the navigator. */

@@ -5,9 +5,7 @@ import { screen } from "@testing-library/react-native";
 import { buildConversation, buildMessage } from "../../dev/fixtures/buildChats";
 import { buildUser } from "../../dev/fixtures/buildUser";
 import { createWindow } from "../src/services/chats/messageWindow";
-import { renderApp } from "./renderApp";
-
-export type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
+import { renderApp, type RenderOptions } from "./renderApp";
 
 export const DIRECT_CHAT = buildConversation({
   lastMessage: buildMessage({ body: "Lunch?" }),

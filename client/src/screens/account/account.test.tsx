@@ -4,6 +4,7 @@ import { openBrowserAsync } from "expo-web-browser";
 import { Button } from "react-native";
 import { TEST_COLLEGE } from "../../../../dev/fixtures/buildUser";
 import { createTestServices } from "../../../test/createTestServices";
+import { fillField } from "../../../test/fillField";
 import { pressControl } from "../../../test/pressControl";
 import { renderApp } from "../../../test/renderApp";
 import type { DateTimeDialogProps } from "../../interfaces/CoreServices";
@@ -33,11 +34,6 @@ function renderAccount(state: AccountState = { status: "signedOut", notice: null
     </AppProviders>,
   );
   return jest.spyOn(services.backend, "callApi").mockResolvedValue(undefined);
-}
-
-async function fillField(label: string, text: string) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
 }
 
 async function submitNewAccount(email = EMAIL) {

@@ -12,7 +12,7 @@ import { FakePushService, type PushScript } from "../../../../dev/fakes/FakePush
 import { buildSlot, buildSubject } from "../../../../dev/fixtures/buildRecords";
 import { buildTask } from "../../../../dev/fixtures/buildTask";
 import { pressControl } from "../../../test/pressControl";
-import { renderApp } from "../../../test/renderApp";
+import { renderApp, type RenderOptions } from "../../../test/renderApp";
 
 const TASKS_ROUTE = {
   name: "Tabs",
@@ -29,7 +29,7 @@ function buildClassRecords(date: string): RecordChanges {
   return { subjects: { save: [buildSubject()] }, classSlots: { save: [slot] } };
 }
 
-async function renderWithPush(options: Parameters<typeof renderApp>[0], script: PushScript = {}) {
+async function renderWithPush(options: RenderOptions, script: PushScript = {}) {
   const pushService = new FakePushService(script);
   const { records } = await renderApp({ ...options, services: { pushService } });
   return { records, pushService };
