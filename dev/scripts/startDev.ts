@@ -12,11 +12,13 @@ import { registerCleanup, runScript } from "./runScript";
 const METRO_PORT = 8081;
 
 /** Server modules connect when they load, so they are imported after the environment is set. */
-async function seedAndScheduleJobs(): Promise<void> {
+async function prepareBackend(): Promise<void> {
   Object.assign(process.env, getBackendEnvironment(DEV_PROFILE.ports));
+  const { restoreSessions } = await import("../backend/restoreSessions");
   const { seedCampus } = await import("../seed/seedCampus");
   const { runScheduledJobs } = await import("../../server/src/jobs/runScheduledJobs");
 
+  await restoreSessions(DEV_PROFILE.ports);
   await seedCampus(Date.now());
   const timer = setInterval(
     () => void runScheduledJobs(Date.now()).catch(console.error),
@@ -53,7 +55,7 @@ runScript(async () => {
   await startBackend(DEV_PROFILE, (mail) =>
     console.log(`Mail to ${mail.recipient}: ${mail.subject}`),
   );
-  await seedAndScheduleJobs();
+  await prepareBackend();
   const lanAddress = getLanAddress();
   process.env.REACT_NATIVE_PACKAGER_HOSTNAME = lanAddress;
   await printInstructions(lanAddress);
