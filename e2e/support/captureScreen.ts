@@ -2,6 +2,7 @@ import path from "node:path";
 import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page, type ViewportSize } from "@playwright/test";
 import { ROOT_DIRECTORY } from "../../dev/backend/profiles";
+import { PREVIEW_URL } from "./previewServer";
 
 interface Variant {
   name: string;
@@ -61,7 +62,7 @@ async function expectNoViolations(axeBuilder: AxeBuilder, screenshotPath: string
 
 /** Saves `screenshots/<name>.<variant>.png` for each variant, and checks labels and contrast. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  await page.addStyleTag({ content: TEXT_ALIGNMENT_CSS });
+  if (page.url().startsWith(PREVIEW_URL)) await page.addStyleTag({ content: TEXT_ALIGNMENT_CSS });
   for (const variant of PHONE_VARIANTS) {
     const screenshotPath = getScreenshotPath(name, variant);
     await applyVariant(page, variant);
