@@ -18,7 +18,7 @@ function ToastCard({ props: content, hide, isVisible }: ToastConfigParams<ToastC
 
   return (
     <View
-      className="mx-4 flex-row items-center self-stretch rounded-control bg-hero"
+      className="mx-4 flex-row items-center self-stretch rounded-control border border-white/15 bg-hero"
       style={FLOATING_SHADOW}
     >
       <Pressable

@@ -84,7 +84,7 @@ function ReminderBanner({ title, message, onOpen, onDismiss }: ReminderBannerPro
 
   return (
     <View
-      className="absolute left-2 right-2 flex-row items-center rounded-card bg-hero pr-1.5"
+      className="absolute left-2 right-2 flex-row items-center rounded-card border border-white/15 bg-hero pr-1.5"
       style={[FLOATING_SHADOW, { top: insets.top + 4 }]}
     >
       <Pressable
