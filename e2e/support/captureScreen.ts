@@ -48,6 +48,15 @@ async function applyVariant(page: Page, { size, colorScheme }: Variant): Promise
   await page.emulateMedia({ colorScheme });
 }
 
+/** Playwright scrolls a control into view while its sheet opens, even in a view that only clips. */
+function resetClippedViews(page: Page): Promise<void> {
+  return page.locator("[role=dialog] div").evaluateAll((views) => {
+    for (const view of views) {
+      if (getComputedStyle(view).overflowY === "hidden") view.scrollTop = 0;
+    }
+  });
+}
+
 function getScreenshotPath(name: string, variant: Variant): string {
   return path.join(ROOT_DIRECTORY, "screenshots", `${name}.${variant.name}.png`);
 }
@@ -67,6 +76,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     const screenshotPath = getScreenshotPath(name, variant);
     await applyVariant(page, variant);
     await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await resetClippedViews(page);
     await page.screenshot({ path: screenshotPath });
     if (variant.size === STANDARD_SIZE) {
       const axeBuilder = new AxeBuilder({ page }).withRules(PHONE_ACCESSIBILITY_RULES);
