@@ -37,23 +37,32 @@ const UNQUOTED_TIME_ZONE_PATTERN = /TZID=([^";:]*:[^";:]*):(?=\d{8})/;
 /** Leaves values as written: ical.js slices dates by position, which garbles non-standard ones. */
 const RAW_DESIGN = { ...ICAL.design.icalendar, property: {}, value: {} };
 
-function parseContentLine(line: string): ICAL.Property {
-  return TEXT_LINE_PATTERN.test(line)
-    ? ICAL.Property.fromString(line)
-    : ICAL.Property.fromString(line.replace(UNQUOTED_TIME_ZONE_PATTERN, 'TZID="$1":'), RAW_DESIGN);
+type JCalProperty = [
+  name: string,
+  parameters: { tzid?: string; range?: string },
+  type: string,
+  value: unknown,
+];
+
+function parseContentLine(line: string): JCalProperty {
+  const property: unknown = TEXT_LINE_PATTERN.test(line)
+    ? ICAL.parse.property(line)
+    : ICAL.parse.property(line.replace(UNQUOTED_TIME_ZONE_PATTERN, 'TZID="$1":'), RAW_DESIGN);
+  // ical.js does not type its jCal (RFC 7265).
+  return property as JCalProperty;
 }
 
 /** Throws if one of `lines` is malformed. */
 export function parseProperties(lines: readonly string[]): EventProperties {
   const properties: EventProperties = {};
   for (const line of lines) {
-    const property = parseContentLine(line);
-    const value = String(property.jCal[3]).trim();
+    const [name, parameters, , parsedValue] = parseContentLine(line);
+    const value = String(parsedValue).trim();
     if (value === "") continue;
-    (properties[property.name] ??= []).push({
+    (properties[name] ??= []).push({
       value,
-      timeZoneId: property.getFirstParameter("tzid"),
-      range: property.getFirstParameter("range"),
+      timeZoneId: parameters.tzid,
+      range: parameters.range,
     });
   }
   return properties;
