@@ -72,6 +72,8 @@ async function expectNoViolations(axeBuilder: AxeBuilder, screenshotPath: string
 /** Saves `screenshots/<name>.<variant>.png` for each variant, and checks labels and contrast. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   if (page.url().startsWith(PREVIEW_URL)) await page.addStyleTag({ content: TEXT_ALIGNMENT_CSS });
+  // A sheet that is resized during its animation ends at the position for the previous size.
+  if (await page.getByRole("dialog").count()) await page.waitForTimeout(TRANSITION_DURATION_MS);
   for (const variant of PHONE_VARIANTS) {
     const screenshotPath = getScreenshotPath(name, variant);
     await applyVariant(page, variant);
