@@ -1,14 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { Ref } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 
 export type VirtualListRef<Item> = FlashListRef<Item>;
 
 /**
- * FlashList without its pool of off-screen cells. After `data` shrinks, a pooled cell can keep an
- * index past the end, and rendering it throws "index out of bounds, not enough layouts".
+ * A FlashList that remounts once after an error. When `data` shrinks, a pooled cell can keep an index
+ * past the end and throw. `maxItemsInRecyclePool={0}` prevents that, but can leave the list blank.
  */
 export function VirtualList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<VirtualListRef<Item>> },
 ) {
-  return <FlashList maxItemsInRecyclePool={0} {...props} />;
+  const list = <FlashList {...props} />;
+  return <ErrorBoundary fallback={list}>{list}</ErrorBoundary>;
 }
